@@ -1,0 +1,32 @@
+import type { Mutation } from '../model';
+import type { RowKey, RowLists } from '../rows';
+import type { Instant } from '../time';
+
+/** The `error` member of every failed response and refused mutation. */
+export type ErrorDetail = { code: string; message: string; details?: unknown };
+
+/** Error code of the 409 response to a cursor from another database epoch. */
+export const CURSOR_INVALID = 'CURSOR_INVALID';
+
+export type PushRequest = { cursor?: string | null; mutations: Mutation[] };
+
+export type MutationResult =
+  { id: string; status: 200 } | { id: string; status: 400 | 403 | 404; error: ErrorDetail };
+
+export type PushResponse = { results: MutationResult[]; serverTime: Instant };
+
+export type PullResponse = {
+  rows: RowLists;
+  removals: RowKey[];
+  cursor: string;
+  hasMore: boolean;
+  serverTime: Instant;
+};
+
+export const LIVE_CHANNEL_PATH = '/live';
+
+/** The first and only message that a client sends on the live channel. */
+export type LiveClientMessage = { type: 'auth'; token: string };
+
+/** `ready` confirms authentication; `pull` reports that the user's rows have changed. */
+export type LiveServerMessage = { type: 'ready' } | { type: 'pull' };

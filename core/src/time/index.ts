@@ -1,0 +1,4 @@
+export * from './calendar';
+export * from './units';
+export * from './zonedTime';
+export * from './zoneOffset';
