@@ -1,0 +1,51 @@
+import { LIVE_CHANNEL_PATH, type LiveClientMessage, type LiveServerMessage } from '@nowlane/core';
+import { getRetryDelayMs } from './backoff';
+
+export type LiveChannel = {
+  /** Opens a new socket in place of the current one, and reconnects until `disconnect`. */
+  connect: () => void;
+  disconnect: () => void;
+  subscribe: (listener: (message: LiveServerMessage) => void) => () => void;
+};
+
+export function createLiveChannel(apiUrl: string, token: string): LiveChannel {
+  const listeners = new Set<(message: LiveServerMessage) => void>();
+  let activeSocket: WebSocket | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function closeSocket(): void {
+    clearTimeout(retryTimer);
+    if (!activeSocket) return;
+    activeSocket.onmessage = null;
+    activeSocket.onclose = null;
+    activeSocket.close();
+    activeSocket = null;
+  }
+
+  function openSocket(): void {
+    if (activeSocket?.readyState === WebSocket.CONNECTING) return;
+    closeSocket();
+    const socket = new WebSocket(apiUrl.replace(/^http/, 'ws') + LIVE_CHANNEL_PATH);
+    activeSocket = socket;
+    socket.onopen = () =>
+      socket.send(JSON.stringify({ type: 'auth', token } satisfies LiveClientMessage));
+    socket.onmessage = (event) => {
+      failureCount = 0;
+      const message = JSON.parse(String(event.data)) as LiveServerMessage;
+      for (const listener of listeners) listener(message);
+    };
+    socket.onclose = () => {
+      retryTimer = setTimeout(openSocket, getRetryDelayMs(++failureCount));
+    };
+  }
+
+  return {
+    connect: openSocket,
+    disconnect: closeSocket,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { createContext, useContext, type ComponentType } from 'react';
+import type { AccountManagerOptions } from '../store/accountManager';
+
+/** Everything that an entry point supplies. A capability that the platform lacks is `null`. */
+export type Services = AccountManagerOptions & {
+  /** Components that the entry point adds to the end of a screen. */
+  slots: { SignInFooter?: ComponentType; MoreFooter?: ComponentType };
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext value');
+  return services;
+}

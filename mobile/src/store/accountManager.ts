@@ -1,0 +1,150 @@
+import type { SignInResponse } from '@nowlane/core';
+import { revokeToken } from '../api/auth';
+import { openAccount, type Account, type AccountOptions, type Credentials } from './account';
+import {
+  eraseAccountData,
+  repairAccountData,
+  type Retention,
+} from './persistence/storageMaintenance';
+
+export type CredentialStore = {
+  readCredentials: () => Promise<Credentials | null>;
+  writeCredentials: (credentials: Credentials | null) => Promise<void>;
+};
+
+/** Exclusive access to storage where several instances of the app can run, such as browser tabs. */
+export type StorageLock = {
+  /** Resolves with whether the lock is now held. `onLost` runs when another instance steals it. */
+  acquireLock: (options: { steal: boolean; onLost: () => void }) => Promise<boolean>;
+};
+
+export type AccountManagerOptions = Pick<AccountOptions, 'apiUrl' | 'storage' | 'environment'> & {
+  credentialStore: CredentialStore;
+  storageLock: StorageLock | null;
+};
+
+export type SessionState =
+  | { status: 'loading' | 'storageLocked' | 'storageUnreadable' }
+  | { status: 'signedOut'; isExpired: boolean }
+  | { status: 'signedIn'; account: Account };
+
+/** Runs when an account opens. The returned function runs when it closes, such as at sign-out. */
+export type AccountEffect = (account: Account) => () => void;
+
+/** Owns the session. Transitions run one at a time, in call order. */
+export class AccountManager {
+  private state: SessionState = { status: 'loading' };
+  private lastTransition: Promise<unknown> = Promise.resolve();
+  private cleanups: (() => void)[] = [];
+  private readonly effects: AccountEffect[] = [];
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly options: AccountManagerOptions) {}
+
+  readonly getState = (): SessionState => this.state;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Must be called before `restoreSession` completes. */
+  addAccountEffect(effect: AccountEffect): void {
+    this.effects.push(effect);
+  }
+
+  /** Waits for transitions in progress. Background tasks start with this. */
+  async waitForAccount(): Promise<Account | null> {
+    await this.lastTransition;
+    return this.getAccount();
+  }
+
+  restoreSession({ stealLock = false } = {}): Promise<void> {
+    return this.enqueueTransition(async () => {
+      const hasLock = await this.options.storageLock?.acquireLock({
+        steal: stealLock,
+        onLost: () =>
+          void this.enqueueTransition(() => this.closeAccount({ status: 'storageLocked' })),
+      });
+      if (hasLock === false) this.setState({ status: 'storageLocked' });
+      else await this.loadAccount();
+    });
+  }
+
+  /** Reads storage again after `storageUnreadable`, optionally after `repairAccountData`. */
+  reloadAccount({ repair }: { repair: boolean }): Promise<void> {
+    return this.enqueueTransition(() => this.loadAccount(repair));
+  }
+
+  signIn({ token, user }: SignInResponse): Promise<void> {
+    return this.enqueueTransition(async () => {
+      await this.options.credentialStore.writeCredentials({ token, userId: user.id });
+      await this.loadAccount();
+    });
+  }
+
+  /** Works offline: a token that cannot be revoked is still removed from the device. */
+  signOut(retention: Retention): Promise<void> {
+    return this.enqueueTransition(async () => {
+      const account = this.getAccount();
+      if (!account) return;
+      await this.endSession(account, false);
+      revokeToken(account.http).catch(() => undefined);
+      await eraseAccountData(this.options.storage, account.userId, retention);
+    });
+  }
+
+  private getAccount(): Account | null {
+    return this.state.status === 'signedIn' ? this.state.account : null;
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    for (const listener of this.listeners) listener();
+  }
+
+  private enqueueTransition(runTransition: () => Promise<void>): Promise<void> {
+    const transition = this.lastTransition.then(runTransition);
+    this.lastTransition = transition.catch(() => undefined);
+    return transition;
+  }
+
+  private async loadAccount(shouldRepair = false): Promise<void> {
+    if (this.getAccount()) await this.closeAccount({ status: 'loading' });
+    let account: Account;
+    try {
+      const credentials = await this.options.credentialStore.readCredentials();
+      if (!credentials) return this.setState({ status: 'signedOut', isExpired: false });
+      if (shouldRepair) await repairAccountData(this.options.storage, credentials.userId);
+      account = await openAccount({
+        ...this.options,
+        credentials,
+        onUnauthorized: () => this.expireSession(account),
+      });
+    } catch {
+      return this.setState({ status: 'storageUnreadable' });
+    }
+    this.setState({ status: 'signedIn', account });
+    this.cleanups = this.effects.map((runEffect) => runEffect(account));
+  }
+
+  /** Erases nothing: after a database restore, this device may hold the only copy of some rows. */
+  private expireSession(account: Account): void {
+    void this.enqueueTransition(async () => {
+      if (account === this.getAccount()) await this.endSession(account, true);
+    });
+  }
+
+  private async endSession(account: Account, isExpired: boolean): Promise<void> {
+    await account.flushStore();
+    await this.options.credentialStore.writeCredentials(null);
+    await this.closeAccount({ status: 'signedOut', isExpired });
+  }
+
+  private async closeAccount(nextState: SessionState): Promise<void> {
+    const account = this.getAccount();
+    for (const runCleanup of this.cleanups.splice(0)) runCleanup();
+    this.setState(nextState);
+    await account?.closeAccount();
+  }
+}
