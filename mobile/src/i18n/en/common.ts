@@ -1,0 +1,36 @@
+export const common = {
+  appName: 'Nowlane',
+
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  edit: 'Edit',
+  moreActions: 'More actions',
+  none: 'None',
+  off: 'Off',
+  retry: 'Try again',
+  save: 'Save',
+  search: 'Search',
+  undo: 'Undo',
+
+  clearSearch: 'Clear search',
+  hideMessage: 'Hide message',
+  removeItem: 'Remove {{label}}',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
+
+  loading: 'Loading',
+  errorTitle: 'Something went wrong',
+  crashMessage: 'This screen could not be shown. Your tasks are safe.',
+
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  taskCount_one: '{{count}} task',
+  taskCount_other: '{{count}} tasks',
+} as const;

@@ -1,0 +1,5 @@
+export { useTranslation } from 'react-i18next';
+export * from './deviceFormatter';
+export * from './formatter';
+export * from './FormatterProvider';
+export * from './i18n';

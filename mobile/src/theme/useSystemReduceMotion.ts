@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Subscribes to the system setting. Components read `useTheme().reduceMotion` instead. */
+export function useSystemReduceMotion(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isInitiallyEnabled) => {
+      if (isInitiallyEnabled) setIsEnabled(true);
+    });
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+
+  return isEnabled;
+}
