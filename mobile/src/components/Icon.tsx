@@ -1,0 +1,19 @@
+import Feather from '@expo/vector-icons/Feather';
+import type { ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+import { useTheme, type ColorToken } from '../theme';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+type IconProps = {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+  style?: StyleProp<TextStyle>;
+};
+
+/** Decorative: the enclosing control carries the accessible name. */
+export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Feather aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+}

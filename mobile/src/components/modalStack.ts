@@ -1,0 +1,87 @@
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import { Platform } from 'react-native';
+
+/** The ids of a modal's enclosing modals, followed by its own id. */
+type ModalPath = readonly string[];
+
+export const ModalPathContext = createContext<ModalPath>([]);
+
+const openPaths: ModalPath[] = [];
+const listeners = new Set<() => void>();
+/** Modals that iOS is presenting, or whose dismissal started less than a frame ago. */
+const presentedModals = new Set<{ id: string }>();
+
+function subscribeToStack(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function notifyListeners(): void {
+  listeners.forEach((listener) => listener());
+}
+
+function registerModal(id: string, path: ModalPath): () => void {
+  // Effects run child first, so a nested modal that mounts with its parent is already registered.
+  const childIndex = openPaths.findIndex((openPath) => openPath.includes(id));
+  openPaths.splice(childIndex === -1 ? openPaths.length : childIndex, 0, path);
+  notifyListeners();
+  return () => {
+    openPaths.splice(openPaths.indexOf(path), 1);
+    notifyListeners();
+  };
+}
+
+function registerPresentation(id: string): () => void {
+  const modal = { id };
+  presentedModals.add(modal);
+  return () => {
+    requestAnimationFrame(() => {
+      presentedModals.delete(modal);
+      notifyListeners();
+    });
+  };
+}
+
+/**
+ * An iOS view controller presents one modal at a time and ignores further requests. Only the top
+ * modal and its ancestors are presented there, and only after every other modal is dismissed.
+ */
+function canPresentModal(id: string): boolean {
+  if (Platform.OS !== 'ios') return true;
+  const topPath = openPaths.at(-1) ?? [];
+  const presentedIds = [...presentedModals].map((modal) => modal.id);
+  return (
+    topPath.includes(id) &&
+    (presentedIds.includes(id) ||
+      presentedIds.every((presentedId) => topPath.includes(presentedId)))
+  );
+}
+
+/** Keeps the calling component on the modal stack while it is mounted. */
+export function useModalLayer(): { path: ModalPath; isTop: boolean; isPresented: boolean } {
+  const id = useId();
+  const parentPath = useContext(ModalPathContext);
+  const path = useMemo(() => [...parentPath, id], [parentPath, id]);
+  const isTop = useSyncExternalStore(subscribeToStack, () => openPaths.at(-1) === path);
+  const isPresented = useSyncExternalStore(subscribeToStack, () => canPresentModal(id));
+
+  useLayoutEffect(() => registerModal(id, path), [id, path]);
+  useLayoutEffect(
+    () => (isPresented && Platform.OS === 'ios' ? registerPresentation(id) : undefined),
+    [id, isPresented],
+  );
+
+  return { path, isTop, isPresented };
+}
+
+/** Returns whether any sheet or dialog is open. */
+export function useHasOpenModal(): boolean {
+  return useSyncExternalStore(subscribeToStack, () => openPaths.length > 0);
+}
