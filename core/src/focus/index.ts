@@ -1,1 +1,5 @@
+export * from './focusCycle';
+export * from './sessionActions';
+export * from './sessionQueries';
 export * from './sessionTime';
+export * from './timerState';

@@ -1,1 +1,2 @@
 export * from './relativeFireAt';
+export * from './reminderChanges';

@@ -1,5 +1,7 @@
 export * from './accountContext';
 export * from './applyChanges';
+export * from './composeActions';
+export * from './dateIndex';
 export * from './invertChanges';
 export * from './ordering';
 export * from './prepareChanges';

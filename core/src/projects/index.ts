@@ -1,0 +1,2 @@
+export * from './projectActions';
+export * from './projectQueries';

@@ -1,0 +1,13 @@
+// An action on a missing or deleted row returns no change, so a stale id is harmless.
+export * from './accountTime';
+export * from './createTask';
+export * from './dateQueries';
+export * from './editTask';
+export { getOccurrenceFireAt } from './nextInstance';
+export * from './subtaskActions';
+export * from './taskOccurrences';
+export * from './taskOrder';
+export * from './taskProperties';
+export * from './taskQueries';
+export * from './taskSchedule';
+export * from './taskStatus';
