@@ -20,10 +20,15 @@ export type PullResponse = {
   removals: RowKey[];
   cursor: string;
   hasMore: boolean;
+  /** The number of rows and removals after this page; present when `hasMore` is true. */
+  remainingCount?: number;
   serverTime: Instant;
 };
 
 export const LIVE_CHANNEL_PATH = '/live';
+
+/** WebSocket close code for a missing, unknown or revoked token. */
+export const LIVE_UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** The first and only message that a client sends on the live channel. */
 export type LiveClientMessage = { type: 'auth'; token: string };

@@ -1,0 +1,114 @@
+import { hasProAccess } from '../entitlement';
+import { getSuccessorId, type CreateChange, type EntityName, type Task } from '../model';
+import { instantiateRow } from '../rows';
+import { formatTimestamp, mergeFields, winsMerge } from './fieldMerge';
+import {
+  assertWritableParent,
+  markInstanceEdited,
+  requireVisibleRow,
+  type CreateOutcome,
+  type MutationContext,
+} from './mutationContext';
+import { copyMemberReminders } from './reminderRules';
+import { ServiceError } from './serviceError';
+import { canSeeRow, getParentKey } from './visibility';
+
+const SERVER_CREATED_ENTITIES: readonly EntityName[] = ['user', 'settings', 'notification'];
+
+/** Returns the task, visible to the user, whose next instance `change` creates. */
+function findPredecessor(
+  { draft, stamp }: MutationContext,
+  change: CreateChange<'task'>,
+): Task | undefined {
+  const id = change.fields.predecessorId;
+  if (!id || getSuccessorId(id) !== change.id) return undefined;
+  return canSeeRow(draft, stamp.userId, { entity: 'task', id })
+    ? draft.getRow('task', id)
+    : undefined;
+}
+
+function requiresPlan({ draft }: MutationContext, change: CreateChange): boolean {
+  if (change.entity === 'template') return true;
+  if (change.entity !== 'reminder' || change.fields.type !== 'location') return false;
+  const predecessorId = draft.getRow('task', change.fields.taskId)?.predecessorId;
+  if (!predecessorId) return true;
+  return !draft
+    .listRelated('remindersOfTask', predecessorId)
+    .some(({ id, type }) => type === 'location' && getSuccessorId(id) === change.id);
+}
+
+function assertInsertable(context: MutationContext, change: CreateChange): void {
+  if (SERVER_CREATED_ENTITIES.includes(change.entity)) {
+    throw new ServiceError('FORBIDDEN', `Only the server creates a ${change.entity} row`);
+  }
+  if (!requiresPlan(context, change)) return;
+  const quota = context.draft.snapshot.getQuota(context.stamp.userId);
+  if (!quota || !hasProAccess(quota, context.planCheckAt)) {
+    const feature = change.entity === 'template' ? 'customTemplates' : 'locationReminders';
+    throw new ServiceError('PLAN_REQUIRED', `The feature ${feature} requires an active plan`, {
+      details: { feature },
+    });
+  }
+}
+
+/** Replaces all values. Only `deleted` takes the timestamp, so any edit beats a create. */
+function writeCreatedRow(context: MutationContext, change: CreateChange): void {
+  const { draft, stamp } = context;
+  const timestamps = draft.getStored(change.entity, change.id)?.merge.timestamps;
+  draft.putStored(change.entity, {
+    row: instantiateRow(change, stamp),
+    merge: { timestamps: { ...timestamps, deleted: formatTimestamp(stamp) } },
+  });
+  assertWritableParent(context, change.entity, change.fields);
+}
+
+function mergeCreate(
+  context: MutationContext,
+  change: CreateChange,
+  { isSuccessor = false, isParentRevived = false },
+): CreateOutcome {
+  const { draft, stamp } = context;
+  const stored = draft.getStored(change.entity, change.id);
+  if (!stored) {
+    assertInsertable(context, change);
+    writeCreatedRow(context, change);
+    return 'inserted';
+  }
+  if (change.entity === 'recurrence') return 'existing';
+  if (!isSuccessor) requireVisibleRow(context, change);
+
+  // The children of a revived task were hidden by its tombstone, so their values are stale too.
+  if (stored.row.deleted || isParentRevived) {
+    if (!winsMerge(stored, 'deleted', stamp)) return 'skipped';
+    writeCreatedRow(context, change);
+    return 'revived';
+  }
+  if (!canSeeRow(draft, stamp.userId, change)) return 'skipped';
+  draft.putStored(change.entity, mergeFields(change.entity, stored, { deleted: false }, stamp));
+  return 'existing';
+}
+
+function isWritten(outcome: CreateOutcome): boolean {
+  return outcome === 'inserted' || outcome === 'revived';
+}
+
+function applyTaskCreate(context: MutationContext, change: CreateChange<'task'>): void {
+  const predecessor = findPredecessor(context, change);
+  const fields = { ...change.fields, projectId: (predecessor ?? change.fields).projectId };
+  const outcome = mergeCreate(context, { ...change, fields }, { isSuccessor: !!predecessor });
+  context.taskOutcomes.set(change.id, outcome);
+  if (predecessor && isWritten(outcome)) copyMemberReminders(context.draft, predecessor);
+}
+
+export function applyCreate(context: MutationContext, change: CreateChange): void {
+  if (change.entity === 'task') return applyTaskCreate(context, change);
+
+  const parentKey = getParentKey(change.entity, change.fields);
+  const parentOutcome = parentKey && context.taskOutcomes.get(parentKey.id);
+  if (parentOutcome === 'skipped') return;
+  const outcome = mergeCreate(context, change, { isParentRevived: parentOutcome === 'revived' });
+  const row = context.draft.getRow(change.entity, change.id);
+  if (row && !parentOutcome && isWritten(outcome)) {
+    markInstanceEdited(context.draft, change.entity, row);
+  }
+}

@@ -1,0 +1,92 @@
+import type { Row, UpdateChange } from '../model';
+import { hashNotes } from '../rows';
+import { mergeFields, winsMerge } from './fieldMerge';
+import {
+  assertNotDeleted,
+  assertWritableParent,
+  markInstanceEdited,
+  requireVisibleRow,
+  type MutationContext,
+} from './mutationContext';
+import { addNotification } from './serverWrites';
+import { ServiceError } from './serviceError';
+import type { StoredRow } from './storedRows';
+import { canSeeRow, getParentKey } from './visibility';
+
+/** Typed text, which would be lost without a message if it were accepted under a tombstone. */
+const TEXT_FIELD_NAMES = ['title', 'notes', 'name', 'items'];
+
+/** Keeps the text that loses a notes conflict, and returns `task` with the winning author. */
+function resolveNotes(
+  { draft, stamp }: MutationContext,
+  task: StoredRow<'task'>,
+  { fields: { notes }, notesBaseHash }: UpdateChange<'task'>,
+): StoredRow<'task'> {
+  const { row, merge } = task;
+  if (notes === undefined || notes === row.notes) return task;
+
+  function keepText(userId: string, body: string): void {
+    if (body === '') return;
+    addNotification(draft, {
+      userId,
+      kind: 'notesConflict',
+      title: row.title,
+      body,
+      taskId: row.id,
+    });
+  }
+
+  if (!winsMerge(task, 'notes', stamp)) {
+    keepText(stamp.userId, notes);
+    return task;
+  }
+  if (notesBaseHash !== hashNotes(row.notes)) {
+    // An author who has left the project must not learn the title, so the writer gets the text.
+    const authorId = merge.notesAuthorId ?? row.creatorId;
+    const isMember = authorId && canSeeRow(draft, authorId, { entity: 'task', id: row.id });
+    keepText(isMember ? authorId : stamp.userId, row.notes);
+  }
+  return { row, merge: { ...merge, notesAuthorId: stamp.userId } };
+}
+
+/** The server alone sets `sent` on a time reminder. */
+function getClientFields(row: Row, change: UpdateChange): object {
+  if (change.entity !== 'reminder') return change.fields;
+  const { sent, ...otherFields } = change.fields;
+  const type = change.fields.type ?? (row as Row<'reminder'>).type;
+  return type === 'time' ? otherFields : change.fields;
+}
+
+function isUneditedAndVisible({ draft, stamp }: MutationContext, change: UpdateChange): boolean {
+  const isEdited = draft.getStored(change.entity, change.id)?.merge.isEdited;
+  return !isEdited && canSeeRow(draft, stamp.userId, change);
+}
+
+export function applyUpdate(context: MutationContext, change: UpdateChange): void {
+  const { draft, stamp, taskOutcomes } = context;
+  const { entity, id, fields } = change;
+  if (entity === 'recurrence') {
+    throw new ServiceError('VALIDATION_FAILED', `recurrence ${id} is immutable`);
+  }
+  if (change.ifUnedited && !isUneditedAndVisible(context, change)) return;
+
+  let stored = requireVisibleRow(context, change);
+  if (entity === 'project' && (stored.row as Row<'project'>).ownerId !== stamp.userId) {
+    throw new ServiceError('FORBIDDEN', `Only the owner can change project ${id}`);
+  }
+  const parentId = getParentKey(entity, stored.row)?.id;
+  if (getParentKey(entity, fields)?.id !== parentId) assertWritableParent(context, entity, fields);
+
+  if (change.entity === 'task') stored = resolveNotes(context, stored as StoredRow<'task'>, change);
+  const merged = mergeFields(entity, stored, getClientFields(stored.row, change), stamp);
+  if (merged !== stored) draft.putStored(entity, merged);
+
+  const isDeletion = 'deleted' in fields && fields.deleted;
+  if (!isDeletion && TEXT_FIELD_NAMES.some((name) => name in fields)) {
+    assertNotDeleted(context, change);
+  }
+
+  const isContentEdit = entity !== 'task' || Object.keys(fields).some((name) => name !== 'deleted');
+  const isPartOfCreate = taskOutcomes.has(entity === 'task' ? id : (parentId ?? id));
+  if (isContentEdit && !isPartOfCreate) markInstanceEdited(draft, entity, merged.row);
+}
