@@ -1,0 +1,55 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+const countSchema = z.coerce.number().int().min(1);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' }),
+  DATABASE_POOL_SIZE: countSchema.default(10),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  /** The number of reverse proxies in front of the server. */
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  /** Comma-separated origins of web builds that are served elsewhere, or `*`. */
+  CORS_ORIGINS: z
+    .string()
+    .transform((text) => text.split(',').map((origin) => origin.trim()))
+    .default([]),
+  /** The app's web build. Without it the server is an API only. */
+  WEB_DIRECTORY: z
+    .string()
+    .transform((path) => resolve(path))
+    .optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** Sign-in codes per e-mail address in 15 minutes. */
+  RATE_LIMIT_CODES_PER_ADDRESS: countSchema.default(5),
+  /** Sign-in requests per IP address in 15 minutes. */
+  RATE_LIMIT_SIGN_IN_PER_IP: countSchema.default(100),
+  /** Authenticated requests per session and instance in one minute. */
+  RATE_LIMIT_REQUESTS_PER_SESSION: countSchema.default(1_200),
+});
+
+export type Config = z.output<typeof environmentSchema>;
+export type Environment = Record<string, string | undefined>;
+
+function parseEnvironment<S extends z.ZodType>(schema: S, environment: Environment): z.output<S> {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in variables ? `${name} is invalid (${message})` : `${name} is not set`;
+  });
+  throw new Error(`Invalid environment: ${problems.join('; ')}`);
+}
+
+/** Throws a one-line error that names each missing or invalid variable. Empty counts as missing. */
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(environmentSchema, environment);
+}
+
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}

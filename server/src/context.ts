@@ -1,0 +1,34 @@
+import type { Instant, Notification, RowWrite } from '@nowlane/core';
+import type { Router } from 'express';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from './config/environment';
+import type { LiveRelay } from './live/liveRelay';
+import type { CodeHasher } from './services/codeHasher';
+import type { Mailer } from './services/mailer';
+
+export type CommitEvent = { writes: RowWrite[]; newNotifications: Notification[] };
+
+/** Runs after a write has committed, on the instance that made it. A failure is only logged. */
+export type CommitListener = (event: CommitEvent) => void | Promise<void>;
+
+/** What an entry point may pass to `startServer`. External providers belong here. */
+export type ServerDependencies = {
+  logger?: Logger;
+  mailer?: Mailer;
+  getNow?: () => Instant;
+  /** Mounted at the root, after the JSON body parser and before the API. */
+  createExtraRouter?: (context: ServerContext) => Router;
+};
+
+/** The first argument of every service function. */
+export type ServerContext = ServerDependencies & {
+  config: Config;
+  logger: Logger;
+  mailer: Mailer;
+  getNow: () => Instant;
+  pool: pg.Pool;
+  codeHasher: CodeHasher;
+  liveRelay: LiveRelay;
+  commitListeners: Set<CommitListener>;
+};

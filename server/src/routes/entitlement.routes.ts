@@ -1,0 +1,7 @@
+import { Router } from 'express';
+import type { ServerContext } from '../context';
+import { handleGetEntitlement } from '../controllers/entitlement.controller';
+
+export function createEntitlementRouter(context: ServerContext): Router {
+  return Router().get('/', handleGetEntitlement(context));
+}

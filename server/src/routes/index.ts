@@ -1,0 +1,23 @@
+import { Router } from 'express';
+import type { ServerContext } from '../context';
+import { handleGetHealth } from '../controllers/health.controller';
+import { createSessionGuard } from '../middleware/authentication';
+import { createAuthRouter } from './auth.routes';
+import { createEntitlementRouter } from './entitlement.routes';
+import { createSyncRouter } from './sync.routes';
+import { createWebRouter } from './web.routes';
+
+export function createRootRouter(context: ServerContext): Router {
+  const requireSession = createSessionGuard(context);
+  const router = Router();
+
+  router.get('/health', handleGetHealth(context));
+  if (context.createExtraRouter) router.use(context.createExtraRouter(context));
+  // Before the API, because a screen of the app can have the same path as a resource.
+  if (context.config.WEB_DIRECTORY) router.use(createWebRouter(context.config.WEB_DIRECTORY));
+
+  router.use('/sync', requireSession, createSyncRouter(context));
+  router.use('/auth', createAuthRouter(context, requireSession));
+  router.use('/entitlement', requireSession, createEntitlementRouter(context));
+  return router;
+}

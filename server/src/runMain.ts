@@ -1,0 +1,7 @@
+/** Runs an entry point; a failure prints one line and sets the exit code. */
+export function runMain(main: () => Promise<void>): void {
+  main().catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  });
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { addAccountRows, type AccountProfile, type User } from '@nowlane/core';
+import type { ServerContext } from '../context';
+import { saveEntitlement } from '../repositories/entitlement.repository';
+import { findUserByEmail } from '../repositories/rows.repository';
+import { insertSyncCounter } from '../repositories/syncIndex.repository';
+import { runWrite } from './write.service';
+
+/** `profile.email` must be normalized by `emailSchema` and proven to belong to the caller. */
+export function findOrCreateAccount(
+  context: ServerContext,
+  profile: AccountProfile,
+): Promise<User> {
+  return runWrite(context, { actorId: null }, async ({ database, editRows }) => {
+    const existingUser = await findUserByEmail(database, profile.email);
+    if (existingUser) return existingUser;
+
+    const userId = randomUUID();
+    await editRows((draft) => addAccountRows(draft, userId, profile));
+    const user = await findUserByEmail(database, profile.email);
+    if (!user) throw new Error(`User ${userId} was not inserted`);
+    await insertSyncCounter(database, userId);
+    await saveEntitlement(database, {
+      userId,
+      plan: 'trial',
+      activeUntil: user.trialEndsAt,
+      source: 'trial',
+    });
+    return user;
+  });
+}

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import {
+  planWrite,
+  type Notification,
+  type RowKey,
+  type WriteDraft,
+  type WriteOrigin,
+  type WritePlan,
+} from '@nowlane/core';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/statement';
+import { isWriteConflict, runTransaction } from '../database/transaction';
+import { lockOwners } from '../repositories/locks.repository';
+import { createRowSource, saveWrites } from '../repositories/rows.repository';
+import { saveIndexUpdates } from '../repositories/syncIndex.repository';
+
+const MAX_ATTEMPT_COUNT = 8;
+
+export type WriteOptions = {
+  /** The user whose action causes the write; `null` for a job. */
+  actorId: string | null;
+  /**
+   * Rows that the write will read. They are loaded together, after their projects and users are
+   * locked. An incomplete list costs a retry and never affects the result.
+   */
+  keys?: readonly RowKey[];
+  /** The id of the client's mutation. */
+  writeId?: string;
+  /** A session that needs no live hint, because it pulls after its own push. */
+  sourceSessionId?: string;
+};
+
+export type WriteTransaction = {
+  /** For tables that are not synced. */
+  database: Database;
+  origin: WriteOrigin;
+  /** Runs the pure function `edit` and the rules that span rows, and saves the result. */
+  editRows: (edit: (draft: WriteDraft) => void) => Promise<void>;
+};
+
+class MissingLocksError extends Error {
+  readonly keys: RowKey[];
+
+  constructor(keys: RowKey[]) {
+    super(`The write depends on ${keys.length} rows that it did not lock`);
+    this.keys = keys;
+  }
+}
+
+async function attemptWrite<T>(
+  database: Database,
+  origin: WriteOrigin,
+  keys: readonly RowKey[],
+  work: (transaction: WriteTransaction) => Promise<T>,
+): Promise<{ result: T; plans: WritePlan[] }> {
+  const lockedKeys = await lockOwners(database, keys, origin.actorId);
+  const locks = new Set(lockedKeys.map(({ entity, id }) => entity + id));
+  const plans: WritePlan[] = [];
+
+  async function editRows(edit: (draft: WriteDraft) => void): Promise<void> {
+    const plan = await planWrite(createRowSource(database), origin, edit, keys);
+    const missingKeys = plan.requiredLocks.filter(({ entity, id }) => !locks.has(entity + id));
+    if (missingKeys.length > 0) throw new MissingLocksError(missingKeys);
+    await saveWrites(database, plan.writes);
+    // No other transaction can see an inserted row, which is equivalent to a lock.
+    for (const { entity, id, before } of plan.writes) if (!before) locks.add(entity + id);
+    plans.push(plan);
+  }
+
+  const result = await work({ database, origin, editRows });
+  await saveIndexUpdates(
+    database,
+    plans.flatMap((plan) => plan.indexUpdates),
+  );
+  return { result, plans };
+}
+
+function publishCommit(context: ServerContext, plans: WritePlan[], exceptSessionId?: string): void {
+  const userIds = plans.flatMap((plan) => plan.indexUpdates.map(({ userId }) => userId));
+  for (const userId of new Set(userIds)) {
+    context.liveRelay.publish({ type: 'send', userId, exceptSessionId, message: { type: 'pull' } });
+  }
+
+  const writes = plans.flatMap((plan) => plan.writes);
+  const newNotifications = writes.flatMap(({ entity, before, after }) =>
+    entity === 'notification' && after && !before ? [after.row as Notification] : [],
+  );
+  for (const listener of context.commitListeners) {
+    Promise.resolve({ writes, newNotifications })
+      .then(listener)
+      .catch((error: unknown) => context.logger.error({ err: error }, 'Commit listener failed'));
+  }
+}
+
+/**
+ * The only way to change synced rows. Runs `work` in a transaction that keeps the lock order
+ * (projects, users, version counters), updates the sync index, and sends live hints after commit.
+ * `work` runs again after a conflict, so it must have no effect outside the transaction.
+ */
+export async function runWrite<T>(
+  context: ServerContext,
+  { actorId, keys = [], writeId = randomUUID(), sourceSessionId }: WriteOptions,
+  work: (transaction: WriteTransaction) => Promise<T>,
+): Promise<T> {
+  let lockKeys = keys;
+  for (let attemptCount = 1; ; attemptCount++) {
+    const origin = { id: writeId, actorId, now: context.getNow() };
+    try {
+      const { result, plans } = await runTransaction(context.pool, 'write', (database) =>
+        attemptWrite(database, origin, lockKeys, work),
+      );
+      publishCommit(context, plans, sourceSessionId);
+      return result;
+    } catch (error) {
+      if (attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      if (error instanceof MissingLocksError) lockKeys = [...lockKeys, ...error.keys];
+      else if (!isWriteConflict(error)) throw error;
+    }
+  }
+}

@@ -1,0 +1,94 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { createApp } from './app';
+import type { Config } from './config/environment';
+import { createLogger } from './config/logger';
+import type { ServerContext, ServerDependencies } from './context';
+import { migrateDatabase } from './database/migrate';
+import { createPool } from './database/pool';
+import { JOBS } from './jobs';
+import { startJobs } from './jobs/scheduler';
+import { attachLiveChannel } from './live/liveChannel';
+import { LiveRelay } from './live/liveRelay';
+import { createCodeHasher } from './services/codeHasher';
+import { createSmtpMailer } from './services/mailer';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+/** Longer than the 60 s of common proxies, so the proxy closes an idle connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export type RunningServer = {
+  url: string;
+  context: ServerContext;
+  /** Lets requests and jobs in progress finish, then releases every resource. */
+  close: () => Promise<void>;
+};
+
+export function createContext(
+  config: Config,
+  dependencies: ServerDependencies = {},
+): ServerContext {
+  const logger = dependencies.logger ?? createLogger(config.LOG_LEVEL);
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  return {
+    ...dependencies,
+    config,
+    logger,
+    pool,
+    mailer: dependencies.mailer ?? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    getNow: dependencies.getNow ?? (() => new Date().toISOString()),
+    codeHasher: createCodeHasher(),
+    liveRelay: new LiveRelay(config.DATABASE_URL, pool, logger),
+    commitListeners: new Set(),
+  };
+}
+
+export async function closeContext(context: ServerContext): Promise<void> {
+  await context.liveRelay.close();
+  await Promise.all([context.pool.end(), context.codeHasher.close()]);
+}
+
+async function drainRequests(server: Server): Promise<void> {
+  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(server.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
+}
+
+async function serveContext(context: ServerContext): Promise<RunningServer> {
+  const { HOST, PORT } = context.config;
+  await context.liveRelay.connect();
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
+  const closeLiveChannel = attachLiveChannel(context, server);
+  await once(server.listen(PORT, HOST), 'listening');
+  const stopJobs = startJobs(context, JOBS);
+
+  async function shutDown(): Promise<void> {
+    closeLiveChannel();
+    await Promise.all([drainRequests(server), stopJobs()]);
+    await closeContext(context);
+  }
+
+  let shutdown: Promise<void> | undefined;
+  const { port } = server.address() as AddressInfo;
+  const url = `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${port}`;
+  return { url, context, close: () => (shutdown ??= shutDown()) };
+}
+
+/** Migrates the database, listens, attaches the live channel and starts the jobs. */
+export async function startServer(
+  config: Config,
+  dependencies: ServerDependencies = {},
+): Promise<RunningServer> {
+  const context = createContext(config, dependencies);
+  try {
+    await migrateDatabase(config.DATABASE_URL, context.logger);
+    return await serveContext(context);
+  } catch (error) {
+    await closeContext(context);
+    throw error;
+  }
+}

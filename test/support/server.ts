@@ -1,0 +1,35 @@
+import {
+  parseConfig,
+  startServer,
+  type Environment,
+  type RunningServer,
+  type ServerDependencies,
+} from '@nowlane/server';
+
+const UNLIMITED_COUNT = '1000000000';
+
+export const UNLIMITED_RATE_ENVIRONMENT: Environment = {
+  RATE_LIMIT_CODES_PER_ADDRESS: UNLIMITED_COUNT,
+  RATE_LIMIT_SIGN_IN_PER_IP: UNLIMITED_COUNT,
+  RATE_LIMIT_REQUESTS_PER_SESSION: UNLIMITED_COUNT,
+};
+
+/** Starts a server on a free port. Mail is discarded unless `SMTP_URL` or `mailer` is given. */
+export function startTestServer(
+  databaseUrl: string,
+  environment: Environment = {},
+  dependencies: ServerDependencies = {},
+): Promise<RunningServer> {
+  const config = parseConfig({
+    DATABASE_URL: databaseUrl,
+    DATABASE_POOL_SIZE: '5',
+    PORT: '0',
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'Nowlane <hello@nowlane.test>',
+    LOG_LEVEL: 'error',
+    ...UNLIMITED_RATE_ENVIRONMENT,
+    ...environment,
+  });
+  const mailer = environment.SMTP_URL ? undefined : { sendMail: () => Promise.resolve() };
+  return startServer(config, { mailer, ...dependencies });
+}
