@@ -3,6 +3,7 @@ export * from './entitlement';
 export * from './focus';
 export * from './model';
 export * from './projects';
+export * from './quickAdd';
 export * from './recurrence';
 export * from './reminders';
 export * from './rows';

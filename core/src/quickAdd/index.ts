@@ -1,0 +1,6 @@
+export * from './caretMarker';
+export * from './parsePhrase';
+export * from './parseQuickAdd';
+export * from './pastedText';
+export { createSuppressedPhrase } from './suppression';
+export type * from './types';

@@ -1,0 +1,138 @@
+import { MINUTE_MS, toLocalDateTime, toMinuteOfDay } from '../../time';
+import { resolveTimeRange } from '../clockTime';
+import type { ParseContext } from '../grammar/context';
+import {
+  adjoinsSchedule,
+  endsClause,
+  followsBoundary,
+  followsSchedule,
+  introducesTask,
+  isNotCount,
+  isNotEndOfName,
+  isNotInsideName,
+  isNotModifier,
+  isNotQuantity,
+  isNotTopic,
+  isNotVerbObject,
+  precedesBoundary,
+  requireAny,
+} from '../grammar/guards';
+import { matchLongest, matchOptional, matchSequence, type Matcher } from '../grammar/matchers';
+import { definePhrase, type ClockTime, type PhraseValue } from '../grammar/phrase';
+import { MORNING } from '../vocabulary/calendar';
+import {
+  APPROXIMATION_WORDS,
+  AT_WORDS,
+  RANGE_WORDS,
+  TIME_PREPOSITIONS,
+} from '../vocabulary/keywords';
+import { ANY_TIME, COLON_TIME, MARKED_TIME, PLAIN_TIME } from './clockTimes';
+import { isOffsetFromNow } from './dates';
+import { ADVERBIAL_DAY_PART } from './dayParts';
+import { DURATION } from './durations';
+
+const OPTIONAL_DAY_PART = matchOptional(ADVERBIAL_DAY_PART);
+
+function matchTime(prepositions: string, clockTime: Matcher<ClockTime>): Matcher<PhraseValue> {
+  return matchSequence(
+    [prepositions, clockTime, 'sharp?', OPTIONAL_DAY_PART],
+    ([time, dayPart]) => ({ time, dayPart }),
+  );
+}
+
+function matchRange(start: Matcher<ClockTime>, end: Matcher<ClockTime>): Matcher<PhraseValue> {
+  return matchLongest(
+    matchSequence(['from|at|@?', start, RANGE_WORDS, end], (bounds) => resolveTimeRange(...bounds)),
+    matchSequence(['between', start, 'and|&|-|–', end], (bounds) => resolveTimeRange(...bounds)),
+  );
+}
+
+function addToNow([durationMin]: [number], { options }: ParseContext): PhraseValue {
+  const { date, time } = toLocalDateTime(
+    options.now.getTime() + durationMin * MINUTE_MS,
+    options.timeZone,
+  );
+  return {
+    due: { date, isAbsolute: true },
+    time: { minuteOfDay: toMinuteOfDay(time), isAmbiguous: false },
+  };
+}
+
+const TIME_FROM_NOW = matchLongest(
+  matchSequence(
+    ['in|within|due in', `${APPROXIMATION_WORDS}|the next?`, DURATION, 'time|from now?'],
+    addToNow,
+  ),
+  matchSequence([DURATION, 'from now'], addToNow),
+);
+
+const EVIDENT_TIME = matchLongest(MARKED_TIME, COLON_TIME);
+
+const isAdverbial = requireAny(endsClause, followsBoundary);
+
+/** The more meanings the words have, the more guards they need. The first rule wins a tie. */
+export const TIME_PHRASES = [
+  // at 5pm, by 17:30
+  definePhrase(
+    'time',
+    matchTime(`${AT_WORDS}|${TIME_PREPOSITIONS}`, EVIDENT_TIME),
+    isNotVerbObject,
+  ),
+  // for 5pm, from 5pm
+  definePhrase('time', matchTime('for|from', EVIDENT_TIME), endsClause),
+  // at 5
+  definePhrase('time', matchTime(AT_WORDS, ANY_TIME), isNotQuantity, isNotCount, isAdverbial),
+  // by 5
+  definePhrase('time', matchTime(TIME_PREPOSITIONS, ANY_TIME), isNotQuantity, endsClause),
+  // 2-3pm, 9:30 to 11
+  definePhrase('time', matchRange(ANY_TIME, MARKED_TIME), isNotTopic, isNotModifier),
+  definePhrase(
+    'time',
+    matchLongest(matchRange(EVIDENT_TIME, ANY_TIME), matchRange(ANY_TIME, COLON_TIME)),
+    isNotTopic,
+    isNotQuantity,
+    isAdverbial,
+  ),
+  // 5pm
+  definePhrase(
+    'time',
+    matchTime('~?', MARKED_TIME),
+    isNotTopic,
+    isNotModifier,
+    isNotInsideName,
+    isNotEndOfName,
+  ),
+  // 17:30
+  definePhrase(
+    'time',
+    matchTime('~?', COLON_TIME),
+    isNotTopic,
+    isNotModifier,
+    isNotQuantity,
+    isAdverbial,
+  ),
+  // 7 in the evening
+  definePhrase(
+    'time',
+    matchSequence([PLAIN_TIME, ADVERBIAL_DAY_PART], ([time, dayPart]) => ({ time, dayPart })),
+    isNotTopic,
+    isAdverbial,
+  ),
+  // Friday 9.30
+  definePhrase('time', matchTime('~?', ANY_TIME), followsSchedule, isNotTopic, precedesBoundary),
+  // Friday 9-11
+  definePhrase('time', matchRange(ANY_TIME, ANY_TIME), adjoinsSchedule, isNotTopic, endsClause),
+  // in 20 minutes
+  definePhrase('time', TIME_FROM_NOW, isOffsetFromNow, isNotEndOfName, isAdverbial),
+  // in the morning
+  definePhrase(
+    'time',
+    matchLongest(
+      matchSequence(['first thing?', ADVERBIAL_DAY_PART], ([dayPart]) => ({ dayPart })),
+      matchSequence(['first thing'], () => ({ dayPart: MORNING })),
+    ),
+    isNotModifier,
+    isNotEndOfName,
+    requireAny(endsClause, introducesTask),
+  ),
+];
