@@ -9,21 +9,61 @@ export type RowIndex<R> = {
   getKeys: (rows: Rows) => readonly string[];
 };
 
-type Group<R> = { rowsById: Map<string, R>; list: readonly R[] | null };
+type Comparator<R> = (a: R, b: R) => number;
+
+type Group<R> = {
+  rowsById: Map<string, R>;
+  /** The result of the previous read, or `null` if the next read must rebuild it. */
+  list: readonly R[] | null;
+  /** The edits that `list` does not include yet. */
+  edits: { previousRow?: R; nextRow?: R }[];
+};
 
 const NO_ROWS: readonly never[] = [];
+
+/** Past this number of edits between reads, a list is sorted again instead of patched. */
+const MAX_PATCHED_EDITS = 32;
+
+function setGroupRow<R>(group: Group<R>, id: string, nextRow?: R): void {
+  if (group.edits.length >= MAX_PATCHED_EDITS) group.list = null;
+  if (group.list) group.edits.push({ previousRow: group.rowsById.get(id), nextRow });
+  if (nextRow) group.rowsById.set(id, nextRow);
+  else group.rowsById.delete(id);
+}
+
+function findInsertionIndex<R>(list: readonly R[], row: R, compareRows: Comparator<R>): number {
+  let low = 0;
+  let high = list.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compareRows(list[middle] as R, row) <= 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function buildGroupList<R>(group: Group<R>, compareRows?: Comparator<R>): R[] {
+  if (!compareRows) return Array.from(group.rowsById.values());
+  if (!group.list) return Array.from(group.rowsById.values()).sort(compareRows);
+  const list = group.list.slice();
+  for (const { previousRow, nextRow } of group.edits) {
+    if (previousRow) list.splice(list.indexOf(previousRow), 1);
+    if (nextRow) list.splice(findInsertionIndex(list, nextRow, compareRows), 0, nextRow);
+  }
+  return list;
+}
 
 /**
  * Creates a secondary index, normally at module scope. Each read applies the difference from the
  * snapshot of the previous read, so its cost depends on the changed rows and not on the table size.
  *
  * @param getRowKeys A pure function of the row. An empty result leaves the row out.
- * @param compareRows Order within a key. Without it the order is unspecified.
+ * @param compareRows A total order within a key. Without it the order is unspecified.
  */
 export function createRowIndex<E extends EntityName>(
   entity: E,
   getRowKeys: (row: Row<E>) => readonly string[],
-  compareRows?: (a: Row<E>, b: Row<E>) => number,
+  compareRows?: Comparator<Row<E>>,
 ): RowIndex<Row<E>> {
   const groups = new Map<string, Group<Row<E>>>();
   let indexedTable: RowTable<Row<E>> = EMPTY_TABLE;
@@ -32,19 +72,17 @@ export function createRowIndex<E extends EntityName>(
   function putEntry(key: string, row: Row<E>): void {
     let group = groups.get(key);
     if (!group) {
-      group = { rowsById: new Map(), list: null };
+      group = { rowsById: new Map(), list: null, edits: [] };
       groups.set(key, group);
       sortedKeys = null;
     }
-    group.rowsById.set(row.id, row);
-    group.list = null;
+    setGroupRow(group, row.id, row);
   }
 
   function removeEntry(key: string, id: string): void {
     const group = groups.get(key);
     if (!group) return;
-    group.rowsById.delete(id);
-    group.list = null;
+    setGroupRow(group, id);
     if (group.rowsById.size === 0) {
       groups.delete(key);
       sortedKeys = null;
@@ -70,9 +108,9 @@ export function createRowIndex<E extends EntityName>(
     getRows(rows, key) {
       const group = getGroups(rows).get(key);
       if (!group) return NO_ROWS;
-      if (!group.list) {
-        const list = Array.from(group.rowsById.values());
-        group.list = compareRows ? list.sort(compareRows) : list;
+      if (!group.list || group.edits.length > 0) {
+        group.list = buildGroupList(group, compareRows);
+        group.edits = [];
       }
       return group.list;
     },

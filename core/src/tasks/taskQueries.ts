@@ -5,9 +5,10 @@ import {
   compareStrings,
   createRowIndex,
   getRow,
-  isTaskActive,
   isTaskVisible,
+  listProjects,
   type AccountContext,
+  type ProjectState,
   type Rows,
 } from '../rows';
 import { DAY_MS, toEpochMs } from '../time';
@@ -20,12 +21,15 @@ type TaskFilter = (rows: Rows, tasks: readonly Task[]) => readonly Task[];
 const SINGLE_KEY = 'all';
 
 /** Caches per index list, so a result keeps its identity until that list or a project changes. */
-function createProjectFilter(isIncluded: (rows: Rows, task: Task) => boolean): TaskFilter {
+function createProjectFilter(states: readonly ProjectState[]): TaskFilter {
   const cache = new WeakMap<readonly Task[], { projects: Rows['project']; result: Task[] }>();
   return (rows, tasks) => {
     const entry = cache.get(tasks);
     if (entry?.projects === rows.project) return entry.result;
-    const result = tasks.filter((task) => isIncluded(rows, task));
+    const projectIds = new Set(
+      states.flatMap((state) => listProjects(rows, state)).map(({ id }) => id),
+    );
+    const result = tasks.filter(({ projectId }) => projectIds.has(projectId));
     cache.set(tasks, { projects: rows.project, result });
     return result;
   };
@@ -35,8 +39,8 @@ function getProjectKey(projectId: string, state: CompletionState): string {
   return `${projectId} ${state}`;
 }
 
-const filterActiveTasks = createProjectFilter(isTaskActive);
-const filterVisibleTasks = createProjectFilter(isTaskVisible);
+const filterActiveTasks = createProjectFilter(['active']);
+const filterVisibleTasks = createProjectFilter(['active', 'archived']);
 
 const openTasks = createRowIndex(
   'task',
