@@ -3,7 +3,7 @@ import { buildDiff, getRow, getVisibleTask, type ActionContext } from '../rows';
 import { SECOND_MS, toEpochMs, toInstant, type InstantInput } from '../time';
 import { getRunningSession, listRunningSessions } from './sessionQueries';
 import { endSessionAt } from './sessionTime';
-import { getPlannedEndAt, getTimerState } from './timerState';
+import { getDefaultEndAt, getTimerState } from './timerState';
 
 export type SessionDraft = {
   taskId?: string | null;
@@ -14,14 +14,10 @@ export type SessionDraft = {
 
 const LENGTH_SETTINGS = { work: 'workMin', short: 'shortBreakMin', long: 'longBreakMin' } as const;
 
-/**
- * Ends the running session at `endedAt`, or now. Without `endedAt`, a forgotten session ends at its
- * planned length, so unconfirmed hours are never recorded.
- */
+/** Ends the running session at `endedAt`, which defaults to `getDefaultEndAt`. */
 export function stopSession({ rows, now }: ActionContext, endedAt?: InstantInput): Change[] {
   return listRunningSessions(rows).map((session) => {
-    const defaultEnd = getTimerState(session, now).isForgotten ? getPlannedEndAt(session) : now;
-    const endMs = Math.min(toEpochMs(endedAt ?? defaultEnd), toEpochMs(now));
+    const endMs = Math.min(toEpochMs(endedAt ?? getDefaultEndAt(session, now)), toEpochMs(now));
     return buildUpdate('focusSession', session.id, endSessionAt(session, endMs));
   });
 }

@@ -11,6 +11,7 @@ import {
 } from '../rows';
 import { SECOND_MS, toEpochMs, type InstantInput, type LocalDate } from '../time';
 import { getElapsedSec } from './sessionTime';
+import { getDefaultEndAt } from './timerState';
 
 const RUNNING_KEY = 'running';
 
@@ -61,15 +62,15 @@ export function listSessionsBetween(
 }
 
 /**
- * Returns the work time of `sessions`; a running one counts up to `now`. The positions of pauses are
+ * Returns the work time of `sessions`, including a running one. The positions of pauses are
  * not stored, so a group of overlapping sessions counts as its total, capped at the span it covers.
  */
 export function sumFocusSec(sessions: readonly FocusSession[], now: InstantInput): number {
   const spans: { startMs: number; endMs: number; workSec: number }[] = [];
   for (const session of sessions.filter(({ kind }) => kind === 'work').sort(compareByStart)) {
     const startMs = toEpochMs(session.startedAt);
-    const endMs = Math.max(startMs, toEpochMs(session.endedAt ?? now));
-    const workSec = session.endedAt ? session.actualSec : getElapsedSec(session, now);
+    const endMs = Math.max(startMs, toEpochMs(session.endedAt ?? getDefaultEndAt(session, now)));
+    const workSec = session.endedAt ? session.actualSec : getElapsedSec(session, endMs);
     const lastSpan = spans.at(-1);
     if (lastSpan && startMs < lastSpan.endMs) {
       lastSpan.endMs = Math.max(lastSpan.endMs, endMs);

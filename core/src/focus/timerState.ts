@@ -17,7 +17,7 @@ export type TimerState = {
 const FORGOTTEN_OVERTIME_SEC = 2 * 60 * 60;
 
 /** Returns the instant at which the elapsed time equals `plannedSec`, given no further pause. */
-export function getPlannedEndAt({ startedAt, pausedSec, plannedSec }: SessionClock): Instant {
+function getPlannedEndAt({ startedAt, pausedSec, plannedSec }: SessionClock): Instant {
   return toInstant(toEpochMs(startedAt) + (pausedSec + plannedSec) * SECOND_MS);
 }
 
@@ -35,4 +35,9 @@ export function getTimerState(session: SessionClock, now: InstantInput): TimerSt
     isPaused,
     isForgotten: overtimeSec >= FORGOTTEN_OVERTIME_SEC,
   };
+}
+
+/** Returns `now` or, for a forgotten session, the planned end, so unconfirmed hours never count. */
+export function getDefaultEndAt(session: SessionClock, now: InstantInput): Instant {
+  return getTimerState(session, now).isForgotten ? getPlannedEndAt(session) : toInstant(now);
 }
