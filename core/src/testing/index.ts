@@ -1,1 +1,2 @@
+export * from './taskBuilders';
 export * from './testAccount';
