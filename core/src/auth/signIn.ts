@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { emailSchema, timeZoneSchema, type User } from '../model';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MIN = 10;
+export const SIGN_IN_ATTEMPT_LIMIT = 5;
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 

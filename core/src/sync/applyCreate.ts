@@ -6,7 +6,7 @@ import {
   assertWritableParent,
   markInstanceEdited,
   requireVisibleRow,
-  type CreateOutcome,
+  type ChangeOutcome,
   type MutationContext,
 } from './mutationContext';
 import { copyMemberReminders } from './reminderRules';
@@ -66,7 +66,7 @@ function mergeCreate(
   context: MutationContext,
   change: CreateChange,
   { isSuccessor = false, isParentRevived = false },
-): CreateOutcome {
+): ChangeOutcome {
   const { draft, stamp } = context;
   const stored = draft.getStored(change.entity, change.id);
   if (!stored) {
@@ -76,19 +76,25 @@ function mergeCreate(
   }
   if (change.entity === 'recurrence') return 'existing';
   if (!isSuccessor) requireVisibleRow(context, change);
+  const isVisible = canSeeRow(draft, stamp.userId, change);
 
   // The children of a revived task were hidden by its tombstone, so their values are stale too.
   if (stored.row.deleted || isParentRevived) {
     if (!winsMerge(stored, 'deleted', stamp)) return 'skipped';
+    if (!isVisible) {
+      // The successor returns from a project that the user cannot see; its subtasks must not.
+      for (const { id } of draft.listRelated('subtasksOfTask', change.id))
+        draft.removeStored('subtask', id);
+    }
     writeCreatedRow(context, change);
     return 'revived';
   }
-  if (!canSeeRow(draft, stamp.userId, change)) return 'skipped';
+  if (!isVisible) return 'skipped';
   draft.putStored(change.entity, mergeFields(change.entity, stored, { deleted: false }, stamp));
   return 'existing';
 }
 
-function isWritten(outcome: CreateOutcome): boolean {
+function isWritten(outcome: ChangeOutcome): boolean {
   return outcome === 'inserted' || outcome === 'revived';
 }
 

@@ -6,7 +6,7 @@ import { applyUpdate } from './applyUpdate';
 import type { WriteDraft } from './draft';
 import { advanceInstant } from './fieldMerge';
 import type { MutationContext } from './mutationContext';
-import { getParentKey } from './visibility';
+import { canSeeRow, getParentKey } from './visibility';
 
 /** The signed-in device that sent a mutation. */
 export type MutationSender = { userId: string; signedInAt: Instant; lastWriteAt: Instant | null };
@@ -28,6 +28,21 @@ export function listMutationKeys({ changes }: Mutation): RowKey[] {
   });
 }
 
+/**
+ * Decides each `ifUnedited` from the stored rows, before any change applies: the same Undo can also
+ * revert the children of the successor, which is not an edit and is skipped together with it.
+ */
+function skipEditedSuccessors(
+  { draft, stamp, taskOutcomes }: MutationContext,
+  { changes }: Mutation,
+): void {
+  for (const change of changes) {
+    if (change.operation !== 'update' || !change.ifUnedited) continue;
+    const isEdited = draft.getStored(change.entity, change.id)?.merge.isEdited;
+    if (isEdited || !canSeeRow(draft, stamp.userId, change)) taskOutcomes.set(change.id, 'skipped');
+  }
+}
+
 /** Merges a parsed mutation into `draft`, or throws the `ServiceError` that refuses it. */
 export function applyMutation(draft: WriteDraft, mutation: Mutation, sender: MutationSender): void {
   const updatedAt = getMutationInstant(mutation, sender, draft.origin.now);
@@ -39,6 +54,7 @@ export function applyMutation(draft: WriteDraft, mutation: Mutation, sender: Mut
     taskOutcomes: new Map(),
   };
 
+  skipEditedSuccessors(context, mutation);
   for (const change of mutation.changes) {
     try {
       if (change.operation === 'create') applyCreate(context, change);

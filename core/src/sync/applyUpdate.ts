@@ -1,6 +1,6 @@
 import type { Row, UpdateChange } from '../model';
 import { hashNotes } from '../rows';
-import { mergeFields, winsMerge } from './fieldMerge';
+import { mergeFields, winsMerge, type WriteStamp } from './fieldMerge';
 import {
   assertNotDeleted,
   assertWritableParent,
@@ -49,17 +49,14 @@ function resolveNotes(
   return { row, merge: { ...merge, notesAuthorId: stamp.userId } };
 }
 
-/** The server alone sets `sent` on a time reminder. */
-function getClientFields(row: Row, change: UpdateChange): object {
+/** The server sets `sent` on a time reminder; a client can only supply it with a new `fireAt`. */
+function getClientFields(stored: StoredRow, change: UpdateChange, stamp: WriteStamp): object {
   if (change.entity !== 'reminder') return change.fields;
+  const reminder = stored.row as Row<'reminder'>;
   const { sent, ...otherFields } = change.fields;
-  const type = change.fields.type ?? (row as Row<'reminder'>).type;
-  return type === 'time' ? otherFields : change.fields;
-}
-
-function isUneditedAndVisible({ draft, stamp }: MutationContext, change: UpdateChange): boolean {
-  const isEdited = draft.getStored(change.entity, change.id)?.merge.isEdited;
-  return !isEdited && canSeeRow(draft, stamp.userId, change);
+  const { type, fireAt } = { ...reminder, ...otherFields };
+  const isRescheduled = fireAt !== reminder.fireAt && winsMerge(stored, 'fireAt', stamp);
+  return type === 'location' || (sent && isRescheduled) ? change.fields : otherFields;
 }
 
 export function applyUpdate(context: MutationContext, change: UpdateChange): void {
@@ -68,17 +65,18 @@ export function applyUpdate(context: MutationContext, change: UpdateChange): voi
   if (entity === 'recurrence') {
     throw new ServiceError('VALIDATION_FAILED', `recurrence ${id} is immutable`);
   }
-  if (change.ifUnedited && !isUneditedAndVisible(context, change)) return;
+  const parentId = getParentKey(entity, draft.getRow(entity, id) ?? {})?.id;
+  if (parentId && taskOutcomes.get(parentId) === 'skipped') return;
+  if (change.ifUnedited && taskOutcomes.get(id) === 'skipped') return;
 
   let stored = requireVisibleRow(context, change);
   if (entity === 'project' && (stored.row as Row<'project'>).ownerId !== stamp.userId) {
     throw new ServiceError('FORBIDDEN', `Only the owner can change project ${id}`);
   }
-  const parentId = getParentKey(entity, stored.row)?.id;
   if (getParentKey(entity, fields)?.id !== parentId) assertWritableParent(context, entity, fields);
 
   if (change.entity === 'task') stored = resolveNotes(context, stored as StoredRow<'task'>, change);
-  const merged = mergeFields(entity, stored, getClientFields(stored.row, change), stamp);
+  const merged = mergeFields(entity, stored, getClientFields(stored, change, stamp), stamp);
   if (merged !== stored) draft.putStored(entity, merged);
 
   const isDeletion = 'deleted' in fields && fields.deleted;

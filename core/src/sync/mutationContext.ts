@@ -7,15 +7,15 @@ import { ServiceError } from './serviceError';
 import type { StoredRow } from './storedRows';
 import { canSeeRow, getParentKey, isUnderTombstone } from './visibility';
 
-export type CreateOutcome = 'inserted' | 'revived' | 'existing' | 'skipped';
+export type ChangeOutcome = 'inserted' | 'revived' | 'existing' | 'skipped';
 
 export type MutationContext = {
   draft: WriteDraft;
   stamp: WriteStamp;
   /** The instant at which the user needs a plan to create a Pro row. */
   planCheckAt: Instant;
-  /** The outcome of each task `create` so far, which decides the creates of its children. */
-  taskOutcomes: Map<string, CreateOutcome>;
+  /** The outcome of each task `create` and `ifUnedited`, which decides changes to its children. */
+  taskOutcomes: Map<string, ChangeOutcome>;
 };
 
 export function requireVisibleRow({ draft, stamp }: MutationContext, key: RowKey): StoredRow {

@@ -1,29 +1,20 @@
-import { getSuccessorId, type Reminder, type SettingsFields, type Task } from '../model';
-import { getRelativeFireAt } from '../reminders';
-import {
-  addDays,
-  countDaysBetween,
-  fromLocalDateTime,
-  toLocalDateTime,
-  type Instant,
-} from '../time';
+import { getSuccessorId, type Reminder, type Task } from '../model';
+import { getRelativeFireAt, INITIAL_DELIVERY_STATE } from '../reminders';
+import { EMPTY_ROWS, pickFields, type AccountContext } from '../rows';
+import { getOccurrenceDate, getOccurrenceFireAt } from '../tasks';
+import { copyReminderFields } from '../tasks/taskCopy';
+import { getLogicalDate } from '../time';
 import type { WriteDraft } from './draft';
 import { insertServerRow, setDerivedFields } from './serverWrites';
 
-type UserClock = { timeZone: string; settings: SettingsFields };
-
-function getUserClock(draft: WriteDraft, userId: string): UserClock | undefined {
-  const user = draft.getRow('user', userId);
+/** Returns the user's zone and settings. The rules that take the result read no rows from it. */
+function getUserContext(draft: WriteDraft, userId: string): AccountContext | undefined {
+  const timeZone = draft.getRow('user', userId)?.timezone;
   const settings = draft.getRow('settings', userId);
-  return user && settings && { timeZone: user.timezone, settings };
-}
-
-/** Moves `fireAt` by the days between two instances and keeps its wall-clock time. */
-function shiftFireAt(fireAt: Instant, from: Task, to: Task, timeZone: string): Instant {
-  if (!from.occurrenceDate || !to.occurrenceDate) return fireAt;
-  const { date, time } = toLocalDateTime(fireAt, timeZone);
-  const dayCount = countDaysBetween(from.occurrenceDate, to.occurrenceDate);
-  return fromLocalDateTime(addDays(date, dayCount), time, timeZone);
+  if (!timeZone || !settings) return undefined;
+  const now = new Date(draft.origin.now);
+  const today = getLogicalDate(now, timeZone, settings.dayStartHour);
+  return { rows: EMPTY_ROWS, userId, now, timeZone, today, settings };
 }
 
 /** Copies to the next instance the reminders that the completing user's device cannot see. */
@@ -31,19 +22,19 @@ export function copyMemberReminders(draft: WriteDraft, predecessor: Task): void 
   const successor = draft.getRow('task', getSuccessorId(predecessor.id));
   if (!successor) return;
   for (const reminder of draft.listRelated('remindersOfTask', predecessor.id)) {
-    const { id, userId, createdAt, updatedAt, fireAt, ...fields } = reminder;
-    if (reminder.deleted || userId === draft.origin.actorId) continue;
-    const clock = getUserClock(draft, userId);
-    const existingCopy = draft.getRow('reminder', getSuccessorId(id));
-    if (!clock || (existingCopy && existingCopy.taskId !== successor.id)) continue;
-    insertServerRow(draft, 'reminder', getSuccessorId(id), userId, {
-      ...fields,
-      taskId: successor.id,
-      fireAt: fireAt && shiftFireAt(fireAt, predecessor, successor, clock.timeZone),
-      sent: false,
-      snoozedUntil: null,
-      handledAt: null,
-    });
+    if (reminder.userId === draft.origin.actorId) continue;
+    const id = getSuccessorId(reminder.id);
+    const context = getUserContext(draft, reminder.userId);
+    const existingCopy = draft.getRow('reminder', id);
+    if (!context || (existingCopy && existingCopy.taskId !== successor.id)) continue;
+    if (reminder.deleted) {
+      setDerivedFields(draft, 'reminder', id, { deleted: true });
+      continue;
+    }
+    const occurrence = { date: getOccurrenceDate(successor, context), dueAt: successor.dueAt };
+    const fireAt = getOccurrenceFireAt(context, predecessor, occurrence, reminder);
+    const fields = copyReminderFields(reminder, successor.id, fireAt, context.now);
+    insertServerRow(draft, 'reminder', id, reminder.userId, fields);
   }
 }
 
@@ -72,20 +63,35 @@ function listAffectedReminders(draft: WriteDraft): Reminder[] {
   ];
 }
 
-/** Derives `fireAt` of relative reminders, and resets the state that belongs to one `fireAt`. */
-export function applyReminderRules(draft: WriteDraft): void {
-  for (const reminder of listAffectedReminders(draft)) {
-    if (reminder.deleted || reminder.type !== 'time' || reminder.offsetMin === null) continue;
-    const task = draft.getRow('task', reminder.taskId);
-    const clock = getUserClock(draft, reminder.userId);
-    if (!task || !clock) continue;
-    const fireAt = getRelativeFireAt(task, reminder.offsetMin, clock);
-    if (fireAt !== reminder.fireAt) setDerivedFields(draft, 'reminder', reminder.id, { fireAt });
-  }
+function deriveFireAt(draft: WriteDraft, reminder: Reminder): void {
+  if (reminder.deleted || reminder.type !== 'time' || reminder.offsetMin === null) return;
+  const task = draft.getRow('task', reminder.taskId);
+  const context = getUserContext(draft, reminder.userId);
+  if (!task || !context) return;
+  const fireAt = getRelativeFireAt(task, reminder.offsetMin, context);
+  if (fireAt !== reminder.fireAt) setDerivedFields(draft, 'reminder', reminder.id, { fireAt });
+}
 
+/**
+ * Keeps only the state that was written together with the new `fireAt`. An Undo can thus restore a
+ * past reminder as sent, and it does not fire a second time.
+ */
+function resetDeliveryState(draft: WriteDraft, reminder: Reminder): void {
+  const { id: writeId, now } = draft.origin;
+  const timestamps = draft.getStored('reminder', reminder.id)?.merge.timestamps;
+  const keptFieldNames = Object.keys(INITIAL_DELIVERY_STATE).filter((name) =>
+    timestamps?.[name]?.endsWith(writeId),
+  );
+  setDerivedFields(draft, 'reminder', reminder.id, {
+    ...INITIAL_DELIVERY_STATE,
+    ...pickFields(reminder, keptFieldNames),
+    ...((reminder.fireAt === null || reminder.fireAt > now) && { sent: false }),
+  });
+}
+
+export function applyReminderRules(draft: WriteDraft): void {
+  for (const reminder of listAffectedReminders(draft)) deriveFireAt(draft, reminder);
   for (const { row, previous } of draft.listChangedRows('reminder')) {
-    if (!previous || previous.fireAt === row.fireAt) continue;
-    const snoozedUntil = row.snoozedUntil === previous.snoozedUntil ? null : row.snoozedUntil;
-    setDerivedFields(draft, 'reminder', row.id, { sent: false, snoozedUntil });
+    if (previous && previous.fireAt !== row.fireAt) resetDeliveryState(draft, row);
   }
 }

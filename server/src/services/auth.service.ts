@@ -2,7 +2,9 @@ import { randomInt } from 'node:crypto';
 import {
   MINUTE_MS,
   ServiceError,
+  SIGN_IN_ATTEMPT_LIMIT,
   SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MIN,
   toEpochMs,
   toInstant,
   type SignInResponse,
@@ -11,9 +13,6 @@ import {
 import type { ServerContext } from '../context';
 import { consumeCode, recordAttempt, replaceCode } from '../repositories/signInCode.repository';
 import { signInAccount } from './session.service';
-
-const CODE_LIFETIME_MIN = 10;
-const MAX_ATTEMPT_COUNT = 5;
 
 export async function sendSignInCode(context: ServerContext, email: string): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -24,11 +23,11 @@ export async function sendSignInCode(context: ServerContext, email: string): Pro
     subject: `${code} is your Nowlane code`,
     text: [
       `Your Nowlane sign-in code is ${code}.`,
-      `It works once, for the next ${CODE_LIFETIME_MIN} minutes.`,
+      `It works once, for the next ${SIGN_IN_CODE_LIFETIME_MIN} minutes.`,
       "If you didn't ask for it, you can ignore this message.",
     ].join('\n\n'),
   });
-  const expiresAt = toInstant(toEpochMs(context.getNow()) + CODE_LIFETIME_MIN * MINUTE_MS);
+  const expiresAt = toInstant(toEpochMs(context.getNow()) + SIGN_IN_CODE_LIFETIME_MIN * MINUTE_MS);
   await replaceCode(context.pool, email, codeHash, expiresAt);
 }
 
@@ -43,11 +42,11 @@ export async function verifySignInCode(
   const stored = await recordAttempt(context.pool, email);
   if (!stored || stored.expiresAt <= context.getNow()) throw createExpiredError();
 
-  const remainingAttemptCount = MAX_ATTEMPT_COUNT - stored.attemptCount;
+  const remainingAttemptCount = SIGN_IN_ATTEMPT_LIMIT - stored.attemptCount;
   if (remainingAttemptCount < 0) {
     throw new ServiceError(
       'TOO_MANY_ATTEMPTS',
-      `A code allows ${MAX_ATTEMPT_COUNT} attempts; request a new one`,
+      `A code allows ${SIGN_IN_ATTEMPT_LIMIT} attempts; request a new one`,
     );
   }
   if (!(await context.codeHasher.compareCode(code, stored.codeHash))) {
