@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.full,
   },
-  compact: { paddingHorizontal: SPACING.md },
+  compact: { gap: 6, paddingHorizontal: 14 },
   // An inset focus ring would be invisible on the accent fill.
   primary: { outlineOffset: 2 },
   label: { flexShrink: 1 },

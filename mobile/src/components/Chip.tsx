@@ -63,7 +63,7 @@ export function Chip({
     <>
       <View style={[styles.background, fill]} />
       {dotColor ? <Dot color={dotColor} /> : null}
-      {icon && <Icon name={icon} size={13} color={foreground} />}
+      {icon && <Icon name={icon} size={14} color={foreground} />}
       <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
@@ -93,7 +93,7 @@ export function Chip({
           onPress={onRemove}
           style={styles.removeButton}
         >
-          <Icon name="x" size={13} color={foreground} />
+          <Icon name="x" size={14} color={foreground} />
         </Touchable>
       )}
     </View>

@@ -111,6 +111,6 @@ export function DateTimeSheet(props: DateTimeSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Both tabs have the same height, so that switching does not move the tab bar.
+  // The height of the taller panel, so that switching does not move the tabs.
   panel: { minHeight: 420, gap: SPACING.sm, marginTop: SPACING.sm },
 });

@@ -15,5 +15,13 @@ type IconProps = {
 /** Decorative: the enclosing control carries the accessible name. */
 export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return <Feather aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+  return (
+    <Feather
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={[{ lineHeight: size }, style]}
+    />
+  );
 }

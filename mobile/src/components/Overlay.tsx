@@ -8,6 +8,7 @@ import { EnterTransition } from './EnterTransition';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ModalPathContext, useModalLayer } from './modalStack';
 import { SnackbarHost } from './SnackbarHost';
+import { useRestoreFocus } from './useRestoreFocus';
 
 type OverlayProps = {
   /** The accessible name of the dialog. */
@@ -32,6 +33,7 @@ export function Overlay({
   const { colors, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const { path, isTop, isPresented } = useModalLayer();
+  useRestoreFocus();
   if (!isPresented) return null;
 
   const isBottom = placement === 'bottom';

@@ -7,8 +7,9 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useBottomInset } from './BottomInsetContext';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { useHasOpenModal } from './modalStack';
 import {
   ActiveSnackbarContext,
@@ -32,7 +33,14 @@ const SnackbarControlsContext = createContext<SnackbarControls | null>(null);
 /** While a modal is open, the top modal renders the snackbar instead. */
 function RootSnackbarHost({ offset }: { offset: number }): ReactNode {
   const bottomInset = useBottomInset();
-  return useHasOpenModal() ? null : <SnackbarHost edge="bottom" offset={bottomInset + offset} />;
+  const hasOpenModal = useHasOpenModal();
+  return (
+    <KeyboardAvoidingArea bottomInset={bottomInset} style={styles.window}>
+      <View style={styles.visibleArea}>
+        {!hasOpenModal && <SnackbarHost edge="bottom" offset={bottomInset + offset} />}
+      </View>
+    </KeyboardAvoidingArea>
+  );
 }
 
 /** Renders snackbars above the inset of the enclosing `BottomInsetContext`. */
@@ -86,3 +94,8 @@ export function useSnackbar(): SnackbarControls {
   if (!controls) throw new Error('useSnackbar requires a SnackbarProvider ancestor.');
   return controls;
 }
+
+const styles = StyleSheet.create({
+  window: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  visibleArea: { flex: 1, pointerEvents: 'box-none' },
+});

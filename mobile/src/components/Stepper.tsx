@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
-import { playHaptic, RADII, useTheme } from '../theme';
+import { playHaptic, RADII, SPACING, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -34,7 +34,8 @@ export function Stepper({
   }
 
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.surfaceRaised }]}>
+    <View style={styles.stepper}>
+      <View style={[styles.background, { backgroundColor: colors.surfaceRaised }]} />
       <IconButton
         variant="plain"
         icon="minus"
@@ -61,6 +62,14 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.full },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  background: {
+    position: 'absolute',
+    top: SPACING.xs,
+    bottom: SPACING.xs,
+    left: 0,
+    right: 0,
+    borderRadius: RADII.full,
+  },
   value: { minWidth: 50, flexGrow: 1, fontVariant: ['tabular-nums'] },
 });

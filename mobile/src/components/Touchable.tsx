@@ -46,13 +46,14 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
 
   function getStateStyle({ pressed, hovered }: PressableStateCallbackType): ViewStyle | null {
     if (disabled) return styles.disabled;
     if (!pressed && !hovered) return null;
-    const state = pressed ? 'pressed' : 'hovered';
-    return feedback === 'highlight' ? { backgroundColor: colors[state] } : styles[state];
+    if (feedback === 'highlight')
+      return { backgroundColor: pressed ? colors.pressed : colors.hovered };
+    return pressed ? styles.pressed : styles[`${scheme}Hovered`];
   }
 
   return (
@@ -68,7 +69,9 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.92 },
+  // A pointer can rest on a control, so hovering must not lower its contrast as opacity would.
+  lightHovered: { filter: 'brightness(0.96)' },
+  darkHovered: { filter: 'brightness(1.12)' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.35 },
 });

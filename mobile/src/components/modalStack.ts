@@ -15,8 +15,9 @@ export const ModalPathContext = createContext<ModalPath>([]);
 
 const openPaths: ModalPath[] = [];
 const listeners = new Set<() => void>();
-/** Modals that iOS is presenting, or whose dismissal started less than a frame ago. */
-const presentedModals = new Set<{ id: string }>();
+/** iOS only: the presented modals, and those whose dismissal started less than a frame ago. */
+const presentedIds = new Set<string>();
+const dismissingIds = new Set<string>();
 
 function subscribeToStack(listener: () => void): () => void {
   listeners.add(listener);
@@ -27,10 +28,18 @@ function notifyListeners(): void {
   listeners.forEach((listener) => listener());
 }
 
+function scheduleDismissalEnd(id: string): void {
+  requestAnimationFrame(() => {
+    dismissingIds.delete(id);
+    notifyListeners();
+  });
+}
+
 function registerModal(id: string, path: ModalPath): () => void {
   // Effects run child first, so a nested modal that mounts with its parent is already registered.
   const childIndex = openPaths.findIndex((openPath) => openPath.includes(id));
   openPaths.splice(childIndex === -1 ? openPaths.length : childIndex, 0, path);
+  dismissingIds.forEach(scheduleDismissalEnd);
   notifyListeners();
   return () => {
     openPaths.splice(openPaths.indexOf(path), 1);
@@ -39,13 +48,11 @@ function registerModal(id: string, path: ModalPath): () => void {
 }
 
 function registerPresentation(id: string): () => void {
-  const modal = { id };
-  presentedModals.add(modal);
+  presentedIds.add(id);
   return () => {
-    requestAnimationFrame(() => {
-      presentedModals.delete(modal);
-      notifyListeners();
-    });
+    presentedIds.delete(id);
+    dismissingIds.add(id);
+    scheduleDismissalEnd(id);
   };
 }
 
@@ -56,12 +63,9 @@ function registerPresentation(id: string): () => void {
 function canPresentModal(id: string): boolean {
   if (Platform.OS !== 'ios') return true;
   const topPath = openPaths.at(-1) ?? [];
-  const presentedIds = [...presentedModals].map((modal) => modal.id);
-  return (
-    topPath.includes(id) &&
-    (presentedIds.includes(id) ||
-      presentedIds.every((presentedId) => topPath.includes(presentedId)))
-  );
+  if (!topPath.includes(id)) return false;
+  if (presentedIds.has(id)) return true;
+  return dismissingIds.size === 0 && [...presentedIds].every((other) => topPath.includes(other));
 }
 
 /** Keeps the calling component on the modal stack while it is mounted. */

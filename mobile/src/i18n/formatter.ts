@@ -33,6 +33,7 @@ export type FormatterOptions = {
 };
 
 type NameWidth = 'long' | 'short' | 'narrow';
+type Direction = 'future' | 'past';
 type TimeInput = LocalTime | InstantInput;
 
 /** Every date format includes the year when it differs from the year of `today`. */
@@ -52,8 +53,11 @@ export type Formatter = Omit<FormatterOptions, 'clockFormat'> & {
   formatShortDate: (date: LocalDate) => string;
   /** "Monday, 15 March" */
   formatLongDate: (date: LocalDate) => string;
-  /** "Yesterday", "Today", "Tomorrow", "Monday" up to six days ahead, otherwise "Mon 15 Mar" */
-  formatRelativeDay: (date: LocalDate) => string;
+  /**
+   * "Yesterday", "Today", "Tomorrow", "Monday" or "Mon 15 Mar". A bare weekday name is used for six
+   * days in `direction` only (the future by default), so that it never names two dates.
+   */
+  formatRelativeDay: (date: LocalDate, direction?: Direction) => string;
   /** "Today 09:40" or "Fri 19 Mar, 17:00" */
   formatDateTime: (instant: InstantInput) => string;
   /** "March 2027" */
@@ -99,13 +103,13 @@ export function createFormatter({ clockFormat, ...options }: FormatterOptions): 
     });
   }
 
-  // Only upcoming days use a bare weekday name; otherwise "Monday" would name two dates.
-  function getDayName(date: LocalDate): string | null {
+  function getDayName(date: LocalDate, direction: Direction = 'future'): string | null {
     const dayOffset = countDaysBetween(today, date);
     if (dayOffset === -1) return t('format.yesterday');
     if (dayOffset === 0) return t('format.today');
     if (dayOffset === 1) return t('format.tomorrow');
-    return dayOffset > 1 && dayOffset < 7 ? formatDate('longWeekday', date) : null;
+    const distance = direction === 'past' ? -dayOffset : dayOffset;
+    return distance > 1 && distance < 7 ? formatDate('longWeekday', date) : null;
   }
 
   function formatDateTime(instant: InstantInput): string {
@@ -128,7 +132,8 @@ export function createFormatter({ clockFormat, ...options }: FormatterOptions): 
     formatDayMonth: (date) => formatDayMonth(date, 'short'),
     formatShortDate: (date) => formatFullDate(date, 'short'),
     formatLongDate: (date) => formatFullDate(date, 'long'),
-    formatRelativeDay: (date) => getDayName(date) ?? formatFullDate(date, 'short'),
+    formatRelativeDay: (date, direction) =>
+      getDayName(date, direction) ?? formatFullDate(date, 'short'),
     formatDateTime,
     formatMonthYear: (date) => formatDate('monthYear', date),
     formatMonth: (month, width = 'long') =>

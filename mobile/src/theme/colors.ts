@@ -59,7 +59,9 @@ export function getToneColors(
   colors: Colors,
   tone: Tone,
 ): { foreground: ColorToken; backgroundColor: string } {
-  return tone === 'neutral'
-    ? { foreground: 'textSecondary', backgroundColor: colors.surfaceRaised }
-    : { foreground: tone, backgroundColor: applyOpacity(colors[tone], 0.09) };
+  if (tone === 'neutral')
+    return { foreground: 'textSecondary', backgroundColor: colors.surfaceRaised };
+  if (tone === 'accent') return { foreground: tone, backgroundColor: colors.accentBackground };
+  // The light palette's tones are dark and turn grey at low opacity.
+  return { foreground: tone, backgroundColor: applyOpacity(DARK_COLORS[tone], 0.14) };
 }

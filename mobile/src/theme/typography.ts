@@ -7,17 +7,15 @@ function buildFontStack(family: string): string {
 
 /** One family per weight: set `fontFamily`, never `fontWeight`. */
 export const FONT_FAMILIES = {
-  regular: buildFontStack('Manrope_400Regular'),
   medium: buildFontStack('Manrope_500Medium'),
   semibold: buildFontStack('Manrope_600SemiBold'),
   bold: buildFontStack('Manrope_700Bold'),
   wordmark: buildFontStack('Unbounded_700Bold'),
 };
 
-const { regular, medium, semibold, bold } = FONT_FAMILIES;
+const { medium, semibold, bold } = FONT_FAMILIES;
 
 export const FONT_WEIGHTS = StyleSheet.create({
-  regular: { fontFamily: regular },
   medium: { fontFamily: medium },
   semibold: { fontFamily: semibold },
   bold: { fontFamily: bold },
@@ -34,11 +32,11 @@ export const TYPOGRAPHY = StyleSheet.create({
   title: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   heading: { fontFamily: bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   row: { fontFamily: semibold, fontSize: 15, lineHeight: 21 },
-  body: { fontFamily: regular, fontSize: 15, lineHeight: 22 },
+  body: { fontFamily: medium, fontSize: 15, lineHeight: 22 },
   button: { fontFamily: bold, fontSize: 15, lineHeight: 20 },
-  input: { fontFamily: regular, fontSize: 16 },
+  input: { fontFamily: medium, fontSize: 16 },
   label: { fontFamily: semibold, fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: medium, fontSize: 11, lineHeight: 15 },
   overline: {
     fontFamily: bold,

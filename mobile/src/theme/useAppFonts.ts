@@ -1,4 +1,3 @@
-import { Manrope_400Regular } from '@expo-google-fonts/manrope/400Regular';
 import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
@@ -15,7 +14,6 @@ function toFontSource(asset: number): FontSource {
 
 const FONT_SOURCES = {
   ...Feather.font,
-  Manrope_400Regular: toFontSource(Manrope_400Regular),
   Manrope_500Medium: toFontSource(Manrope_500Medium),
   Manrope_600SemiBold: toFontSource(Manrope_600SemiBold),
   Manrope_700Bold: toFontSource(Manrope_700Bold),

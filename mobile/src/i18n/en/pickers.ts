@@ -3,6 +3,7 @@ export const pickers = {
   nextWeek: 'Next week',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  calendarUnavailable: 'The calendar could not load. Check your connection.',
   dateOrTime: 'Date or time',
   addTime: 'Add a time',
   noTime: 'No time',
