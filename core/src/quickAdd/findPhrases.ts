@@ -1,8 +1,8 @@
 import type { ParseContext } from './grammar/context';
-import type { Surroundings } from './grammar/guards';
-import { matchLongest, type Matcher } from './grammar/matchers';
+import { matchLongest, type Match, type Matcher } from './grammar/matchers';
 import type { Phrase } from './grammar/phrase';
 import type { Lexeme } from './grammar/tokenizer';
+import { isNotReported, isNotWorkTitle, type Surroundings } from './guards';
 import { DATE_PHRASES } from './phrases/dates';
 import { ESTIMATE_PHRASES } from './phrases/estimates';
 import { MARKER_PHRASES } from './phrases/markers';
@@ -11,21 +11,37 @@ import { addReminderLink, REMINDER_PHRASES } from './phrases/reminders';
 import { TIME_PHRASES } from './phrases/times';
 import { TITLE_TEXT_PHRASE } from './phrases/titleText';
 import { resolveConflicts } from './resolveConflicts';
+import { VISITING_VERBS } from './vocabulary/context';
 
-const BASE_GRAMMAR = matchLongest(
-  ...RECURRENCE_PHRASES,
+const OTHER_PHRASES = [
   ...DATE_PHRASES,
   ...ESTIMATE_PHRASES,
   ...TIME_PHRASES,
   ...REMINDER_PHRASES,
   ...MARKER_PHRASES,
   TITLE_TEXT_PHRASE,
+];
+
+const BASE_GRAMMAR = matchLongest(...RECURRENCE_PHRASES, ...OTHER_PHRASES);
+
+const RECURRING_GRAMMAR = matchLongest(
+  ...RECURRENCE_PHRASES,
+  RECURRENCE_MODIFIER_PHRASE,
+  ...OTHER_PHRASES,
 );
 
-const RECURRING_GRAMMAR = matchLongest(RECURRENCE_MODIFIER_PHRASE, BASE_GRAMMAR);
+/** Apply to every date, time and recurrence. */
+const SCHEDULE_GUARDS = [isNotReported, isNotWorkTitle];
 
 export function isScheduleType(type: Phrase['type']): boolean {
   return type === 'date' || type === 'time' || type === 'recurrence';
+}
+
+/** The "by" of "drop by tomorrow" belongs to the verb. */
+function canStartPhrase(lexemes: readonly Lexeme[], index: number): boolean {
+  const lexeme = lexemes[index];
+  if (!lexeme?.startsWord) return false;
+  return lexeme.text !== 'by' || !VISITING_VERBS.has(lexemes[index - 1]?.text ?? '');
 }
 
 /** Takes the longest match at each word, from left to right. */
@@ -33,7 +49,7 @@ function scanCandidates(grammar: Matcher<Phrase>, context: ParseContext): Phrase
   const candidates: Phrase[] = [];
   let index = 0;
   while (index < context.lexemes.length) {
-    const match: ReturnType<typeof grammar.match> = context.lexemes[index]?.startsWord
+    const match: Match<Phrase> | null = canStartPhrase(context.lexemes, index)
       ? grammar.match(context, index)
       : null;
     if (match && match.value.type !== 'text') candidates.push(match.value);
@@ -50,9 +66,8 @@ function areLinked(left: Phrase | undefined, right: Phrase | undefined): boolean
 
 /** Runs from right to left, because most guards ask whether a phrase or a noun follows. */
 function applyGuards(candidates: Phrase[], lexemes: readonly Lexeme[]): Phrase[] {
-  const isOnlyDateForTime =
-    candidates.some(({ value }) => value.time) &&
-    candidates.filter(({ value }) => value.due ?? value.frequency).length === 1;
+  const dateCount = candidates.filter(({ value }) => value.due ?? value.frequency).length;
+  const isOnlyDateForTime = dateCount === 1 && candidates.some(({ value }) => value.time);
   return candidates
     .reduceRight<Phrase[]>((accepted, phrase, index) => {
       const { startIndex, endIndex } = phrase;
@@ -71,8 +86,12 @@ function applyGuards(candidates: Phrase[], lexemes: readonly Lexeme[]): Phrase[]
         precedesSchedule: areLinked(phrase, right) || lexemes[endIndex]?.kind === 'suppressed',
         precedesPhrase: right?.startIndex === endIndex,
         isOnlyDateForTime,
+        hasDate: dateCount > 0,
       };
-      if (phrase.guards.every((guard) => guard(surroundings))) accepted.push(phrase);
+      const guards = isScheduleType(phrase.type)
+        ? [...phrase.guards, ...SCHEDULE_GUARDS]
+        : phrase.guards;
+      if (guards.every((guard) => guard(surroundings))) accepted.push(phrase);
       return accepted;
     }, [])
     .reverse();

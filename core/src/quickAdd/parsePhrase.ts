@@ -3,8 +3,7 @@ import { isScheduleType } from './findPhrases';
 import { parseQuickAdd } from './parseQuickAdd';
 import type { DatePhraseOptions, ParsedSchedule } from './types';
 
-/** Returns `null` unless all of `text` is a date, a time or a recurrence. */
-export function parseDatePhrase(text: string, options: DatePhraseOptions): ParsedSchedule | null {
+function parseWholeText(text: string, options: DatePhraseOptions): ParsedSchedule | null {
   const { title, tokens, dueDate, dueTime, recurrence } = parseQuickAdd(text, {
     ...options,
     projects: [],
@@ -14,14 +13,19 @@ export function parseDatePhrase(text: string, options: DatePhraseOptions): Parse
   return isSchedule ? { dueDate, dueTime, recurrence } : null;
 }
 
+/** Returns `null` unless all of `text` is a date, a time or a recurrence. */
+export function parseDatePhrase(text: string, options: DatePhraseOptions): ParsedSchedule | null {
+  return parseWholeText(text, options) ?? parseWholeText(`on ${text}`, options);
+}
+
 /** Returns `null` unless all of `text` is a recurrence. A leading "every" is optional. */
 export function parseRecurrencePhrase(
   text: string,
   options: DatePhraseOptions,
 ): RecurrenceRule | null {
   return (
-    parseDatePhrase(text, options)?.recurrence ??
-    parseDatePhrase(`every ${text}`, options)?.recurrence ??
+    parseWholeText(text, options)?.recurrence ??
+    parseWholeText(`every ${text}`, options)?.recurrence ??
     null
   );
 }

@@ -1,8 +1,8 @@
 import { LIMITS } from '../model';
+import { toEpochDay } from '../time';
 import type { Phrase } from './grammar/phrase';
 import type { Lexeme } from './grammar/tokenizer';
-import { toEpochDay } from '../time';
-import { excludeWeekdays } from './resolveRecurrence';
+import { applyWeekdays } from './resolveRecurrence';
 
 /** Returns the fields that `phrase` sets and no other phrase may set. */
 function listExclusiveFields({ type, value }: Phrase): string[] {
@@ -27,17 +27,21 @@ function getDueDay({ value }: Phrase): number {
   return value.due ? toEpochDay(value.due.date) : 0;
 }
 
+function getPosition({ type, startIndex }: Phrase): number {
+  return type === 'time' ? startIndex : -startIndex;
+}
+
 /** A count or period before the frequency belongs to the title: "Stretch 3 times every day". */
 function isApplicable({ value, startIndex }: Phrase, frequencyPhrase: Phrase | undefined): boolean {
   const frequency = frequencyPhrase?.value.frequency;
   if (!frequency) return true;
-  if (value.excludedWeekdays) return excludeWeekdays(frequency, value.excludedWeekdays) !== null;
+  if (!applyWeekdays(frequency, value)) return false;
   return !(value.repeatCount ?? value.repeatPeriod) || startIndex > frequencyPhrase.startIndex;
 }
 
 /**
- * Keeps one phrase per field; the others stay in the title. The earliest of two dates wins,
- * because a task precedes the event that it mentions. Otherwise the last phrase wins.
+ * Keeps one phrase per field; the others stay in the title. The earliest date and the first time
+ * win, because a task precedes the event that it mentions. Otherwise the last phrase wins.
  */
 export function resolveConflicts(phrases: Phrase[], lexemes: readonly Lexeme[]): Phrase[] {
   if (phrases.length < 2) return phrases;
@@ -52,7 +56,7 @@ export function resolveConflicts(phrases: Phrase[], lexemes: readonly Lexeme[]):
       (left, right) =>
         getRank(left, lexemes) - getRank(right, lexemes) ||
         getDueDay(left) - getDueDay(right) ||
-        right.startIndex - left.startIndex,
+        getPosition(left) - getPosition(right),
     )
     .filter((phrase) => {
       const fields = listExclusiveFields(phrase);

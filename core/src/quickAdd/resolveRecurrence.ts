@@ -18,17 +18,19 @@ import { ALL_WEEKDAYS, WORKDAYS } from './vocabulary/calendar';
 /** An `until` in a later year has no ISO 8601 form, and is equivalent to no end. */
 const MAX_YEAR = 9998;
 
-/** Returns `null` if `frequency` is not a set of weekdays, or if no weekday remains. */
-export function excludeWeekdays(
-  { rule, interval, byWeekday = [] }: Frequency,
-  excludedWeekdays: number[],
+/** Returns `null` if `frequency` cannot be limited to weekdays, or if no weekday remains. */
+export function applyWeekdays(
+  frequency: Frequency,
+  { weekdays, excludedWeekdays }: PhraseValue,
 ): Frequency | null {
+  if (!weekdays && !excludedWeekdays) return frequency;
+  const { rule, interval, byWeekday } = frequency;
   const weekdaysByRule: Partial<Record<Frequency['rule'], number[]>> = {
-    daily: interval === 1 ? ALL_WEEKDAYS : [],
+    daily: interval === 1 ? (weekdays ?? ALL_WEEKDAYS) : [],
     weekdays: WORKDAYS,
-    weekly: byWeekday,
+    weekly: [...new Set([...(byWeekday ?? []), ...(weekdays ?? [])])].sort(),
   };
-  const remaining = weekdaysByRule[rule]?.filter((weekday) => !excludedWeekdays.includes(weekday));
+  const remaining = weekdaysByRule[rule]?.filter((weekday) => !excludedWeekdays?.includes(weekday));
   return remaining?.length ? createWeeklyFrequency(remaining, interval) : null;
 }
 
@@ -80,8 +82,7 @@ export function resolveRecurrence(
   context: ParseContext,
 ): RecurrenceRule {
   const { timeZone } = context.options;
-  const { month, ...fields } =
-    (value.excludedWeekdays && excludeWeekdays(frequency, value.excludedWeekdays)) ?? frequency;
+  const { month, ...fields } = applyWeekdays(frequency, value) ?? frequency;
   const unalignedRule = {
     ...RECURRENCE_DEFAULTS,
     ...fields,

@@ -28,7 +28,9 @@ const NUMBER_KEY = '<number>';
 /** Bounds the lookahead of `matchList`, which keeps parsing linear in the input length. */
 const MAX_LIST_LENGTH = 31;
 
-function groupByKeys<Item>(
+const compiledParts = new Map<string, Matcher<unknown>>();
+
+export function groupByKeys<Item>(
   items: readonly Item[],
   getKeys: (item: Item) => readonly string[],
 ): Map<string, Item[]> {
@@ -52,8 +54,10 @@ export function matchVocabulary<Value>(vocabulary: Vocabulary<Value>): Matcher<V
     match({ lexemes }, index) {
       const entry = entriesByWord
         .get(lexemes[index]?.text ?? '')
-        ?.find(({ words }) =>
-          words.every((word, offset) => lexemes[index + offset]?.text === word),
+        ?.find(
+          ({ words }) =>
+            words.length === 1 ||
+            words.every((word, offset) => lexemes[index + offset]?.text === word),
         );
       return entry ? { value: entry.value, endIndex: index + entry.words.length } : null;
     },
@@ -80,18 +84,18 @@ export function matchDigits<Value>(
   };
 }
 
+/** Marks a part that `matchSequence` can skip. */
 export function matchOptional<Value>(matcher: Matcher<Value>): Matcher<Value | undefined> {
-  return {
-    firstKeys: matcher.firstKeys,
-    isOptional: true,
-    match: (context, index) =>
-      matcher.match(context, index) ?? { value: undefined, endIndex: index },
-  };
+  return { ...matcher, isOptional: true };
 }
 
 function compilePart(part: Part): Matcher<unknown> {
   if (typeof part !== 'string') return part;
-  return part.endsWith('?') ? matchOptional(matchWords(part.slice(0, -1))) : matchWords(part);
+  const matcher =
+    compiledParts.get(part) ??
+    (part.endsWith('?') ? matchOptional(matchWords(part.slice(0, -1))) : matchWords(part));
+  compiledParts.set(part, matcher);
+  return matcher;
 }
 
 /** Matches `parts` in order. `convert` rejects their values by returning `null`. */
@@ -107,10 +111,11 @@ export function matchSequence<const Parts extends readonly Part[], Value>(
       const values: unknown[] = [];
       let endIndex = index;
       for (let partIndex = 0; partIndex < matchers.length; partIndex++) {
-        const match = matchers[partIndex]?.match(context, endIndex);
-        if (!match) return null;
-        if (typeof parts[partIndex] !== 'string') values.push(match.value);
-        endIndex = match.endIndex;
+        const matcher = matchers[partIndex];
+        const match = matcher?.match(context, endIndex);
+        if (match) endIndex = match.endIndex;
+        else if (!matcher?.isOptional) return null;
+        if (typeof parts[partIndex] !== 'string') values.push(match?.value);
       }
       const value = convert(values as PartValues<Parts>, context);
       return value === null ? null : { value, endIndex };
@@ -118,13 +123,30 @@ export function matchSequence<const Parts extends readonly Part[], Value>(
   };
 }
 
+/** Reuses the last result of a matcher that many rules try at the same lexeme. */
+export function memoizeMatcher<Value>(matcher: Matcher<Value>): Matcher<Value> {
+  let lastLexeme: Lexeme | undefined;
+  let lastMatch: Match<Value> | null = null;
+  return {
+    firstKeys: matcher.firstKeys,
+    match(context, index) {
+      if (context.lexemes[index] !== lastLexeme) {
+        lastMatch = matcher.match(context, index);
+        lastLexeme = context.lexemes[index];
+      }
+      return lastMatch;
+    },
+  };
+}
+
 /** Matches the alternative that consumes the most lexemes; the first one wins a tie. */
 export function matchLongest<Value>(...alternatives: Matcher<Value>[]): Matcher<Value> {
   const alternativesByKey = groupByKeys(alternatives, (matcher) => matcher.firstKeys);
-  return {
+  return memoizeMatcher({
     firstKeys: [...alternativesByKey.keys()],
     match(context, index) {
       const lexeme = context.lexemes[index];
+
       const matchers =
         lexeme && alternativesByKey.get(lexeme.kind === 'number' ? NUMBER_KEY : lexeme.text);
       if (!matchers) return null;
@@ -133,7 +155,7 @@ export function matchLongest<Value>(...alternatives: Matcher<Value>[]): Matcher<
         return match && match.endIndex > (longest?.endIndex ?? index) ? match : longest;
       }, null);
     },
-  };
+  });
 }
 
 /** Matches one or more of `item`, with `separators` between them. */
@@ -166,6 +188,20 @@ export function filterMatch<Value>(
     match(context, index) {
       const match = matcher.match(context, index);
       return match && predicate(context.lexemes, index, match.endIndex) ? match : null;
+    },
+  };
+}
+
+/** Negative lookahead. */
+export function matchUnlessFollowed<Value>(
+  matcher: Matcher<Value>,
+  follower: Matcher<unknown>,
+): Matcher<Value> {
+  return {
+    firstKeys: matcher.firstKeys,
+    match(context, index) {
+      const match = matcher.match(context, index);
+      return match && !follower.match(context, match.endIndex) ? match : null;
     },
   };
 }

@@ -1,8 +1,8 @@
 import type { RecurrenceRule } from '../../model';
 import type { LocalDate } from '../../time';
+import type { Guard } from '../guards';
 import type { QuickAddTokenType } from '../types';
 import type { DayPart, Period } from '../vocabulary/calendar';
-import type { Guard } from './guards';
 import type { Matcher } from './matchers';
 
 export type DateValue = {
@@ -32,6 +32,7 @@ export type PhraseValue = {
   time?: ClockTime;
   dayPart?: DayPart;
   frequency?: Frequency;
+  weekdays?: number[];
   excludedWeekdays?: number[];
   until?: DateValue;
   repeatPeriod?: Period;

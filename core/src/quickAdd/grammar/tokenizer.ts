@@ -27,6 +27,10 @@ const LEXEME = new RegExp(
 const WORD_SEPARATOR = /[,;()[\]—…，。\p{Extended_Pictographic}\p{Emoji_Modifier}]/u;
 const TERMINAL_PUNCTUATION = /[.:!?-]/;
 
+/** The end of `Friday@2pm`, as opposed to the domain of an e-mail address. */
+const AT_TIME = /^@\d\d?(?:[:.]\d\d)?(?:[ap]m)?(?:\s|$)/i;
+const AT_TIME_MAX_LENGTH = '@10:30pm '.length;
+
 function getKind(match: RegExpMatchArray): LexemeKind {
   if (match[1]) return 'literal';
   if (match[2]) return 'number';
@@ -54,7 +58,11 @@ export function tokenizeText(text: string, suppressedRanges: readonly TextRange[
       start,
       end,
       isAttached,
-      startsWord: !isAttached || isSymbol(previous, WORD_SEPARATOR) || text.endsWith('..', start),
+      startsWord:
+        !isAttached ||
+        isSymbol(previous, WORD_SEPARATOR) ||
+        text.endsWith('..', start) ||
+        (sourceText === '@' && AT_TIME.test(text.slice(start, start + AT_TIME_MAX_LENGTH))),
       endsWord: true,
     };
     lexemes.push(previous);

@@ -1,4 +1,4 @@
-import { getWeekday } from '../../time';
+import { addDays, getDateParts, getWeekday } from '../../time';
 import { createValidDate, findNextAnnualDate, findNextMonthDay } from '../dateArithmetic';
 import type { ParseContext } from '../grammar/context';
 import {
@@ -8,14 +8,17 @@ import {
   matchLongest,
   matchOptional,
   matchSequence,
+  matchUnlessFollowed,
   matchVocabulary,
   matchWholeWord,
   matchWords,
-  type Matcher,
+  memoizeMatcher,
 } from '../grammar/matchers';
 import type { DateValue } from '../grammar/phrase';
+import type { Lexeme } from '../grammar/tokenizer';
 import { HOLIDAYS, MONTH_NAMES } from '../vocabulary/calendar';
 import { MEASURE_WORDS } from '../vocabulary/context';
+import { MERIDIEMS, RANGE_WORDS } from '../vocabulary/keywords';
 import { INTEGER, matchInRange, ORDINAL } from './numbers';
 import { WEEKDAY } from './weekdays';
 
@@ -38,27 +41,42 @@ function applyDateOrder(first: number, second: number, { options }: ParseContext
     : { month: first, day: second };
 }
 
-/** Rejects the number in `May 5 pm` and `3 June 2000 miles`. */
-function matchUnlessMeasure(matcher: Matcher<number>): Matcher<number> {
-  return filterMatch(
-    matcher,
-    (lexemes, _, endIndex) => !MEASURE_WORDS.has(lexemes[endIndex]?.text ?? ''),
+/** Rejects an identifier such as `JAN25`. */
+function isNotCode(lexemes: readonly Lexeme[], startIndex: number): boolean {
+  return (
+    !lexemes[startIndex + 1]?.isAttached || /[a-z]/.test(lexemes[startIndex]?.sourceText ?? '')
   );
 }
 
+/** Follows the number in `May 5 pm` and `3 June 2000 miles`, which is no part of the date. */
+const MEASURE = matchWords([...MEASURE_WORDS, ...Object.keys(MERIDIEMS)].join('|'));
+
 export const MONTH = matchVocabulary(MONTH_NAMES);
 const DAY = matchLongest(ORDINAL, matchInRange(INTEGER, 1, 31));
-const YEAR = matchUnlessMeasure(
+const DAY_AFTER_MONTH = matchWholeWord(matchUnlessFollowed(DAY, MEASURE));
+/** In `unit 5 May 3`, the day is 3; in `5 May 3 to 4pm`, it is 5. */
+const MONTH_AFTER_DAY = matchUnlessFollowed(
+  MONTH,
+  matchUnlessFollowed(DAY_AFTER_MONTH, matchWords(RANGE_WORDS)),
+);
+const YEAR = matchUnlessFollowed(
   matchWholeWord(matchDigits(/^20\d\d$/, ([digits]) => Number(digits))),
+  MEASURE,
 );
 const HYPHEN = matchAttached(matchWords('-|/'));
 
 /** `4 Aug`, `4th of August`, `August fourth`, `4-Aug` */
 export const DAY_AND_MONTH = matchLongest<AnnualDate>(
-  matchSequence([DAY, MONTH], ([day, month]) => ({ month, day })),
+  matchSequence([DAY, MONTH_AFTER_DAY], ([day, month]) => ({
+    month,
+    day,
+  })),
   matchSequence([DAY, HYPHEN, MONTH], ([day, , month]) => ({ month, day })),
   matchSequence([ORDINAL, 'of', MONTH], ([day, month]) => ({ month, day })),
-  matchSequence([MONTH, matchUnlessMeasure(DAY)], ([month, day]) => ({ month, day })),
+  filterMatch(
+    matchSequence([MONTH, DAY_AFTER_MONTH], ([month, day]) => ({ month, day })),
+    isNotCode,
+  ),
   matchSequence([MONTH, HYPHEN, DAY], ([month, , day]) => ({ month, day })),
 );
 
@@ -74,7 +92,7 @@ export const SHORT_NUMERIC_DATE = matchSequence([NUMERIC_DAY_AND_MONTH], ([annua
 );
 
 /** `2027-05-03`, `3/5/27`, `03.05.2027`. An unpadded `3.5.27` is a version. */
-const FULL_NUMERIC_DATE = matchLongest(
+export const FULL_NUMERIC_DATE = matchLongest(
   matchDigits(/^(20\d\d)[-/](\d\d?)[-/](\d\d?)$/, ([, year, month, day], context) =>
     resolveDate({ month: Number(month), day: Number(day) }, Number(year), context),
   ),
@@ -95,8 +113,21 @@ const FULL_NUMERIC_DATE = matchLongest(
 
 const OPTIONAL_YEAR = matchOptional(matchSequence([',|-|/?', YEAR], ([year]) => year));
 
-const WRITTEN_DATE = matchSequence([DAY_AND_MONTH, OPTIONAL_YEAR], ([annualDate, year], context) =>
-  resolveDate(annualDate, year, context),
+/** `12-14 October`, `Oct 12-14`, as the first day. */
+const DAY_RANGE = matchLongest<AnnualDate>(
+  matchSequence([DAY, RANGE_WORDS, DAY, MONTH], ([day, lastDay, month]) =>
+    day < lastDay ? { month, day } : null,
+  ),
+  matchSequence([MONTH, DAY, '-|–', matchAttached(DAY_AFTER_MONTH)], ([month, day, lastDay]) =>
+    day < lastDay ? { month, day } : null,
+  ),
+);
+
+const WRITTEN_DATE = memoizeMatcher(
+  matchSequence(
+    [matchLongest(DAY_AND_MONTH, DAY_RANGE), OPTIONAL_YEAR],
+    ([annualDate, year], context) => resolveDate(annualDate, year, context),
+  ),
 );
 
 /** `20th`, which can also number a floor or a birthday. */
@@ -129,9 +160,11 @@ export const CALENDAR_DATE = matchLongest(
   WRITTEN_DATE,
   FULL_NUMERIC_DATE,
   matchSequence(['this|next?', WEEKDAY, ',?', DATE_AFTER_WEEKDAY], ([, due]) => due),
-  matchSequence(['this|next?', WEEKDAY, ',?', 'the?', ORDINAL_DATE], ([weekday, due]) =>
-    getWeekday(due.date) === weekday ? due : null,
-  ),
+  matchSequence(['this|next?', WEEKDAY, ',?', 'the?', ORDINAL_DATE], ([weekday, { date }]) => {
+    const laterDate = findNextMonthDay(addDays(date, 1), getDateParts(date).day);
+    const matchingDate = [date, laterDate].find((candidate) => getWeekday(candidate) === weekday);
+    return matchingDate ? { date: matchingDate, isAbsolute: true } : null;
+  }),
   matchSequence([WRITTEN_DATE, ',?', WEEKDAY], ([due, weekday]) =>
     getWeekday(due.date) === weekday ? due : null,
   ),

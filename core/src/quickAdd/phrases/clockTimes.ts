@@ -12,6 +12,7 @@ import type { ClockTime } from '../grammar/phrase';
 import {
   HOUR_OFFSETS,
   MERIDIEMS,
+  MINUTES_TO_HOUR,
   NAMED_TIMES,
   OCLOCK_WORDS,
   SHORT_MERIDIEMS,
@@ -22,10 +23,10 @@ function createAmbiguousTime(hour: number, minute = 0): ClockTime {
   return { minuteOfDay: hour * 60 + minute, isAmbiguous: true };
 }
 
-/** An hour above 12 or with a leading zero is on the 24-hour clock. */
+/** An hour above 12 or with a leading zero is on the 24-hour clock; `0:45` is a duration. */
 function readDigits([, hourDigits = '', minuteDigits = '0']: RegExpExecArray): ClockTime | null {
   const hour = Number(hourDigits);
-  if (hour > 23) return null;
+  if (hour > 23 || hourDigits === '0') return null;
   return {
     minuteOfDay: hour * 60 + Number(minuteDigits),
     isAmbiguous: hour <= 12 && !hourDigits.startsWith('0'),
@@ -43,6 +44,12 @@ const MINUTE_DIGITS = matchDigits(/^[0-5]\d$/, ([digits]) => Number(digits));
 /** `5:30`, `17:30:00` */
 export const COLON_TIME = matchDigits(/^(\d\d?):([0-5]\d)(?::00)?$/, readDigits);
 
+/** `half past five`, `quarter to 6` */
+export const SPOKEN_TIME = matchSequence(
+  [matchVocabulary(HOUR_OFFSETS), HOUR],
+  ([offsetMin, hour]) => createAmbiguousTime(hour, offsetMin),
+);
+
 /** `5`, `5.30`, `0530`, `five thirty`, `half past five`: a time only in the right context. */
 export const PLAIN_TIME = matchLongest(
   COLON_TIME,
@@ -55,7 +62,8 @@ export const PLAIN_TIME = matchLongest(
     ],
     ([hour, minute]) => createAmbiguousTime(hour, minute),
   ),
-  matchSequence([matchVocabulary(HOUR_OFFSETS), HOUR], ([offsetMin, hour]) =>
+  SPOKEN_TIME,
+  matchSequence([matchVocabulary(MINUTES_TO_HOUR), HOUR], ([offsetMin, hour]) =>
     createAmbiguousTime(hour, offsetMin),
   ),
   matchSequence([matchInRange(INTEGER, 1, 29), 'past', HOUR], ([minute, hour]) =>

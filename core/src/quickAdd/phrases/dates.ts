@@ -1,19 +1,4 @@
-import {
-  adjoinsSchedule,
-  endsClause,
-  followsSchedule,
-  introducesTask,
-  isNotEndOfName,
-  isNotHomonym,
-  isNotInsideName,
-  isNotModifier,
-  isNotQuantity,
-  isNotTopic,
-  isNotVerbObject,
-  requireAny,
-  followsBoundary,
-  type Surroundings,
-} from '../grammar/guards';
+import { findNextWeekday } from '../dateArithmetic';
 import {
   matchLongest,
   matchOptional,
@@ -22,12 +7,32 @@ import {
   type Matcher,
 } from '../grammar/matchers';
 import { definePhrase, type DateValue, type PhraseValue } from '../grammar/phrase';
-import { findNextWeekday } from '../dateArithmetic';
+import {
+  adjoinsSchedule,
+  endsClause,
+  followsBoundary,
+  followsEventNoun,
+  followsSchedule,
+  introducesTask,
+  isNotCount,
+  isNotEndOfName,
+  isNotHomonym,
+  isNotInsideName,
+  isNotModifier,
+  isNotPrepositionObject,
+  isNotQuantity,
+  isNotTopic,
+  isNotVerbObject,
+  precedesVerb,
+  requireAny,
+  type Surroundings,
+} from '../guards';
 import { END_OF_DAY_WORDS, END_OF_WORKDAY, NIGHT, WEEKDAY_HOMONYMS } from '../vocabulary/calendar';
 import { DATE_PREPOSITIONS, DEADLINE_WORDS, VAGUE_WORDS } from '../vocabulary/keywords';
 import {
   CALENDAR_DATE,
   DATE_WITH_ARTICLE,
+  FULL_NUMERIC_DATE,
   HOLIDAY,
   ORDINAL_DATE,
   SHORT_NUMERIC_DATE,
@@ -86,7 +91,7 @@ export const ANY_DATE = matchLongest(
   SHORT_NUMERIC_DATE,
 );
 
-const isAdverbial = requireAny(endsClause, followsSchedule, introducesTask);
+const isAdverbial = requireAny(endsClause, followsSchedule, followsEventNoun, introducesTask);
 const isAtClauseEdge = requireAny(endsClause, followsBoundary);
 
 /** The more meanings the words have, the more guards they need. The first rule wins a tie. */
@@ -109,9 +114,19 @@ export const DATE_PHRASES = [
   // by tomorrow
   definePhrase('date', matchDue(DEADLINE_WORDS, matchLongest(RELATIVE_DAY, OFFSET_DATE))),
   // on the 20th, by the end of May
-  definePhrase('date', matchDue(DATE_PREPOSITIONS, NOUN_DATE), isAdverbial),
+  definePhrase(
+    'date',
+    matchDue(DATE_PREPOSITIONS, NOUN_DATE),
+    requireAny(endsClause, precedesVerb),
+  ),
   // by 4/8
-  definePhrase('date', matchDue(DATE_PREPOSITIONS, SHORT_NUMERIC_DATE), isAdverbial, isNotQuantity),
+  definePhrase(
+    'date',
+    matchDue(DATE_PREPOSITIONS, SHORT_NUMERIC_DATE),
+    isNotCount,
+    isAtClauseEdge,
+    isNotQuantity,
+  ),
   // for Friday
   definePhrase('date', matchDue('for', matchLongest(RELATIVE_DAY, NAMED_DAY)), endsClause),
   // tomorrow
@@ -121,6 +136,14 @@ export const DATE_PHRASES = [
     isNotTopic,
     isNotModifier,
     isNotInsideName,
+  ),
+  // 04.08.27
+  definePhrase(
+    'date',
+    matchDue(`${VAGUE_WORDS}?`, FULL_NUMERIC_DATE),
+    isNotTopic,
+    isNotModifier,
+    isNotQuantity,
   ),
   // next Friday, 4 August
   definePhrase(
@@ -140,7 +163,7 @@ export const DATE_PHRASES = [
   // next week
   definePhrase(
     'date',
-    matchDue(`${VAGUE_WORDS}|at|at the|the?`, PERIOD_DATE),
+    matchDue(`${VAGUE_WORDS}|at|at the?`, PERIOD_DATE),
     isNotTopic,
     isNotModifier,
     isNotInsideName,
@@ -162,7 +185,9 @@ export const DATE_PHRASES = [
     isNotModifier,
     isNotQuantity,
     isNotNumericIdiom,
-    isAdverbial,
+    isNotPrepositionObject,
+    isNotCount,
+    requireAny(endsClause, followsSchedule, precedesVerb),
   ),
   // the 20th at 3pm
   definePhrase('date', matchDue('the?', ORDINAL_DATE), isNotTopic, adjoinsSchedule, endsClause),

@@ -1,4 +1,6 @@
 import { LIMITS } from '../../model';
+import { matchSequence } from '../grammar/matchers';
+import { definePhrase } from '../grammar/phrase';
 import {
   endsClause,
   followsBoundary,
@@ -7,9 +9,7 @@ import {
   precedesBoundary,
   requireAny,
   type Surroundings,
-} from '../grammar/guards';
-import { matchSequence } from '../grammar/matchers';
-import { definePhrase } from '../grammar/phrase';
+} from '../guards';
 import { APPROXIMATION_WORDS, ESTIMATE_WORDS } from '../vocabulary/keywords';
 import { DURATION } from './durations';
 import { matchInRange } from './numbers';

@@ -6,6 +6,7 @@ import {
   matchSequence,
   matchVocabulary,
   matchWholeWord,
+  memoizeMatcher,
 } from '../grammar/matchers';
 import type { Frequency } from '../grammar/phrase';
 import { FREQUENCY_ADVERBS, WORKDAYS, type Period } from '../vocabulary/calendar';
@@ -13,7 +14,7 @@ import { EVERY_WORDS, LIST_SEPARATORS } from '../vocabulary/keywords';
 import { DAY_AND_MONTH, MONTH, NUMERIC_DAY_AND_MONTH } from './calendarDates';
 import { PERIOD_NAME } from './durations';
 import { CARDINAL, INTEGER, matchInRange, ORDINAL } from './numbers';
-import { WEEKDAY_GROUP, WEEKDAY_LIST } from './weekdays';
+import { PLURAL_WEEKDAY, WEEKDAY_GROUP, WEEKDAY_LIST } from './weekdays';
 
 const LAST_POSITION = -1;
 const MAX_INTERVAL = 999;
@@ -72,17 +73,19 @@ const YEAR_INTERVAL = matchSequence([ANY_PERIOD], ([{ unit, count }]) =>
 );
 
 /** `1st and 15th`, `first and last` */
-const POSITIONS = matchSequence(
-  [
-    matchList(
-      matchSequence(
-        ['the?', matchLongest(ORDINAL, matchVocabulary({ 'last|final': LAST_POSITION }))],
-        ([position]) => position,
+const POSITIONS = memoizeMatcher(
+  matchSequence(
+    [
+      matchList(
+        matchSequence(
+          ['the?', matchLongest(ORDINAL, matchVocabulary({ 'last|final': LAST_POSITION }))],
+          ([position]) => position,
+        ),
+        LIST_SEPARATORS,
       ),
-      LIST_SEPARATORS,
-    ),
-  ],
-  ([positions]) => [...new Set(positions)],
+    ],
+    ([positions]) => [...new Set(positions)],
+  ),
 );
 
 /** `second Tuesday`, `last business day` */
@@ -137,7 +140,12 @@ export const ELLIPTICAL_FREQUENCY = matchLongest<Frequency>(
 );
 
 const WEEKLY_FREQUENCY = matchLongest(
-  matchSequence([EVERY_WORDS, WEEKDAY_LIST], ([weekdays]) => createWeeklyFrequency(weekdays)),
+  matchSequence([EVERY_WORDS, CARDINAL, PLURAL_WEEKDAY], ([interval, weekdays]) =>
+    createWeeklyFrequency([...weekdays], interval),
+  ),
+  matchSequence([`${EVERY_WORDS}|every day|daily`, WEEKDAY_LIST], ([weekdays]) =>
+    createWeeklyFrequency(weekdays),
+  ),
   matchSequence(
     [
       'every other|every! other|every alternate|alternate|alternating|on alternate|on alternating',

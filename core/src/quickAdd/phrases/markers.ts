@@ -1,8 +1,7 @@
 // Phrases that start with a symbol: `#project`, `@tag`, `+member` and `!priority`.
 import { LIMITS } from '../../model';
-import type { ParseContext } from '../grammar/context';
-import { isNotModifier, isNotTopic } from '../grammar/guards';
 import {
+  groupByKeys,
   matchAttached,
   matchDigits,
   matchLongest,
@@ -12,10 +11,16 @@ import {
   type Matcher,
 } from '../grammar/matchers';
 import { definePhrase, type PhraseValue } from '../grammar/phrase';
-import type { NamedEntity } from '../types';
+import { endsClause, introducesTask, isNotModifier, isNotTopic, requireAny } from '../guards';
+import type { NamedEntity, QuickAddOptions } from '../types';
 import { PRIORITY_NAMES } from '../vocabulary/keywords';
 
+type NameResolver = (name: string) => PhraseValue | undefined;
+
 const TAG_PATTERN = /^(?=.*\p{L})[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_/'’&-]*[\p{L}\p{M}\p{N}])?$/u;
+
+/** An emoji after a name belongs to the title unless the name ends with it. */
+const SYMBOL_SUFFIX = /\s[^\p{L}\p{N}]+$/u;
 
 /** Ignores case, Latin accents, emoji and word separators, so `#cafe-list` finds "☕ Café List". */
 function normalizeName(name: string): string {
@@ -28,25 +33,47 @@ function normalizeName(name: string): string {
   );
 }
 
-function findByName(entities: readonly NamedEntity[], name: string): NamedEntity | undefined {
-  const normalizedName = normalizeName(name);
-  const matches = entities.filter((entity) => normalizeName(entity.name) === normalizedName);
-  return matches.find((entity) => entity.name === name) ?? matches[0];
+function createNameLookup(entities: readonly NamedEntity[]): (name: string) => NamedEntity[] {
+  const entitiesByName = groupByKeys(entities, (entity) => [normalizeName(entity.name)]);
+  return (name) => {
+    const suffix = SYMBOL_SUFFIX.exec(name)?.[0] ?? '';
+    return (
+      entitiesByName.get(normalizeName(name))?.filter((entity) => entity.name.endsWith(suffix)) ??
+      []
+    );
+  };
+}
+
+function createProjectResolver({ projects }: QuickAddOptions): NameResolver {
+  const listByName = createNameLookup(projects);
+  return (name) => {
+    const matches = listByName(name);
+    const project = matches.find((match) => match.name === name) ?? matches[0];
+    return project && { projectId: project.id };
+  };
 }
 
 /** A first name is enough when only one member has it. */
-function findMember(members: readonly NamedEntity[], name: string): NamedEntity | undefined {
-  const normalizedName = normalizeName(name);
-  const matches = members.filter(
-    (member) => normalizeName(member.name.split(' ')[0] ?? '') === normalizedName,
+function createMemberResolver({ members = [] }: QuickAddOptions): NameResolver {
+  const listByName = createNameLookup(members);
+  const listByFirstName = createNameLookup(
+    members.map(({ id, name }) => ({ id, name: name.replace(/ .*/, '') })),
   );
-  return findByName(members, name) ?? (matches.length === 1 ? matches[0] : undefined);
+  return (name) => {
+    const namesakes = listByFirstName(name);
+    const member = listByName(name)[0] ?? (namesakes.length === 1 ? namesakes[0] : undefined);
+    return member && { assigneeId: member.id };
+  };
 }
 
-/** Matches `symbol` and the longest run of whole words after it that `resolveName` accepts. */
+function resolveTag(tag: string): PhraseValue | undefined {
+  return TAG_PATTERN.test(tag) ? { tag } : undefined;
+}
+
+/** Matches `symbol` and the longest run of whole words after it that the resolver accepts. */
 function matchMarker(
   symbol: string,
-  resolveName: (name: string, context: ParseContext) => PhraseValue | undefined,
+  createResolver: (options: QuickAddOptions) => NameResolver,
 ): Matcher<PhraseValue> {
   return {
     firstKeys: [symbol],
@@ -54,13 +81,14 @@ function matchMarker(
       const { lexemes, text } = context;
       const first = lexemes[index + 1];
       if (lexemes[index]?.text !== symbol || !first?.isAttached) return null;
+      const resolveName = createResolver(context.options);
       let longest: Match<PhraseValue> | null = null;
       for (let lastIndex = index + 1; ; lastIndex++) {
         const last = lexemes[lastIndex];
         if (!last || last.kind === 'suppressed' || last.end - first.start > LIMITS.nameLength)
           return longest;
-        if (!last.endsWord || (longest && last.kind === 'symbol' && !last.isAttached)) continue;
-        const value = resolveName(text.slice(first.start, last.end), context);
+        if (!last.endsWord) continue;
+        const value = resolveName(text.slice(first.start, last.end));
         if (value) longest = { value, endIndex: lastIndex + 1 };
       }
     },
@@ -72,23 +100,11 @@ const PRIORITY_LEVEL = matchAttached(matchDigits(/^[1-3]$/, ([digit]) => 4 - Num
 const PRIORITY_NAME = matchAttached(matchVocabulary(PRIORITY_NAMES));
 
 export const MARKER_PHRASES = [
-  definePhrase(
-    'project',
-    matchMarker('#', (name, { options }) => {
-      const project = findByName(options.projects, name);
-      return project && { projectId: project.id };
-    }),
-  ),
-  definePhrase(
-    'assignee',
-    matchMarker('+', (name, { options }) => {
-      const member = findMember(options.members ?? [], name);
-      return member && { assigneeId: member.id };
-    }),
-  ),
+  definePhrase('project', matchMarker('#', createProjectResolver)),
+  definePhrase('assignee', matchMarker('+', createMemberResolver)),
   definePhrase(
     'tag',
-    matchMarker('@', (tag) => (TAG_PATTERN.test(tag) ? { tag } : undefined)),
+    matchMarker('@', () => resolveTag),
   ),
   definePhrase(
     'priority',
@@ -101,5 +117,6 @@ export const MARKER_PHRASES = [
     matchSequence(['p', PRIORITY_LEVEL], ([priority]) => ({ priority })),
     isNotTopic,
     isNotModifier,
+    requireAny(endsClause, introducesTask),
   ),
 ];

@@ -3,6 +3,7 @@ import {
   matchLongest,
   matchSequence,
   matchVocabulary,
+  memoizeMatcher,
   type Matcher,
 } from '../grammar/matchers';
 import { CARDINAL_WORDS, ORDINAL_WORDS, QUANTITY_WORDS } from '../vocabulary/numbers';
@@ -23,11 +24,13 @@ export const CARDINAL = matchLongest(INTEGER, NUMBER_WORD);
 export const QUANTITY = matchLongest(CARDINAL, matchVocabulary(QUANTITY_WORDS));
 
 /** `3rd`, `third`, up to the 31st. */
-export const ORDINAL = matchInRange(
-  matchLongest(
-    matchDigits(/^(\d\d?)[a-z]{2}$/, ([, digits]) => Number(digits)),
-    matchVocabulary(ORDINAL_WORDS),
+export const ORDINAL = memoizeMatcher(
+  matchInRange(
+    matchLongest(
+      matchDigits(/^(\d\d?)[a-z]{2}$/, ([, digits]) => Number(digits)),
+      matchVocabulary(ORDINAL_WORDS),
+    ),
+    1,
+    31,
   ),
-  1,
-  31,
 );

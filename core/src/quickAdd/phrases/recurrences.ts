@@ -1,23 +1,27 @@
-import {
-  endsClause,
-  followsBoundary,
-  followsSchedule,
-  introducesTask,
-  isNotEndOfName,
-  isNotInsideName,
-  isNotModifier,
-  isNotTopic,
-  requireAny,
-} from '../grammar/guards';
+import { getDateInWeek, getPeriodEnd } from '../dateArithmetic';
 import {
   matchList,
   matchLongest,
   matchOptional,
   matchSequence,
+  matchVocabulary,
   type Matcher,
 } from '../grammar/matchers';
 import { definePhrase, type Frequency, type PhraseValue } from '../grammar/phrase';
-import { NIGHT, WORKDAYS } from '../vocabulary/calendar';
+import {
+  endsClause,
+  followsBoundary,
+  followsSchedule,
+  introducesTask,
+  isInMainClause,
+  isNotEndOfName,
+  isNotInsideName,
+  isNotModifier,
+  isNotPrepositionObject,
+  isNotTopic,
+  requireAny,
+} from '../guards';
+import { MONDAY, NIGHT, SUNDAY, TRAILING_DAY_PARTS, WORKDAYS } from '../vocabulary/calendar';
 import {
   COMPLETION_WORDS,
   EVERY_WORDS,
@@ -27,7 +31,6 @@ import {
   START_WORDS,
   UNTIL_WORDS,
 } from '../vocabulary/keywords';
-import { getPeriodEnd } from '../dateArithmetic';
 import { ANY_DATE } from './dates';
 import { DAY_PART, DAY_PART_AFTER_DATE, PLURAL_DAY_PART } from './dayParts';
 import { PERIOD, PERIOD_NAME } from './durations';
@@ -40,8 +43,8 @@ import {
   EVERY_PERIOD,
 } from './frequencies';
 import { CARDINAL, matchInRange } from './numbers';
-import { MONTH_START } from './relativeDates';
-import { PLURAL_WEEKDAY, WEEKDAY, WEEKDAY_LIST, WEEKDAY_RANGE } from './weekdays';
+import { MONTH_START, RELATIVE_MONTH_START } from './relativeDates';
+import { PLURAL_WEEKDAY, WEEK_OFFSET, WEEKDAY, WEEKDAY_LIST, WEEKDAY_RANGE } from './weekdays';
 
 const MAX_REPEAT_COUNT = 366;
 
@@ -61,10 +64,13 @@ function matchRecurrence(matcher: Matcher<Frequency>): Matcher<PhraseValue> {
 
 /** `every morning`, `every other night` */
 const EVERY_DAY_PART = matchLongest<PhraseValue>(
-  matchSequence([EVERY_WORDS, DAY_PART], ([dayPart]) => ({
-    frequency: { rule: 'daily', interval: 1 },
-    dayPart,
-  })),
+  matchSequence(
+    [EVERY_WORDS, matchLongest(DAY_PART, matchVocabulary(TRAILING_DAY_PARTS))],
+    ([dayPart]) => ({
+      frequency: { rule: 'daily', interval: 1 },
+      dayPart,
+    }),
+  ),
   matchSequence([EVERY_WORDS, 'other|second', DAY_PART], ([dayPart]) => ({
     frequency: { rule: 'daily', interval: 2 },
     dayPart,
@@ -140,12 +146,22 @@ export const RECURRENCE_PHRASES = [
   definePhrase(
     'recurrence',
     HABIT,
+    isInMainClause,
+    isNotPrepositionObject,
     isNotTopic,
     isNotModifier,
     requireAny(endsClause, followsSchedule, introducesTask),
   ),
   // weekly
-  definePhrase('recurrence', ADVERB, isNotTopic, isNotModifier, isNotEndOfName, endsClause),
+  definePhrase(
+    'recurrence',
+    ADVERB,
+    isNotPrepositionObject,
+    isNotTopic,
+    isNotModifier,
+    isNotEndOfName,
+    endsClause,
+  ),
   // 3 days after completion
   definePhrase('recurrence', PERIOD_AFTER_COMPLETION),
 ];
@@ -161,6 +177,29 @@ const END_DATE = matchLongest(
   matchSequence([MONTH_START], ([date]) => ({ date: getPeriodEnd(date, 1, 0) })),
 );
 
+/** `this week`, `in April`: both bounds of a recurrence. */
+const ACTIVE_PERIOD = matchLongest<PhraseValue>(
+  matchSequence(['this week|for the rest of the week'], (_, { today }) => ({
+    until: { date: getDateInWeek(today, 0, SUNDAY) },
+  })),
+  matchSequence([WEEK_OFFSET], ([offset], { today }) => ({
+    due: { date: getDateInWeek(today, offset, MONDAY) },
+    until: { date: getDateInWeek(today, offset, SUNDAY) },
+  })),
+  matchSequence(
+    [
+      matchLongest(
+        RELATIVE_MONTH_START,
+        matchSequence(['in|during|throughout|for the rest of', MONTH_START], ([date]) => date),
+      ),
+    ],
+    ([date]) => ({
+      due: { date },
+      until: { date: getPeriodEnd(date, 1, 0) },
+    }),
+  ),
+);
+
 /** Phrases that apply only in a text that has one of `RECURRENCE_PHRASES`. */
 export const RECURRENCE_MODIFIER_PHRASE = definePhrase(
   'recurrence',
@@ -173,6 +212,10 @@ export const RECURRENCE_MODIFIER_PHRASE = definePhrase(
       due,
       until,
     })),
+    ACTIVE_PERIOD,
+    matchSequence(['on?', WEEKDAY_LIST], ([weekdays]) =>
+      weekdays.length > 1 ? { weekdays } : null,
+    ),
     matchSequence([UNTIL_WORDS, 'on?', END_DATE], ([until]) => ({ until })),
     matchSequence(['for', 'the next|next|another?', PERIOD], ([repeatPeriod]) => ({
       repeatPeriod,

@@ -7,7 +7,13 @@ import {
   getPeriodEnd,
   getPeriodStart,
 } from '../dateArithmetic';
-import { matchLongest, matchSequence, matchVocabulary, type Matcher } from '../grammar/matchers';
+import {
+  matchLongest,
+  matchSequence,
+  matchUnlessFollowed,
+  matchVocabulary,
+  type Matcher,
+} from '../grammar/matchers';
 import type { DateValue } from '../grammar/phrase';
 import {
   CALENDAR_PERIODS,
@@ -25,8 +31,8 @@ import {
   WEEKEND_WORDS,
 } from '../vocabulary/keywords';
 import { MONTH } from './calendarDates';
-import { PERIOD } from './durations';
-import { ORDINAL } from './numbers';
+import { PERIOD, PERIOD_NAME } from './durations';
+import { CARDINAL, ORDINAL } from './numbers';
 import { QUALIFIED_WEEKDAY, UPCOMING_WEEKDAY, WEEK_OFFSET, WEEKDAY } from './weekdays';
 
 const MID_MONTH_DAY = 15;
@@ -53,8 +59,22 @@ const BASE_DAY = matchLongest(RELATIVE_DAY, UPCOMING_WEEKDAY, QUALIFIED_WEEKDAY)
 /** `in 3 days`, `two weeks from now`, `a week on Friday` */
 export const OFFSET_DATE = matchAnyDate(
   matchSequence(
-    ['in|within', `${APPROXIMATION_WORDS}|the next?`, PERIOD, "time|' time|’ time|from now?"],
+    [
+      'in|within|after',
+      `${APPROXIMATION_WORDS}|the next?`,
+      PERIOD,
+      "time|' time|’ time|from now|or two|or so?",
+    ],
     ([period], { today }) => addPeriod(today, period),
+  ),
+  matchSequence(
+    ['in', CARDINAL, '-|–|to|or', CARDINAL, PERIOD_NAME],
+    ([minCount, , { unit, count }], { today }) =>
+      addPeriod(today, { unit, count: count * minCount }),
+  ),
+  matchUnlessFollowed(
+    matchSequence([BASE_DAY, 'week'], ([{ date }]) => addDays(date, 7)),
+    CARDINAL,
   ),
   matchSequence([PERIOD, 'from now'], ([period], { today }) => addPeriod(today, period)),
   matchSequence(['in?', PERIOD, 'from', BASE_DAY], ([period, { date }]) => addPeriod(date, period)),
@@ -63,10 +83,16 @@ export const OFFSET_DATE = matchAnyDate(
   ),
 );
 
+/** `next month`, as its first day. */
+export const RELATIVE_MONTH_START = matchSequence(
+  [matchVocabulary({ this: 0, [NEXT_WORDS]: 1 }), 'month'],
+  ([offset], { today }) => getPeriodStart(today, 1, offset),
+);
+
 /** `March`, `next month`, as the first day of that month. */
 export const MONTH_START = matchLongest(
-  matchSequence(['the|this?', 'month'], (_, { today }) => getPeriodStart(today, 1, 0)),
-  matchSequence([NEXT_WORDS, 'month'], (_, { today }) => getPeriodStart(today, 1, 1)),
+  matchSequence(['the?', 'month'], (_, { today }) => getPeriodStart(today, 1, 0)),
+  RELATIVE_MONTH_START,
   matchSequence([MONTH], ([month], { today }) =>
     getPeriodStart(today, 1, (month - getDateParts(today).month + 12) % 12),
   ),
@@ -133,5 +159,5 @@ export const PERIOD_DATE = matchAnyDate(
   ),
   matchSequence(['eom|this month'], (_, { today }) => getPeriodEnd(today, 1, 0)),
   matchSequence(['eoy'], (_, { today }) => getPeriodEnd(today, 12, 0)),
-  matchSequence([DAY_IN_MONTH], ([date], { today }) => (date >= today ? date : null)),
+  matchSequence(['the?', DAY_IN_MONTH], ([date], { today }) => (date >= today ? date : null)),
 );

@@ -1,12 +1,13 @@
 import { reminderFieldsSchema } from '../../model';
 import { MINUTES_PER_DAY } from '../../time';
-import { followsBoundary, isNotTopic, precedesBoundary } from '../grammar/guards';
 import { filterMatch, matchLongest, matchSequence } from '../grammar/matchers';
 import { definePhrase, type Phrase } from '../grammar/phrase';
 import type { Lexeme } from '../grammar/tokenizer';
+import { followsBoundary, isNotTopic, precedesBoundary } from '../guards';
 import {
   BEFORE_WORDS,
   REMINDER_LINKS,
+  REMINDER_NOUNS,
   REMINDER_REQUESTS,
   REMINDER_WORDS,
 } from '../vocabulary/keywords';
@@ -28,6 +29,12 @@ export const REMINDER_PHRASES = [
   definePhrase(
     'reminder',
     matchSequence(['and?', REMINDER_WORDS, 'for?', OFFSET, BEFORE_WORDS], ([value]) => value),
+  ),
+  // alert 10 min before
+  definePhrase(
+    'reminder',
+    matchSequence([REMINDER_NOUNS, OFFSET, BEFORE_WORDS], ([value]) => value),
+    followsBoundary,
   ),
   // with a 10 min reminder
   definePhrase(

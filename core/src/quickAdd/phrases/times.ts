@@ -1,32 +1,36 @@
 import { MINUTE_MS, toLocalDateTime, toMinuteOfDay } from '../../time';
 import { resolveTimeRange } from '../clockTime';
 import type { ParseContext } from '../grammar/context';
+import { matchLongest, matchOptional, matchSequence, type Matcher } from '../grammar/matchers';
+import { definePhrase, type ClockTime, type PhraseValue } from '../grammar/phrase';
 import {
   adjoinsSchedule,
   endsClause,
   followsBoundary,
+  followsEventNoun,
   followsSchedule,
-  introducesTask,
+  isInMainClause,
   isNotCount,
   isNotEndOfName,
   isNotInsideName,
   isNotModifier,
+  isNotPrepositionObject,
   isNotQuantity,
   isNotTopic,
   isNotVerbObject,
   precedesBoundary,
+  precedesVerb,
   requireAny,
-} from '../grammar/guards';
-import { matchLongest, matchOptional, matchSequence, type Matcher } from '../grammar/matchers';
-import { definePhrase, type ClockTime, type PhraseValue } from '../grammar/phrase';
-import { MORNING } from '../vocabulary/calendar';
+  type Surroundings,
+} from '../guards';
+import { MIDDAY, MORNING } from '../vocabulary/calendar';
 import {
   APPROXIMATION_WORDS,
   AT_WORDS,
   RANGE_WORDS,
   TIME_PREPOSITIONS,
 } from '../vocabulary/keywords';
-import { ANY_TIME, COLON_TIME, MARKED_TIME, PLAIN_TIME } from './clockTimes';
+import { ANY_TIME, COLON_TIME, MARKED_TIME, PLAIN_TIME, SPOKEN_TIME } from './clockTimes';
 import { isOffsetFromNow } from './dates';
 import { ADVERBIAL_DAY_PART } from './dayParts';
 import { DURATION } from './durations';
@@ -58,9 +62,33 @@ function addToNow([durationMin]: [number], { options }: ParseContext): PhraseVal
   };
 }
 
+/** Rejects "study Mark 4:39", whose minutes are no multiple of five, and accepts "call Mark 4:30". */
+function isNotCitation(surroundings: Surroundings): boolean {
+  const { lexemes, startIndex, previous } = surroundings;
+  const followsName =
+    startIndex > 1 &&
+    /^[A-Z]/.test(previous?.sourceText ?? '') &&
+    lexemes[startIndex - 2]?.text !== 'to';
+  return (
+    !followsName || /[05]$/.test(lexemes[startIndex]?.text ?? '') || adjoinsSchedule(surroundings)
+  );
+}
+
+/** Accepts "meeting from 2 to 3", and rejects "lesson 2-3". */
+function isIntroducedEventTime(surroundings: Surroundings): boolean {
+  return (
+    followsEventNoun(surroundings) && surroundings.lexemes[surroundings.startIndex]?.kind === 'word'
+  );
+}
+
+/** Without a date, "at night" describes a habit rather than tonight. */
+function isNotHabit({ lexemes, endIndex, hasDate }: Surroundings): boolean {
+  return hasDate || lexemes[endIndex - 1]?.text !== 'night';
+}
+
 const TIME_FROM_NOW = matchLongest(
   matchSequence(
-    ['in|within|due in', `${APPROXIMATION_WORDS}|the next?`, DURATION, 'time|from now?'],
+    ['in|within|after|due in', `${APPROXIMATION_WORDS}|the next?`, DURATION, 'time|from now?'],
     addToNow,
   ),
   matchSequence([DURATION, 'from now'], addToNow),
@@ -106,6 +134,8 @@ export const TIME_PHRASES = [
   definePhrase(
     'time',
     matchTime('~?', COLON_TIME),
+    isNotCitation,
+    isNotPrepositionObject,
     isNotTopic,
     isNotModifier,
     isNotQuantity,
@@ -118,12 +148,33 @@ export const TIME_PHRASES = [
     isNotTopic,
     isAdverbial,
   ),
+  // quarter to six
+  definePhrase(
+    'time',
+    matchTime('~?', SPOKEN_TIME),
+    isNotTopic,
+    isNotQuantity,
+    requireAny(precedesBoundary, precedesVerb),
+  ),
   // Friday 9.30
   definePhrase('time', matchTime('~?', ANY_TIME), followsSchedule, isNotTopic, precedesBoundary),
   // Friday 9-11
-  definePhrase('time', matchRange(ANY_TIME, ANY_TIME), adjoinsSchedule, isNotTopic, endsClause),
+  definePhrase(
+    'time',
+    matchRange(ANY_TIME, ANY_TIME),
+    requireAny(adjoinsSchedule, isIntroducedEventTime),
+    isNotQuantity,
+    isNotTopic,
+    endsClause,
+  ),
   // in 20 minutes
   definePhrase('time', TIME_FROM_NOW, isOffsetFromNow, isNotEndOfName, isAdverbial),
+  // at lunch on Friday
+  definePhrase(
+    'time',
+    matchSequence(['at lunch'], () => ({ dayPart: MIDDAY })),
+    adjoinsSchedule,
+  ),
   // in the morning
   definePhrase(
     'time',
@@ -133,6 +184,8 @@ export const TIME_PHRASES = [
     ),
     isNotModifier,
     isNotEndOfName,
-    requireAny(endsClause, introducesTask),
+    isNotHabit,
+    isInMainClause,
+    requireAny(endsClause, precedesVerb),
   ),
 ];

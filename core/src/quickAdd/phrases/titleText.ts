@@ -31,12 +31,14 @@ export const TITLE_TEXT_PHRASE = definePhrase(
     matchSequence(['on|for?', DAY, `or|and|&|${RANGE_WORDS}`, DAY], ignoreValues),
     // budget for next year
     matchSequence(['for', 'the?', PERIOD_DATE], ignoreValues),
+    // the first Saturday
+    matchSequence(['the', ORDINAL, WEEKDAY], ignoreValues),
     // 6 June 1944
     matchSequence(
       ['on?', DAY_AND_MONTH, ',?', matchDigits(/^19\d\d$/, ignoreValues)],
       ignoreValues,
     ),
-    // Monday the 9th, when the next 9th is another weekday
+    // Monday the 9th, when no 9th in the next two months is a Monday
     matchSequence(['on?', WEEKDAY, 'the', ORDINAL], ignoreValues),
   ),
 );

@@ -1,14 +1,14 @@
 import { findNextWeekday, getDateInWeek } from '../dateArithmetic';
-import { matchList, matchLongest, matchSequence, matchVocabulary } from '../grammar/matchers';
+import {
+  matchList,
+  matchLongest,
+  matchSequence,
+  matchVocabulary,
+  memoizeMatcher,
+} from '../grammar/matchers';
 import type { DateValue } from '../grammar/phrase';
 import { PLURAL_WEEKDAY_NAMES, WEEKDAY_GROUPS, WEEKDAY_NAMES } from '../vocabulary/calendar';
-import {
-  LIST_SEPARATORS,
-  NEXT_WORDS,
-  RANGE_WORDS,
-  THIS_WORDS,
-  WEEK_WORDS,
-} from '../vocabulary/keywords';
+import { LIST_SEPARATORS, NEXT_WORDS, THIS_WORDS, WEEK_WORDS } from '../vocabulary/keywords';
 import { QUANTITY } from './numbers';
 
 export const WEEKDAY = matchVocabulary(WEEKDAY_NAMES);
@@ -23,19 +23,23 @@ export const WEEKDAY_GROUP = matchLongest(
 );
 
 /** `Mon-Thu`, `Friday to Monday`. */
-export const WEEKDAY_RANGE = matchSequence([WEEKDAY, RANGE_WORDS, WEEKDAY], ([first, last]) =>
-  Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, offset) => (first + offset) % 7),
+export const WEEKDAY_RANGE = matchSequence(
+  [WEEKDAY, '-|–|to|through|thru', WEEKDAY],
+  ([first, last]) =>
+    Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, offset) => (first + offset) % 7),
 );
 
 /** `Mon, Wed and Fri`, in ascending order without duplicates. */
-export const WEEKDAY_LIST = matchSequence(
-  [
-    matchList(
-      matchLongest(WEEKDAY_RANGE, WEEKDAY_GROUP, PLURAL_WEEKDAY),
-      `${LIST_SEPARATORS}|and every|and on?`,
-    ),
-  ],
-  ([groups]) => [...new Set(groups.flat())].sort(),
+export const WEEKDAY_LIST = memoizeMatcher(
+  matchSequence(
+    [
+      matchList(
+        matchLongest(WEEKDAY_RANGE, WEEKDAY_GROUP, PLURAL_WEEKDAY),
+        `${LIST_SEPARATORS}|and every|and on?`,
+      ),
+    ],
+    ([groups]) => [...new Set(groups.flat())].sort(),
+  ),
 );
 
 /** `next week`, in weeks from the current one. */
@@ -50,10 +54,12 @@ const WEEK = matchLongest(
 );
 
 /** `Friday` */
-export const UPCOMING_WEEKDAY = matchSequence([WEEKDAY], ([weekday], { today }): DateValue => ({
-  date: findNextWeekday(today, weekday),
-  cycle: 'week',
-}));
+export const UPCOMING_WEEKDAY = memoizeMatcher(
+  matchSequence([WEEKDAY], ([weekday], { today }): DateValue => ({
+    date: findNextWeekday(today, weekday),
+    cycle: 'week',
+  })),
+);
 
 /** `this Friday`, `next Friday`, `Friday next week` */
 export const QUALIFIED_WEEKDAY = matchLongest<DateValue>(

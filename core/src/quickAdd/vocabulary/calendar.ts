@@ -121,7 +121,7 @@ export const FREQUENCY_ADVERBS: Vocabulary<Period> = {
 };
 
 export const MORNING: DayPart = { defaultHour: 9, firstHour: 0 };
-const MIDDAY: DayPart = { defaultHour: 12, firstHour: 10 };
+export const MIDDAY: DayPart = { defaultHour: 12, firstHour: 10 };
 const AFTERNOON: DayPart = { defaultHour: 14, firstHour: 12 };
 export const END_OF_WORKDAY: DayPart = { defaultHour: 17, firstHour: 12 };
 const EVENING: DayPart = { defaultHour: 18, firstHour: 13 };
@@ -130,7 +130,7 @@ export const NIGHT: DayPart = { defaultHour: 20, firstHour: 17 };
 export const DAY_PARTS: Vocabulary<DayPart> = {
   'morning|morn': MORNING,
   'lunchtime|lunch time': MIDDAY,
-  'afternoon|arvo': AFTERNOON,
+  'afternoon|aft|arvo': AFTERNOON,
   'evening|eve': EVENING,
   'night|nite': NIGHT,
 };
@@ -159,5 +159,6 @@ export const TRAILING_DAY_PARTS: Vocabulary<DayPart> = { 'am|a.m.': MORNING, 'pm
 /** Titles that decide whether an ambiguous time is am or pm: "Dinner at 7", "Quiz night at 8". */
 export const TITLE_DAY_PARTS: readonly { pattern: RegExp; dayPart: DayPart }[] = [
   { pattern: /^(breakfast|morning|wake up|get up)\b/i, dayPart: MORNING },
+  { pattern: /^(bed|bedtime)$|\b(to|for) (bed|sleep)$/i, dayPart: NIGHT },
   { pattern: /^(dinner|supper|drinks|evening)\b|\b(night|evening)$/i, dayPart: AFTERNOON },
 ];

@@ -23,7 +23,7 @@ export const CONNECTIVES = createWordSet(`
   about after and around as at because before between but by for from if in into near on or over
   per re regarding so then to unless until via w when while with without during outside inside
   the a an my our your his her their i i'm i'll we we're you he she they it it's
-  please pls plz thanks asap again too also instead anyway first latest sharp only maybe probably
+  please pls plz thanks asap again too also anyway first latest sharp only maybe probably
   hopefully definitely ideally sometime online urgent urgently just not ok
   ask bring don't dont do remember need must should is are will let's take wear
   est edt cst cdt mst mdt pst pdt et ct pt gmt bst utc cet cest ist aest`);
@@ -39,8 +39,44 @@ export const TASK_VERBS = createWordSet(`
   plan plant play post practice practise prep prepare print publish put read rebook record refill
   register remind renew repair replace reply reschedule research reserve return review revise ring
   run scan schedule see sell send set share ship shop sign skip sort start stop stretch study submit
-  swap sweep swim take talk tell test text tidy transfer try turn update upload vacuum visit walk
+  swap sweep swim take talk tell test text thank tidy transfer try turn update upload vacuum visit walk
   wash watch water work wrap write`);
+
+/** Complete a phrasal verb. */
+export const PARTICLES = createWordSet('up out off down over back through');
+
+/** Cannot end a title unless they complete a phrasal verb. */
+export const STRANDED_WORDS = createWordSet('in on at for with and is was reads shows says');
+
+/** Can take the title of a book, film or song as their object. */
+export const MEDIA_VERBS = createWordSet(`
+  watch rewatch read reread learn rent see borrow stream download play buy order finish return
+  renew cancel subscribe unsubscribe listen`);
+
+/** Take a day or a week as their object. */
+export const PLANNING_VERBS = createWordSet('plan organise organize timebox');
+
+/** Name an appointment, so a date after them is its date. */
+export const EVENT_NOUNS = createWordSet(`
+  appointment appt meeting mtg interview exam quiz lecture seminar class lesson session workshop
+  webinar conference standup sync demo presentation dentist doctor doctors gp vet physio optician
+  therapy haircut massage checkup breakfast brunch lunch dinner coffee drinks party wedding funeral
+  concert gig game match training rehearsal gym yoga pilates tennis football soccer golf run swim
+  flight train bus ferry taxi delivery pickup viewing inspection shift call`);
+
+/** Form a compound with a preceding day: "Sunday school". */
+export const DAY_NAMED_NOUNS = createWordSet(`
+  roast school best paper papers times league club job blues motivation sale sales deals special
+  specials edition crossword show notes agenda playlist routine`);
+
+export const SUBORDINATORS = createWordSet('if whether why that which who what when where');
+
+/** End an embedded clause that a following date belongs to. */
+export const STATE_WORDS = createWordSet(`
+  free available busy around away open opens closed close closes works working runs coming come
+  deliver delivers starts ends leaves happened said is are was were be`);
+
+export const NUMBER_JOINERS = createWordSet('or to and by in');
 
 /** Take an object with "on", "at" or "in". */
 export const PREPOSITIONAL_VERBS = createWordSet(`
@@ -50,20 +86,29 @@ export const PREPOSITIONAL_VERBS = createWordSet(`
 /** Form a phrasal verb with "by", which then stays in the title. */
 export const VISITING_VERBS = createWordSet('stop stopping drop dropping swing come coming pop');
 
-/** Precede a number that is an identifier, a score or a setting. */
+/** Directly precede a number that is an identifier, a score or a setting. */
 export const NUMBER_LABELS = createWordSet(`
-  page pages pp chapter chapters ch section sections part step steps question questions problem
-  problems exercise exercises verse verses episode episodes season level grade year years age ages
-  size sizes room flat apt unit suite gate platform seat seats row number no version v release
-  build ratio scale score scored rated rating odds slide slides item items set sets batch day week
-  thermostat temperature temp volume limit cap capped price priced timestamp pace signature
+  page pages pg pp chapter chapters chap ch section sections part parts step steps question
+  questions problem problems exercise exercises ex verse verses episode episodes season level grade
+  year years age ages size sizes room flat apt unit suite gate platform seat seats row number no
+  ref code serial model sku version v ratio scale score scored rated rating odds slide slides item
+  items set sets batch day week timestamp pace lane table track figure fig line lines
   genesis exodus psalm psalms proverbs isaiah jeremiah romans corinthians galatians ephesians
   philippians hebrews revelation acts`);
 
-/** Start a task in which a bare number is an amount. */
-export const QUANTITY_VERBS = createWordSet(`
+/** Start a task in which "by" introduces an amount. */
+export const SCALING_VERBS = createWordSet(`
   reduce increase decrease shorten lengthen widen shrink scale multiply divide dilute lower raise
-  rate score cap limit price convert simplify resize crop round`);
+  trim overlap beat`);
+
+/** Start a task in which a fraction or a ratio is the object. */
+export const RATING_VERBS = createWordSet('rate score convert simplify resize crop dilute mix');
+
+/** With one of `SETTING_NOUNS`, start a task in which "at" introduces an amount. */
+export const SETTING_VERBS = createWordSet('set keep leave hold cap limit sell buy fix lock');
+export const SETTING_NOUNS = createWordSet(`
+  thermostat temperature temp fridge freezer volume limit price prices rate shares stock stocks
+  pressure budget size list numbers attendance headcount`);
 
 /** Follow a number that is an amount or a time, and so not a day of the month. */
 export const MEASURE_WORDS = createWordSet(`

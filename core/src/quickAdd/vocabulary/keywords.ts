@@ -2,10 +2,10 @@
 import type { Vocabulary } from '../grammar/matchers';
 
 export const DEADLINE_WORDS =
-  'by|before|due|due:|due by|due before|due for|deadline:|no later than|on or before';
+  'by|before|b4|due|due:|due by|due before|due for|deadline:|no later than|on or before';
 export const DATE_PREPOSITIONS = `on|due on|${DEADLINE_WORDS}`;
 export const VAGUE_WORDS = 'sometime|some time|later|early|starting';
-export const THIS_WORDS = 'this|this coming|coming|the coming';
+export const THIS_WORDS = 'this|this coming|the coming';
 export const NEXT_WORDS = 'next|nxt';
 export const WEEK_WORDS = 'week|wk';
 export const WEEKEND_WORDS = 'weekend|wknd|wkend';
@@ -31,9 +31,13 @@ export const HOUR_OFFSETS: Vocabulary<number> = {
   'twenty past': 20,
   'twenty five past|twenty-five past': 25,
   'half past|half-past|half': 30,
+  'quarter to|a quarter to|quarter till': -15,
+};
+/** Like `HOUR_OFFSETS`, but "five to ten" can also be a range. */
+export const MINUTES_TO_HOUR: Vocabulary<number> = {
   'twenty five to|twenty-five to': -25,
   'twenty to': -20,
-  'quarter to|a quarter to|quarter till': -15,
+
   'ten to': -10,
   'five to': -5,
 };
@@ -49,7 +53,7 @@ export const APPROXIMATION_WORDS = '~|about|around|approx|approx.|approximately|
 export const ESTIMATE_WORDS =
   'for|takes|should take|will take|est|est.|est:|estimate|estimate:|estimated';
 
-export const EVERY_WORDS = 'every|every!|each|every single|once every|evry';
+export const EVERY_WORDS = 'every|every!|each|every single|once every|evry|ev';
 export const REPEAT_WORDS = 'repeat|repeats|repeating|recurring|due';
 export const START_WORDS =
   'starting|starts|start|beginning|begins|commencing|from|starting from|as of|effective';
@@ -60,13 +64,16 @@ export const COMPLETION_WORDS = [
   'after last completion|from last completion|from completion date|after i complete it',
   'when done|when completed|when complete|when finished|after done|once done|once completed',
   "after finishing|after i finish|after i finish it|after it's done|after last done",
+  'after i last did it|after i do it|after last time|after the last time|since last done',
 ].join('|');
 
 export const REMINDER_REQUESTS =
   'remind me|please remind me|pls remind me|can you remind me|set a reminder|set reminder';
-export const REMINDER_WORDS = `${REMINDER_REQUESTS}|remind|reminder|reminder:|with a reminder|with reminder|alert|alert me|notify me|ping me|warn me|alarm`;
+export const REMINDER_WORDS = `${REMINDER_REQUESTS}|with a reminder|with reminder|alert me|notify me|ping me|warn me`;
+export const REMINDER_NOUNS = 'remind|reminder|reminder:|alert|alarm|notify';
 export const REMINDER_LINKS = 'to|about|that|of';
-export const BEFORE_WORDS = 'before|beforehand|early|earlier|prior|ahead|in advance|ahead of time';
+export const BEFORE_WORDS =
+  'before|beforehand|early|earlier|prior|ahead|in advance|ahead of time|before it starts|before start';
 
 export const PRIORITY_NAMES: Vocabulary<number> = {
   'high|hi|urgent|!!': 3,

@@ -1,0 +1,5 @@
+export * from './names';
+export * from './position';
+export * from './quantities';
+export * from './role';
+export * from './surroundings';
