@@ -4,6 +4,7 @@ import {
   getPurgeCutoff,
   planWrite,
   purgeRow,
+  RowSnapshot,
   StoredRowSet,
   type Entitlement,
   type IndexEntry,
@@ -66,7 +67,7 @@ export class MemoryDatabase implements RowSource {
 
   /** Returns the users who have something new to pull. */
   async editRows(origin: WriteOrigin, edit: (draft: WriteDraft) => void): Promise<Set<string>> {
-    const { writes, indexUpdates } = await planWrite(this, origin, edit);
+    const { writes, indexUpdates } = await planWrite(new RowSnapshot(this), origin, edit);
     for (const { entity, id, after } of writes) {
       if (after) this.rows.put(entity, after);
       else this.rows.delete(entity, id);

@@ -4,7 +4,7 @@ import { WriteDraft, type RowWrite, type WriteOrigin } from './draft';
 import { endOverlappingSessions } from './focusRules';
 import { applyMembershipRules, notifyAssignees } from './projectRules';
 import { applyReminderRules } from './reminderRules';
-import { RowSnapshot, type RowSource } from './snapshot';
+import type { RowSnapshot } from './snapshot';
 import { getAccountOwnerId, listViewerIds } from './visibility';
 
 /** A row that `userId` must pull again, because it changed or their access to it did. */
@@ -54,17 +54,12 @@ function listRequiredLocks(snapshot: RowSnapshot, writes: RowWrite[]): RowKey[] 
  * Runs `edit` and then the rules that span rows, and returns what the storage must save.
  *
  * @param edit A pure function, which runs again whenever it has read a row that was not loaded.
- * @param preloadKeys Rows to load before the first run.
  */
 export function planWrite(
-  source: RowSource,
+  snapshot: RowSnapshot,
   origin: WriteOrigin,
   edit: (draft: WriteDraft) => void,
-  preloadKeys: readonly RowKey[] = [],
 ): Promise<WritePlan> {
-  const snapshot = new RowSnapshot(source);
-  for (const { entity, id } of preloadKeys) snapshot.getStored(entity, id);
-
   return snapshot.evaluate(() => {
     const draft = new WriteDraft(snapshot, origin);
     edit(draft);

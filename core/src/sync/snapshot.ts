@@ -1,5 +1,6 @@
 import type { Entitlement } from '../entitlement';
 import type { EntityName, Row } from '../model';
+import type { RowKey } from '../rows';
 import {
   RELATIONS,
   StoredRowSet,
@@ -39,7 +40,7 @@ export class RowSnapshot implements RowReader {
   private readonly quotas = new Map<string, AccountQuota | undefined>();
   private readonly loadedLookups = new Set<string>();
   private readonly missingKeys = new Map<LookupName, Set<string>>();
-  readonly loadedKeys: { entity: EntityName; id: string }[] = [];
+  readonly loadedKeys: RowKey[] = [];
 
   constructor(source: RowSource) {
     this.source = source;
@@ -68,6 +69,12 @@ export class RowSnapshot implements RowReader {
   getQuota(userId: string): AccountQuota | undefined {
     this.recordRead('quota', userId);
     return this.quotas.get(userId);
+  }
+
+  /** Loads rows ahead of `evaluate`, which saves it a provisional run. */
+  loadKeys(keys: readonly RowKey[]): Promise<void> {
+    for (const { entity, id } of keys) this.getStored(entity, id);
+    return this.loadMissing();
   }
 
   /** Returns the result, or throws the error, of the first run that read only loaded rows. */

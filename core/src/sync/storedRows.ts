@@ -54,11 +54,11 @@ export type RowReader = {
 
 /** Stored rows in memory, indexed by id and by every relation. */
 export class StoredRowSet {
-  private readonly rows = new Map<string, StoredRow>();
+  private readonly rows: Partial<Record<EntityName, Map<string, StoredRow>>> = {};
   private readonly groups = new Map<string, Map<string, StoredRow>>();
 
   get<E extends EntityName>(entity: E, id: string): StoredRow<E> | undefined {
-    return this.rows.get(entity + id) as StoredRow<E> | undefined;
+    return this.rows[entity]?.get(id) as StoredRow<E> | undefined;
   }
 
   list(relation: RelationName, key: string): StoredRow[] {
@@ -67,7 +67,7 @@ export class StoredRowSet {
 
   put(entity: EntityName, stored: StoredRow): void {
     this.delete(entity, stored.row.id);
-    this.rows.set(entity + stored.row.id, stored);
+    (this.rows[entity] ??= new Map()).set(stored.row.id, stored);
     for (const groupKey of listGroupKeys(entity, stored.row)) {
       const group = this.groups.get(groupKey) ?? new Map<string, StoredRow>();
       this.groups.set(groupKey, group.set(stored.row.id, stored));
@@ -77,7 +77,7 @@ export class StoredRowSet {
   delete(entity: EntityName, id: string): void {
     const stored = this.get(entity, id);
     if (!stored) return;
-    this.rows.delete(entity + id);
+    this.rows[entity]?.delete(id);
     for (const groupKey of listGroupKeys(entity, stored.row)) this.groups.get(groupKey)?.delete(id);
   }
 }

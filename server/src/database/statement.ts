@@ -1,7 +1,12 @@
+import { createHash } from 'node:crypto';
 import type pg from 'pg';
 
-/** The pool, or the client of a transaction. */
-export type Database = Pick<pg.ClientBase, 'query'>;
+/** The pool, a client or a transaction. */
+export type Database = {
+  query: <R extends pg.QueryResultRow>(
+    config: pg.QueryConfig | string,
+  ) => Promise<pg.QueryResult<R>>;
+};
 
 const statementNames = new Map<string, string>();
 
@@ -14,7 +19,7 @@ export async function queryRows<R extends pg.QueryResultRow>(
   text: string,
   values: unknown[] = [],
 ): Promise<R[]> {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  const name = statementNames.get(text) ?? createHash('sha256').update(text).digest('base64url');
   statementNames.set(text, name);
   return (await database.query<R>({ name, text, values })).rows;
 }

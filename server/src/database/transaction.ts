@@ -1,26 +1,45 @@
 import pg from 'pg';
-import type { Database } from './statement';
+import { queryRows, type Database } from './statement';
+
+/** Raised by every statement after the one that failed. */
+const ABORTED_TRANSACTION_PATTERN = /^25P02$/;
 
 const BEGIN_STATEMENTS = {
   write: 'BEGIN ISOLATION LEVEL READ COMMITTED',
   snapshot: 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
 };
 
+export type Transaction = Database & {
+  /** Sends a statement without waiting for it. Later statements see it; its failure rolls back. */
+  sendStatement: (text: string, values?: unknown[]) => void;
+};
+
 export async function runTransaction<T>(
   pool: pg.Pool,
   mode: keyof typeof BEGIN_STATEMENTS,
-  work: (database: Database) => Promise<T>,
+  work: (transaction: Transaction) => Promise<T>,
 ): Promise<T> {
   const client = await pool.connect();
+  const statementErrors: unknown[] = [];
   let isBroken = false;
+
+  function sendStatement(text: string, values?: unknown[]): void {
+    if (statementErrors.length > 0) throw statementErrors[0];
+    queryRows(client, text, values).catch((error: unknown) => statementErrors.push(error));
+  }
+
   try {
-    await client.query(BEGIN_STATEMENTS[mode]);
-    const result = await work(client);
-    await client.query('COMMIT');
+    sendStatement(BEGIN_STATEMENTS[mode]);
+    const result = await work({ query: (config) => client.query(config), sendStatement });
+    // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
+    const { command } = await client.query('COMMIT');
+    if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch(() => (isBroken = true));
-    throw error;
+    throw (
+      statementErrors.find((cause) => !hasSqlState(cause, ABORTED_TRANSACTION_PATTERN)) ?? error
+    );
   } finally {
     client.release(isBroken);
   }

@@ -1,5 +1,6 @@
 import type { Instant, MutationResult, MutationSender } from '@nowlane/core';
 import { queryRow, queryRows, type Database } from '../database/statement';
+import type { Transaction } from '../database/transaction';
 import type { Session } from './session.repository';
 
 export type SenderState = MutationSender & { storedResult: MutationResult | null };
@@ -23,15 +24,14 @@ export function lockSender(
 }
 
 /** Fails with a uniqueness violation if a concurrent replay has stored its result first. */
-export async function insertMutationResult(
-  database: Database,
+export function insertMutationResult(
+  transaction: Transaction,
   session: Session,
   result: MutationResult,
   lastWriteAt: Instant | null,
-): Promise<void> {
+): void {
   const error = result.status === 200 ? null : JSON.stringify(result.error);
-  await queryRows(
-    database,
+  transaction.sendStatement(
     `WITH sender AS (UPDATE sessions SET last_write_at = $2 WHERE id = $1)
      INSERT INTO mutation_results (user_id, mutation_id, status, error) VALUES ($3, $4, $5, $6)`,
     [session.id, lastWriteAt, session.userId, result.id, result.status, error],

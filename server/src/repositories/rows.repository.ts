@@ -13,6 +13,7 @@ import {
   type User,
 } from '@nowlane/core';
 import { queryRows, type Database } from '../database/statement';
+import type { Transaction } from '../database/transaction';
 import { findQuota } from './entitlement.repository';
 import { TABLES } from './tables';
 
@@ -96,7 +97,7 @@ function listMemberStatements({ id, before, after }: RowWrite<'project'>): State
 }
 
 /** Saves with one statement per table and operation: parents first, and last for deletes. */
-export async function saveWrites(database: Database, writes: RowWrite[]): Promise<void> {
+export function saveWrites(transaction: Transaction, writes: RowWrite[]): void {
   const upserts: Statement[] = [];
   const deletes: Statement[] = [];
   for (const entity of ENTITY_NAMES) {
@@ -111,7 +112,7 @@ export async function saveWrites(database: Database, writes: RowWrite[]): Promis
       deletes.unshift([`DELETE FROM ${TABLES[entity].name} WHERE id = ANY($1)`, [ids]]);
     }
   }
-  await Promise.all([...upserts, ...deletes].map((statement) => queryRows(database, ...statement)));
+  for (const statement of [...upserts, ...deletes]) transaction.sendStatement(...statement);
 }
 
 export function listExpiredTombstones(

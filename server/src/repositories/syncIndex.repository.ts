@@ -1,5 +1,6 @@
 import type { IndexSource, IndexUpdate, SyncCursor } from '@nowlane/core';
 import { queryRow, queryRows, type Database } from '../database/statement';
+import type { Transaction } from '../database/transaction';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const ENTRIES_AFTER_SQL =
@@ -34,11 +35,10 @@ export async function insertSyncCounter(database: Database, userId: string): Pro
 }
 
 /** The counters stay locked until commit, so each user's version order is commit order. */
-export async function saveIndexUpdates(database: Database, updates: IndexUpdate[]): Promise<void> {
+export function saveIndexUpdates(transaction: Transaction, updates: IndexUpdate[]): void {
   if (updates.length === 0) return;
   const userIds = updates.map(({ userId }) => userId);
-  await queryRows(
-    database,
+  transaction.sendStatement(
     `WITH counters AS (
        UPDATE sync_counters SET version = version + 1
        WHERE user_id = ANY(ARRAY(

@@ -55,7 +55,7 @@ function commitMutation(
     await editRows((draft) => applyMutation(draft, mutation, sender));
     const result: MutationResult = { id: mutation.id, status: 200 };
     const writtenAt = getMutationInstant(mutation, sender, origin.now);
-    await insertMutationResult(database, session, result, writtenAt);
+    insertMutationResult(database, session, result, writtenAt);
     return result;
   });
 }
@@ -69,7 +69,7 @@ function commitRefusal(
   return runWrite(context, { actorId: session.userId }, async ({ database }) => {
     const sender = await requireSender(database, session, result.id);
     if (sender.storedResult) return sender.storedResult;
-    await insertMutationResult(database, session, result, sender.lastWriteAt);
+    insertMutationResult(database, session, result, sender.lastWriteAt);
     return result;
   });
 }

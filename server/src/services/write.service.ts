@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   planWrite,
+  RowSnapshot,
   type Notification,
   type RowKey,
   type WriteDraft,
@@ -8,8 +9,7 @@ import {
   type WritePlan,
 } from '@nowlane/core';
 import type { ServerContext } from '../context';
-import type { Database } from '../database/statement';
-import { isWriteConflict, runTransaction } from '../database/transaction';
+import { isWriteConflict, runTransaction, type Transaction } from '../database/transaction';
 import { lockOwners } from '../repositories/locks.repository';
 import { createRowSource, saveWrites } from '../repositories/rows.repository';
 import { saveIndexUpdates } from '../repositories/syncIndex.repository';
@@ -32,7 +32,7 @@ export type WriteOptions = {
 
 export type WriteTransaction = {
   /** For tables that are not synced. */
-  database: Database;
+  database: Transaction;
   origin: WriteOrigin;
   /** Runs the pure function `edit` and the rules that span rows, and saves the result. */
   editRows: (edit: (draft: WriteDraft) => void) => Promise<void>;
@@ -48,27 +48,38 @@ class MissingLocksError extends Error {
 }
 
 async function attemptWrite<T>(
-  database: Database,
+  database: Transaction,
   origin: WriteOrigin,
   keys: readonly RowKey[],
   work: (transaction: WriteTransaction) => Promise<T>,
 ): Promise<{ result: T; plans: WritePlan[] }> {
-  const lockedKeys = await lockOwners(database, keys, origin.actorId);
-  const locks = new Set(lockedKeys.map(({ entity, id }) => entity + id));
+  const locks = new Set<string>();
   const plans: WritePlan[] = [];
+  const source = createRowSource(database);
+  let snapshot = new RowSnapshot(source);
+
+  // Statements run in the order sent, so these share a round trip with the first one of `work`.
+  const preparation = Promise.all([
+    lockOwners(database, keys, origin.actorId),
+    snapshot.loadKeys(keys),
+  ]);
 
   async function editRows(edit: (draft: WriteDraft) => void): Promise<void> {
-    const plan = await planWrite(createRowSource(database), origin, edit, keys);
+    const [lockedKeys] = await preparation;
+    for (const { entity, id } of lockedKeys) locks.add(entity + id);
+    await snapshot.loadKeys(lockedKeys.filter(({ entity }) => entity === 'project'));
+    const plan = await planWrite(snapshot, origin, edit);
     const missingKeys = plan.requiredLocks.filter(({ entity, id }) => !locks.has(entity + id));
     if (missingKeys.length > 0) throw new MissingLocksError(missingKeys);
-    await saveWrites(database, plan.writes);
+    saveWrites(database, plan.writes);
     // No other transaction can see an inserted row, which is equivalent to a lock.
     for (const { entity, id, before } of plan.writes) if (!before) locks.add(entity + id);
     plans.push(plan);
+    snapshot = new RowSnapshot(source);
   }
 
-  const result = await work({ database, origin, editRows });
-  await saveIndexUpdates(
+  const [, result] = await Promise.all([preparation, work({ database, origin, editRows })]);
+  saveIndexUpdates(
     database,
     plans.flatMap((plan) => plan.indexUpdates),
   );
