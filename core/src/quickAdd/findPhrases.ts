@@ -2,7 +2,13 @@ import type { ParseContext } from './grammar/context';
 import { matchLongest, type Match, type Matcher } from './grammar/matchers';
 import type { Phrase } from './grammar/phrase';
 import type { Lexeme } from './grammar/tokenizer';
-import { isNotReported, isNotWorkTitle, type Surroundings } from './guards';
+import {
+  followsSchedule,
+  isNotReported,
+  isNotSurname,
+  isNotWorkTitle,
+  type Surroundings,
+} from './guards';
 import { DATE_PHRASES } from './phrases/dates';
 import { ESTIMATE_PHRASES } from './phrases/estimates';
 import { MARKER_PHRASES } from './phrases/markers';
@@ -31,7 +37,7 @@ const RECURRING_GRAMMAR = matchLongest(
 );
 
 /** Apply to every date, time and recurrence. */
-const SCHEDULE_GUARDS = [isNotReported, isNotWorkTitle];
+const SCHEDULE_GUARDS = [isNotReported, isNotSurname, isNotWorkTitle];
 
 export function isScheduleType(type: Phrase['type']): boolean {
   return type === 'date' || type === 'time' || type === 'recurrence';
@@ -44,6 +50,31 @@ function canStartPhrase(lexemes: readonly Lexeme[], index: number): boolean {
   return lexeme.text !== 'by' || !VISITING_VERBS.has(lexemes[index - 1]?.text ?? '');
 }
 
+/** The phrases are adjacent parts of one schedule, as in "Friday 3pm". */
+function areLinked(left: Phrase | undefined, right: Phrase | undefined): boolean {
+  if (!left || !right || left.endIndex !== right.startIndex) return false;
+  return left.type !== right.type && isScheduleType(left.type) && isScheduleType(right.type);
+}
+
+/** A suppressed phrase counts as a schedule, so that removing one chip keeps its neighbours. */
+function isAfterSchedule(
+  phrase: Phrase,
+  left: Phrase | undefined,
+  lexemes: readonly Lexeme[],
+): boolean {
+  return areLinked(left, phrase) || lexemes[phrase.startIndex - 1]?.kind === 'suppressed';
+}
+
+/** The 2 of "buy 2 Friday tickets" is dropped at once, so that it is no evidence for a date. */
+function isCandidate(
+  phrase: Phrase,
+  left: Phrase | undefined,
+  lexemes: readonly Lexeme[],
+): boolean {
+  if (phrase.type === 'text') return false;
+  return !phrase.guards.includes(followsSchedule) || isAfterSchedule(phrase, left, lexemes);
+}
+
 /** Takes the longest match at each word, from left to right. */
 function scanCandidates(grammar: Matcher<Phrase>, context: ParseContext): Phrase[] {
   const candidates: Phrase[] = [];
@@ -52,61 +83,62 @@ function scanCandidates(grammar: Matcher<Phrase>, context: ParseContext): Phrase
     const match: Match<Phrase> | null = canStartPhrase(context.lexemes, index)
       ? grammar.match(context, index)
       : null;
-    if (match && match.value.type !== 'text') candidates.push(match.value);
+    if (match && isCandidate(match.value, candidates.at(-1), context.lexemes))
+      candidates.push(match.value);
     index = match?.endIndex ?? index + 1;
   }
   return candidates;
-}
-
-/** The phrases are adjacent parts of one schedule, as in "Friday 3pm". */
-function areLinked(left: Phrase | undefined, right: Phrase | undefined): boolean {
-  if (!left || !right || left.endIndex !== right.startIndex) return false;
-  return left.type !== right.type && isScheduleType(left.type) && isScheduleType(right.type);
 }
 
 /** Runs from right to left, because most guards ask whether a phrase or a noun follows. */
 function applyGuards(candidates: Phrase[], lexemes: readonly Lexeme[]): Phrase[] {
   const dateCount = candidates.filter(({ value }) => value.due ?? value.frequency).length;
   const isOnlyDateForTime = dateCount === 1 && candidates.some(({ value }) => value.time);
-  return candidates
-    .reduceRight<Phrase[]>((accepted, phrase, index) => {
-      const { startIndex, endIndex } = phrase;
-      const left = candidates[index - 1];
-      const right = accepted.at(-1);
-      // Removing one chip must not change how its neighbours parse.
-      const followsSuppressed = lexemes[startIndex - 1]?.kind === 'suppressed';
-      const surroundings: Surroundings = {
-        lexemes,
-        startIndex,
-        endIndex,
-        previous: lexemes[(left && areLinked(left, phrase) ? left : phrase).startIndex - 1],
-        next: lexemes[endIndex],
-        followsSchedule: areLinked(left, phrase) || followsSuppressed,
-        followsPhrase: left?.endIndex === startIndex,
-        precedesSchedule: areLinked(phrase, right) || lexemes[endIndex]?.kind === 'suppressed',
-        precedesPhrase: right?.startIndex === endIndex,
-        isOnlyDateForTime,
-        hasDate: dateCount > 0,
-      };
-      const guards = isScheduleType(phrase.type)
-        ? [...phrase.guards, ...SCHEDULE_GUARDS]
-        : phrase.guards;
-      if (guards.every((guard) => guard(surroundings))) accepted.push(phrase);
-      return accepted;
-    }, [])
-    .reverse();
+  const accepted: Phrase[] = [];
+  for (const [index, phrase] of [...candidates.entries()].reverse()) {
+    const { type, guards, startIndex, endIndex } = phrase;
+    const left = candidates[index - 1];
+    const right = accepted.at(-1);
+    const isDateTime = left && areLinked(left, phrase) && ![left.type, type].includes('recurrence');
+    const surroundings: Surroundings = {
+      lexemes,
+      startIndex,
+      endIndex,
+      previous: lexemes[(isDateTime ? left : phrase).startIndex - 1],
+      next: lexemes[endIndex],
+      followsSchedule: isAfterSchedule(phrase, left, lexemes),
+      followsPhrase: left?.endIndex === startIndex,
+      precedesSchedule: areLinked(phrase, right) || lexemes[endIndex]?.kind === 'suppressed',
+      precedesPhrase: right?.startIndex === endIndex,
+      isOnlyDateForTime,
+      hasDate: dateCount > 0,
+    };
+    const allGuards = isScheduleType(type) ? [...guards, ...SCHEDULE_GUARDS] : guards;
+    if (allGuards.every((guard) => guard(surroundings))) accepted.push(phrase);
+  }
+  return accepted.reverse();
+}
+
+function matchGrammar(
+  grammar: Matcher<Phrase>,
+  context: ParseContext,
+): { candidates: Phrase[]; phrases: Phrase[] } {
+  const candidates = scanCandidates(grammar, context);
+  const phrases = applyGuards(candidates, context.lexemes);
+  // A second pass drops the phrases that relied on a rejected candidate to their left.
+  return {
+    candidates,
+    phrases: phrases.length < candidates.length ? applyGuards(phrases, context.lexemes) : phrases,
+  };
 }
 
 /** Returns the phrases of the text in source order, at most one per task field. */
 export function findPhrases(context: ParseContext): Phrase[] {
   const { lexemes } = context;
-  const candidates = scanCandidates(RECURRING_GRAMMAR, context);
-  let phrases = applyGuards(candidates, lexemes);
-  const hasModifier = candidates.some(
-    ({ type, value }) => type === 'recurrence' && !value.frequency,
-  );
-  if (hasModifier && !phrases.some(({ value }) => value.frequency)) {
-    phrases = applyGuards(scanCandidates(BASE_GRAMMAR, context), lexemes);
-  }
-  return addReminderLink(resolveConflicts(phrases, lexemes), lexemes);
+  const { candidates, phrases } = matchGrammar(RECURRING_GRAMMAR, context);
+  const hasUnusedModifier =
+    candidates.some(({ type, value }) => type === 'recurrence' && !value.frequency) &&
+    !phrases.some(({ value }) => value.frequency);
+  const validPhrases = hasUnusedModifier ? matchGrammar(BASE_GRAMMAR, context).phrases : phrases;
+  return addReminderLink(resolveConflicts(validPhrases, lexemes), lexemes);
 }

@@ -1,14 +1,17 @@
 import { LIMITS } from '../model';
 import { toEpochDay } from '../time';
-import type { Phrase } from './grammar/phrase';
+import type { Phrase, PhraseValue } from './grammar/phrase';
 import type { Lexeme } from './grammar/tokenizer';
 import { applyWeekdays } from './resolveRecurrence';
+
+function endsRecurrence({ until, repeatPeriod, repeatCount }: PhraseValue): boolean {
+  return (until ?? repeatPeriod ?? repeatCount) !== undefined;
+}
 
 /** Returns the fields that `phrase` sets and no other phrase may set. */
 function listExclusiveFields({ type, value }: Phrase): string[] {
   if (value.tag) return [];
-  if (value.until ?? value.repeatPeriod ?? value.repeatCount)
-    return value.due ? ['due', 'end'] : ['end'];
+  if (endsRecurrence(value)) return value.due ? ['due', 'end'] : ['end'];
   return Object.entries(value)
     .filter(
       ([field, fieldValue]) =>
@@ -36,7 +39,7 @@ function isApplicable({ value, startIndex }: Phrase, frequencyPhrase: Phrase | u
   const frequency = frequencyPhrase?.value.frequency;
   if (!frequency) return true;
   if (!applyWeekdays(frequency, value)) return false;
-  return !(value.repeatCount ?? value.repeatPeriod) || startIndex > frequencyPhrase.startIndex;
+  return !endsRecurrence(value) || startIndex === 0 || startIndex > frequencyPhrase.startIndex;
 }
 
 /**

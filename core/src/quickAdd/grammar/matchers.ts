@@ -50,7 +50,7 @@ export function matchVocabulary<Value>(vocabulary: Vocabulary<Value>): Matcher<V
     .sort((left, right) => right.words.length - left.words.length);
   const entriesByWord = groupByKeys(entries, ({ words }) => words.slice(0, 1));
   return {
-    firstKeys: [...entriesByWord.keys()],
+    firstKeys: [...entriesByWord.keys()].map((word) => (/^\d/.test(word) ? NUMBER_KEY : word)),
     match({ lexemes }, index) {
       const entry = entriesByWord
         .get(lexemes[index]?.text ?? '')

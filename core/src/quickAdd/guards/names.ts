@@ -1,5 +1,5 @@
 // Guards against date words that are part of a name.
-import { DETERMINERS, MEDIA_VERBS, TASK_VERBS } from '../vocabulary/context';
+import { DETERMINERS, HONORIFICS, MEDIA_VERBS, TASK_VERBS } from '../vocabulary/context';
 import {
   adjoinsSchedule,
   endsClause,
@@ -70,4 +70,12 @@ export function isNotHomonym(surroundings: Surroundings): boolean {
     adjoinsSchedule(surroundings) ||
     !(isAcronym || isObject || isSubject || isListed(previous, DETERMINERS))
   );
+}
+
+/** Rejects "Mrs Friday". "Dr" is no evidence, because "call Dr Friday" can mean the doctor. */
+export function isNotSurname({ lexemes, startIndex }: Surroundings): boolean {
+  if (!isCapitalized(lexemes[startIndex])) return true;
+  const hasFullStop = lexemes[startIndex - 1]?.text === '.';
+  const honorific = lexemes[startIndex - (hasFullStop ? 2 : 1)];
+  return !isListed(honorific, HONORIFICS);
 }

@@ -4,11 +4,18 @@ import {
   CONNECTIVES,
   DAY_NAMED_NOUNS,
   EVENT_NOUNS,
-  PARTICLES,
   SUBORDINATORS,
   TASK_VERBS,
+  UNAMBIGUOUS_VERBS,
 } from '../vocabulary/context';
-import { CLAUSE_LOOKBEHIND, isBoundary, isListed, type Surroundings } from './surroundings';
+import {
+  CLAUSE_LOOKBEHIND,
+  isBoundary,
+  isCapitalized,
+  isListed,
+  NAME_LOOKAHEAD,
+  type Surroundings,
+} from './surroundings';
 
 export function followsSchedule(surroundings: Surroundings): boolean {
   return surroundings.followsSchedule;
@@ -42,14 +49,20 @@ export function precedesVerb(surroundings: Surroundings): boolean {
 
 /** Accepts "Friday call the bank" and "Friday dentist", and rejects "Sunday lunch ideas". */
 export function introducesTask(surroundings: Surroundings): boolean {
-  const { lexemes, endIndex, next, isOnlyDateForTime } = surroundings;
-  if (!followsBoundary(surroundings)) return false;
-  const afterNext = lexemes[endIndex + 1];
-  if (isOnlyDateForTime || isListed(next, TASK_VERBS)) return true;
+  const { lexemes, startIndex, endIndex, next, isOnlyDateForTime } = surroundings;
+  if (precedesVerb(surroundings) || (isOnlyDateForTime && followsBoundary(surroundings)))
+    return true;
+  const following = lexemes.slice(endIndex, endIndex + NAME_LOOKAHEAD);
   return (
-    !isListed(next, DAY_NAMED_NOUNS) &&
-    (isBoundary(afterNext) || isListed(afterNext, CONNECTIVES) || isListed(afterNext, PARTICLES))
+    startIndex === 0 &&
+    !isCapitalized(next) &&
+    !following.some((lexeme) => isListed(lexeme, DAY_NAMED_NOUNS))
   );
+}
+
+/** Accepts "daily take vitamins" and rejects "daily review". */
+export function precedesImperative(surroundings: Surroundings): boolean {
+  return followsBoundary(surroundings) && isListed(surroundings.next, UNAMBIGUOUS_VERBS);
 }
 
 /** Accepts the clipped style of "Exam Tuesday room 4". */

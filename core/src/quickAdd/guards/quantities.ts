@@ -1,5 +1,5 @@
 // Guards against numbers that only look like a date or a time.
-import { isSymbol } from '../grammar/tokenizer';
+import { isSymbol, type Lexeme } from '../grammar/tokenizer';
 import {
   ARTICLES,
   CONNECTIVES,
@@ -7,12 +7,29 @@ import {
   NUMBER_JOINERS,
   NUMBER_LABELS,
   RATING_VERBS,
+  RATIO_LABELS,
   SCALING_VERBS,
   SETTING_NOUNS,
   SETTING_VERBS,
   STREET_WORDS,
 } from '../vocabulary/context';
+import { adjoinsSchedule, endsClause, precedesVerb } from './position';
 import { isBoundary, isListed, NAME_LOOKAHEAD, type Surroundings } from './surroundings';
+
+const COMMON_FRACTION = /^(1\/[2348]|2\/3|3\/[48]|[57]\/8|\d+\/16)$/;
+
+/** A label takes no article: "room 4/8", but "tidy the spare room 4/8". */
+function isLabelledNumber(
+  lexemes: readonly Lexeme[],
+  index: number,
+  label: Lexeme | undefined,
+): boolean {
+  if ([2, 3].some((offset) => isListed(lexemes[index - offset], ARTICLES))) return false;
+  const digits = lexemes[index]?.text ?? '';
+  if (digits.includes(':')) return isListed(label, RATIO_LABELS);
+  const [part = 0, total = Infinity] = digits.split('/').map(Number);
+  return !(part > total) && isListed(label, NUMBER_LABELS);
+}
 
 /** Rejects "ch. 3/4", "reduce the dose by 1/2" and "set the thermostat at 19". */
 export function isNotQuantity({ lexemes, startIndex, followsPhrase }: Surroundings): boolean {
@@ -21,11 +38,18 @@ export function isNotQuantity({ lexemes, startIndex, followsPhrase }: Surroundin
   const noun = lexemes[startIndex - (isSymbol(lexemes[startIndex - 1], /[.:=]/) ? 2 : 1)];
   if (lexemes[startIndex]?.text === 'by') return !isListed(verb, SCALING_VERBS);
   if (lexemes[startIndex]?.kind === 'number') {
-    // A label takes no article: "room 4/8", but "tidy the spare room 4/8".
-    const hasArticle = [2, 3].some((offset) => isListed(lexemes[startIndex - offset], ARTICLES));
-    return (hasArticle || !isListed(noun, NUMBER_LABELS)) && !isListed(verb, RATING_VERBS);
+    return !isLabelledNumber(lexemes, startIndex, noun) && !isListed(verb, RATING_VERBS);
   }
   return !isListed(noun, SETTING_NOUNS) || !isListed(verb, SETTING_VERBS);
+}
+
+/** Rejects "open 24/7", "draft (1/3)", "cut to 11 3/4" and "1/2 cup sugar". */
+export function isNotFraction(surroundings: Surroundings): boolean {
+  const { lexemes, startIndex, previous } = surroundings;
+  const digits = lexemes[startIndex]?.text ?? '';
+  if (!COMMON_FRACTION.test(digits)) return digits !== '24/7' || adjoinsSchedule(surroundings);
+  if (previous?.text === '(' || previous?.kind === 'number') return false;
+  return endsClause(surroundings) || precedesVerb(surroundings);
 }
 
 /** Rejects a number that counts the next word or starts an address: "at 9 Mill Lane". */

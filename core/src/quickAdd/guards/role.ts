@@ -1,5 +1,6 @@
 // Guards against date words that act as a noun or an adjective.
 import {
+  ADJECTIVE_PATTERN,
   ARTICLES,
   DETERMINERS,
   PARTICLES,
@@ -7,6 +8,7 @@ import {
   PREPOSITIONAL_VERBS,
   STATE_WORDS,
   STRANDED_WORDS,
+  STRANDING_VERBS,
   TASK_VERBS,
   TOPIC_WORDS,
 } from '../vocabulary/context';
@@ -16,14 +18,17 @@ import { isBoundary, isCapitalized, isListed, type Surroundings } from './surrou
 /** Rejects "ask about Friday", "notes from 3 May" and "plan next week". */
 export function isNotTopic({ lexemes, startIndex, previous }: Surroundings): boolean {
   const isPlanned = startIndex === 1 && isListed(lexemes[0], PLANNING_VERBS);
-  return !isPlanned && !isListed(previous, TOPIC_WORDS);
+  const isStranded = previous?.text === 'to' && isListed(lexemes[startIndex - 2], STRANDING_VERBS);
+  return !isPlanned && (isStranded || !isListed(previous, TOPIC_WORDS));
 }
 
 /** Rejects "the 9am train", "cancel 3pm meeting" and "type up 3 May minutes". */
 export function isNotModifier(surroundings: Surroundings): boolean {
-  const { lexemes, previous, next } = surroundings;
+  const { lexemes, startIndex, previous, next } = surroundings;
   if (!previous?.startsWord) return true;
   if (ARTICLES.has(previous === lexemes[0] ? previous.text : previous.sourceText)) return false;
+  if (isListed(lexemes[startIndex - 2], ARTICLES) && ADJECTIVE_PATTERN.test(previous.text))
+    return false;
   if (endsClause(surroundings)) return true;
   if (isListed(previous, DETERMINERS) || previous.text.endsWith("'s")) return false;
   const followsFirstWord =

@@ -5,7 +5,7 @@ export type Surroundings = {
   lexemes: readonly Lexeme[];
   startIndex: number;
   endIndex: number;
-  /** The lexeme before the run of adjacent date, time and recurrence phrases. */
+  /** The lexeme before the match, or before both parts of "Friday 3pm". */
   previous: Lexeme | undefined;
   next: Lexeme | undefined;
   /** A date, time or recurrence phrase of another type directly precedes the match. */

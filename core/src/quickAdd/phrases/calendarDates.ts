@@ -53,7 +53,9 @@ const MEASURE = matchWords([...MEASURE_WORDS, ...Object.keys(MERIDIEMS)].join('|
 
 export const MONTH = matchVocabulary(MONTH_NAMES);
 const DAY = matchLongest(ORDINAL, matchInRange(INTEGER, 1, 31));
-const DAY_AFTER_MONTH = matchWholeWord(matchUnlessFollowed(DAY, MEASURE));
+const DAY_AFTER_MONTH = matchWholeWord(
+  matchUnlessFollowed(DAY, matchLongest<unknown>(MEASURE, MONTH)),
+);
 /** In `unit 5 May 3`, the day is 3; in `5 May 3 to 4pm`, it is 5. */
 const MONTH_AFTER_DAY = matchUnlessFollowed(
   MONTH,
@@ -115,7 +117,7 @@ const OPTIONAL_YEAR = matchOptional(matchSequence([',|-|/?', YEAR], ([year]) => 
 
 /** `12-14 October`, `Oct 12-14`, as the first day. */
 const DAY_RANGE = matchLongest<AnnualDate>(
-  matchSequence([DAY, RANGE_WORDS, DAY, MONTH], ([day, lastDay, month]) =>
+  matchSequence([DAY, RANGE_WORDS, DAY, MONTH_AFTER_DAY], ([day, lastDay, month]) =>
     day < lastDay ? { month, day } : null,
   ),
   matchSequence([MONTH, DAY, '-|–', matchAttached(DAY_AFTER_MONTH)], ([month, day, lastDay]) =>

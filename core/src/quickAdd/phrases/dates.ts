@@ -16,6 +16,7 @@ import {
   introducesTask,
   isNotCount,
   isNotEndOfName,
+  isNotFraction,
   isNotHomonym,
   isNotInsideName,
   isNotModifier,
@@ -23,11 +24,18 @@ import {
   isNotQuantity,
   isNotTopic,
   isNotVerbObject,
+  precedesImperative,
   precedesVerb,
   requireAny,
   type Surroundings,
 } from '../guards';
-import { END_OF_DAY_WORDS, END_OF_WORKDAY, NIGHT, WEEKDAY_HOMONYMS } from '../vocabulary/calendar';
+import {
+  END_OF_DAY_WORDS,
+  END_OF_WORKDAY,
+  NIGHT,
+  TONIGHT_WORDS,
+  WEEKDAY_HOMONYMS,
+} from '../vocabulary/calendar';
 import { DATE_PREPOSITIONS, DEADLINE_WORDS, VAGUE_WORDS } from '../vocabulary/keywords';
 import {
   CALENDAR_DATE,
@@ -54,10 +62,10 @@ export function isOffsetFromNow({ next, precedesPhrase }: Surroundings): boolean
   return precedesPhrase || !/^(before|after|ago|prior|early|ahead|of)$/.test(next?.text ?? '');
 }
 
-/** Rejects "open 24/7" and "draft (1/3)". */
-function isNotNumericIdiom({ lexemes, endIndex, previous }: Surroundings): boolean {
-  const digits = lexemes[endIndex - 1]?.text ?? '';
-  return digits !== '24/7' && !(previous?.text === '(' && /^[1-4]\/[2-5]$/.test(digits));
+/** Accepts "next week team lunch" and "on the 3rd rent", and rejects "end of year accounts". */
+function startsWithAdverbial(surroundings: Surroundings): boolean {
+  const firstWord = surroundings.lexemes[surroundings.startIndex]?.text ?? '';
+  return followsBoundary(surroundings) && /^(this|next|on|by)$/.test(firstWord);
 }
 
 const NAMED_DAY = matchLongest(UPCOMING_WEEKDAY, QUALIFIED_WEEKDAY, CALENDAR_DATE);
@@ -78,7 +86,7 @@ const NOUN_DATE = matchLongest(
 
 /** `tonight`, `this afternoon` */
 const PART_OF_TODAY = matchLongest(
-  matchSequence(['tonight|tonite'], () => NIGHT),
+  matchSequence([TONIGHT_WORDS], () => NIGHT),
   matchSequence(['this', DAY_PART], ([dayPart]) => dayPart),
 );
 
@@ -117,7 +125,8 @@ export const DATE_PHRASES = [
   definePhrase(
     'date',
     matchDue(DATE_PREPOSITIONS, NOUN_DATE),
-    requireAny(endsClause, precedesVerb),
+    isNotCount,
+    requireAny(endsClause, precedesVerb, startsWithAdverbial),
   ),
   // by 4/8
   definePhrase(
@@ -167,7 +176,13 @@ export const DATE_PHRASES = [
     isNotTopic,
     isNotModifier,
     isNotInsideName,
-    isAdverbial,
+    requireAny(
+      endsClause,
+      followsSchedule,
+      followsEventNoun,
+      precedesImperative,
+      startsWithAdverbial,
+    ),
   ),
   // in 3 days
   definePhrase(
@@ -184,10 +199,10 @@ export const DATE_PHRASES = [
     isNotTopic,
     isNotModifier,
     isNotQuantity,
-    isNotNumericIdiom,
+    isNotFraction,
     isNotPrepositionObject,
     isNotCount,
-    requireAny(endsClause, followsSchedule, precedesVerb),
+    isAtClauseEdge,
   ),
   // the 20th at 3pm
   definePhrase('date', matchDue('the?', ORDINAL_DATE), isNotTopic, adjoinsSchedule, endsClause),
@@ -211,6 +226,6 @@ export const DATE_PHRASES = [
     })),
     isNotTopic,
     isNotModifier,
-    isAdverbial,
+    requireAny(endsClause, precedesImperative, startsWithAdverbial),
   ),
 ];

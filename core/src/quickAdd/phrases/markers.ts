@@ -11,13 +11,22 @@ import {
   type Matcher,
 } from '../grammar/matchers';
 import { definePhrase, type PhraseValue } from '../grammar/phrase';
-import { endsClause, introducesTask, isNotModifier, isNotTopic, requireAny } from '../guards';
+import {
+  endsClause,
+  isNotModifier,
+  isNotTopic,
+  precedesVerb,
+  requireAny,
+  type Surroundings,
+} from '../guards';
 import type { NamedEntity, QuickAddOptions } from '../types';
 import { PRIORITY_NAMES } from '../vocabulary/keywords';
 
 type NameResolver = (name: string) => PhraseValue | undefined;
 
-const TAG_PATTERN = /^(?=.*\p{L})[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_/'’&-]*[\p{L}\p{M}\p{N}])?$/u;
+/** Contains a letter, and is not a pixel density such as `2x`. */
+const TAG_PATTERN =
+  /^(?!\dx$)(?=.*\p{L})[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_/'’&-]*[\p{L}\p{M}\p{N}])?$/u;
 
 /** An emoji after a name belongs to the title unless the name ends with it. */
 const SYMBOL_SUFFIX = /\s[^\p{L}\p{N}]+$/u;
@@ -67,7 +76,7 @@ function createMemberResolver({ members = [] }: QuickAddOptions): NameResolver {
 }
 
 function resolveTag(tag: string): PhraseValue | undefined {
-  return TAG_PATTERN.test(tag) ? { tag } : undefined;
+  return tag.length <= LIMITS.tagLength && TAG_PATTERN.test(tag) ? { tag } : undefined;
 }
 
 /** Matches `symbol` and the longest run of whole words after it that the resolver accepts. */
@@ -95,6 +104,11 @@ function matchMarker(
   };
 }
 
+/** Accepts "p1 expense report" and rejects "P1 incident report". */
+function isLowerCasePrefix({ lexemes, startIndex }: Surroundings): boolean {
+  return startIndex === 0 && lexemes[0]?.sourceText === 'p';
+}
+
 /** Level 1 is the highest, which is priority 3. */
 const PRIORITY_LEVEL = matchAttached(matchDigits(/^[1-3]$/, ([digit]) => 4 - Number(digit)));
 const PRIORITY_NAME = matchAttached(matchVocabulary(PRIORITY_NAMES));
@@ -117,6 +131,6 @@ export const MARKER_PHRASES = [
     matchSequence(['p', PRIORITY_LEVEL], ([priority]) => ({ priority })),
     isNotTopic,
     isNotModifier,
-    requireAny(endsClause, introducesTask),
+    requireAny(endsClause, precedesVerb, isLowerCasePrefix),
   ),
 ];

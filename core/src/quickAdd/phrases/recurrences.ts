@@ -19,6 +19,7 @@ import {
   isNotModifier,
   isNotPrepositionObject,
   isNotTopic,
+  precedesImperative,
   requireAny,
 } from '../guards';
 import { MONDAY, NIGHT, SUNDAY, TRAILING_DAY_PARTS, WORKDAYS } from '../vocabulary/calendar';
@@ -160,7 +161,7 @@ export const RECURRENCE_PHRASES = [
     isNotTopic,
     isNotModifier,
     isNotEndOfName,
-    endsClause,
+    requireAny(endsClause, precedesImperative),
   ),
   // 3 days after completion
   definePhrase('recurrence', PERIOD_AFTER_COMPLETION),

@@ -143,7 +143,9 @@ export const PERIOD_DATE = matchAnyDate(
     findNextWeekday(today, SATURDAY),
   ),
   matchSequence([NEXT_WORDS, WEEKEND_WORDS], (_, { today }) => getDateInWeek(today, 1, SATURDAY)),
-  matchSequence([WEEKEND_WORDS, 'after next'], (_, { today }) => getDateInWeek(today, 2, SATURDAY)),
+  matchSequence(['the?', WEEKEND_WORDS, 'after next'], (_, { today }) =>
+    getDateInWeek(today, 2, SATURDAY),
+  ),
   matchSequence(
     ['start of|beginning of?', NEXT_WORDS, CALENDAR_PERIOD],
     ([monthCount], { today }) => getPeriodStart(today, monthCount, 1),

@@ -10,6 +10,7 @@ import {
   followsEventNoun,
   followsSchedule,
   isInMainClause,
+  isListed,
   isNotCount,
   isNotEndOfName,
   isNotInsideName,
@@ -24,6 +25,7 @@ import {
   type Surroundings,
 } from '../guards';
 import { MIDDAY, MORNING } from '../vocabulary/calendar';
+import { MEDIA_VERBS } from '../vocabulary/context';
 import {
   APPROXIMATION_WORDS,
   AT_WORDS,
@@ -70,14 +72,17 @@ function isNotCitation(surroundings: Surroundings): boolean {
     /^[A-Z]/.test(previous?.sourceText ?? '') &&
     lexemes[startIndex - 2]?.text !== 'to';
   return (
-    !followsName || /[05]$/.test(lexemes[startIndex]?.text ?? '') || adjoinsSchedule(surroundings)
+    !followsName || /[05]$/.test(lexemes[startIndex]?.text ?? '') || followsSchedule(surroundings)
   );
 }
 
-/** Accepts "meeting from 2 to 3", and rejects "lesson 2-3". */
-function isIntroducedEventTime(surroundings: Surroundings): boolean {
+/** Accepts "meeting from 2 to 3" and "work 9-5 Friday", and rejects "lesson 2-3". */
+function isEventTime(surroundings: Surroundings): boolean {
+  const { lexemes, startIndex, precedesSchedule } = surroundings;
+  const hasPreposition = lexemes[startIndex]?.kind === 'word';
+  if (followsEventNoun(surroundings)) return hasPreposition || precedesSchedule;
   return (
-    followsEventNoun(surroundings) && surroundings.lexemes[surroundings.startIndex]?.kind === 'word'
+    precedesSchedule && (hasPreposition || (startIndex <= 1 && !isListed(lexemes[0], MEDIA_VERBS)))
   );
 }
 
@@ -162,7 +167,7 @@ export const TIME_PHRASES = [
   definePhrase(
     'time',
     matchRange(ANY_TIME, ANY_TIME),
-    requireAny(adjoinsSchedule, isIntroducedEventTime),
+    requireAny(followsSchedule, isEventTime),
     isNotQuantity,
     isNotTopic,
     endsClause,

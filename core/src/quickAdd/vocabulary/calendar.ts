@@ -74,7 +74,7 @@ export const HOLIDAYS: Vocabulary<{ month: number; day: number }> = {
 /** Days from today. */
 export const RELATIVE_DAYS: Vocabulary<number> = {
   'today|tdy': 0,
-  'tomorrow|tmrw|tmr|tmw|tmro|tmrow|tomo|tomoz|tomoro|tomorow|tommorow|tommorrow|tomorro': 1,
+  'tomorrow|tmrw|tmr|tmw|tmro|tmrow|tomo|tomoz|tomoro|tomorow|tommorow|tommorrow|tomorro|2moro|2morrow|2mrw': 1,
   'day after tomorrow|the day after tomorrow|day after tmrw|day after tmr': 2,
 };
 
@@ -142,6 +142,8 @@ export const PLURAL_DAY_PARTS: Vocabulary<DayPart> = {
   evenings: EVENING,
   nights: NIGHT,
 };
+
+export const TONIGHT_WORDS = 'tonight|tonite|2nite';
 
 export const END_OF_DAY_WORDS =
   'eod|cob|eob|end of day|end of the day|close of business|close of play|end of business|end of play';

@@ -13,10 +13,17 @@ export const DETERMINERS = createWordSet(`
   regular full direct partial low hot winter summer morning afternoon evening midday in with for
   and or we i he she they got get`);
 
+/** After an article, leave a noun phrase open. */
+export const ADJECTIVE_PATTERN =
+  /^(early|late|earlier|later|next|following|same|first|other|right|wrong|best|good|nice|quiet|free|busy|lazy|long|whole|perfect|[a-z]{3,}[^e]ed)$/;
+
 /** Make the following date the subject of the task rather than its deadline. */
 export const TOPIC_WORDS = createWordSet(`
   about regarding re of from since until till til through thru to into than vs versus last past
-  previous dated called named titled not except between or per after like as word yesterday`);
+  previous dated called named titled not except between or per after like as word yesterday what`);
+
+/** Can leave their preposition without an object: "someone to talk to". */
+export const STRANDING_VERBS = createWordSet('talk speak reply respond listen');
 
 /** Can follow a complete adverbial, and never continue a noun phrase. */
 export const CONNECTIVES = createWordSet(`
@@ -24,23 +31,30 @@ export const CONNECTIVES = createWordSet(`
   per re regarding so then to unless until via w when while with without during outside inside
   the a an my our your his her their i i'm i'll we we're you he she they it it's
   please pls plz thanks asap again too also anyway first latest sharp only maybe probably
-  hopefully definitely ideally sometime online urgent urgently just not ok
+  hopefully definitely ideally sometime online urgent urgently just not ok all both
   ask bring don't dont do remember need must should is are will let's take wear
   est edt cst cdt mst mdt pst pdt et ct pt gmt bst utc cet cest ist aest`);
 
+/** Imperatives that are rarely nouns. */
+export const UNAMBIGUOUS_VERBS = createWordSet(`
+  add apply approve arrange ask attend bring buy cancel choose collect confirm create decide
+  defrost delete deliver descale discuss do empty feed fetch fill find finish get give go have
+  learn make meditate mow pay prepare put reconcile remove renew replace send submit take tell
+  water write`);
+
+const OTHER_VERBS = createWordSet(`
+  answer back bake book build call catch change charge chase check clean clear close compare
+  complete contact cook cut declutter deploy download draft drive drop edit email file finalise
+  finalize fix fly fold follow grab hand hang help hoover install invite invoice iron join leave
+  log look mail meet message mop move nudge open order organise organize pack paint phone pick
+  ping plan plant play post practice practise prep print proofread prune publish read rebook
+  record refill register remind repair reply reschedule research resend reserve restore return
+  review revise rewrite ring rotate run scan schedule see sell set share ship shop sign skip sort
+  sow start stop stretch study swap sweep swim talk test text thank tidy transfer try turn unpack
+  update upload vacuum visit walk wash watch work wrap`);
+
 /** Imperatives that commonly start a task. */
-export const TASK_VERBS = createWordSet(`
-  add answer apply approve arrange ask attend back bake book bring build buy call cancel catch
-  change charge chase check choose clean clear close collect complete confirm contact cook create
-  cut decide declutter defrost delete deliver deploy discuss do download draft drive drop edit
-  email empty feed fetch file fill find finalise finalize finish fix fly fold follow get give go
-  grab hand hang have help hoover install invite invoice iron join learn leave log look mail make
-  meditate meet message mop move mow open order organise organize pack paint pay phone pick ping
-  plan plant play post practice practise prep prepare print publish put read rebook record refill
-  register remind renew repair replace reply reschedule research reserve return review revise ring
-  run scan schedule see sell send set share ship shop sign skip sort start stop stretch study submit
-  swap sweep swim take talk tell test text thank tidy transfer try turn update upload vacuum visit walk
-  wash watch water work wrap write`);
+export const TASK_VERBS: ReadonlySet<string> = new Set([...UNAMBIGUOUS_VERBS, ...OTHER_VERBS]);
 
 /** Complete a phrasal verb. */
 export const PARTICLES = createWordSet('up out off down over back through');
@@ -62,18 +76,22 @@ export const EVENT_NOUNS = createWordSet(`
   webinar conference standup sync demo presentation dentist doctor doctors gp vet physio optician
   therapy haircut massage checkup breakfast brunch lunch dinner coffee drinks party wedding funeral
   concert gig game match training rehearsal gym yoga pilates tennis football soccer golf run swim
-  flight train bus ferry taxi delivery pickup viewing inspection shift call`);
+  flight train bus ferry taxi delivery pickup viewing inspection shift call
+  offsite retro kickoff deadline launch trip holiday vacation ceremony recital audition`);
 
 /** Form a compound with a preceding day: "Sunday school". */
 export const DAY_NAMED_NOUNS = createWordSet(`
   roast school best paper papers times league club job blues motivation sale sales deals special
-  specials edition crossword show notes agenda playlist routine`);
+  specials edition crossword show notes agenda playlist routine recipe recipes ideas subscription
+  template checklist rota tickets costume menu outfit`);
+
+export const HONORIFICS = createWordSet('mr mrs ms miss prof');
 
 export const SUBORDINATORS = createWordSet('if whether why that which who what when where');
 
 /** End an embedded clause that a following date belongs to. */
 export const STATE_WORDS = createWordSet(`
-  free available busy around away open opens closed close closes works working runs coming come
+  free available busy late early missing cancelled canceled around away open opens closed close closes works working runs coming come
   deliver delivers starts ends leaves happened said is are was were be`);
 
 export const NUMBER_JOINERS = createWordSet('or to and by in');
@@ -81,10 +99,10 @@ export const NUMBER_JOINERS = createWordSet('or to and by in');
 /** Take an object with "on", "at" or "in". */
 export const PREPOSITIONAL_VERBS = createWordSet(`
   work working decide focus comment comments agree report feedback notes update check up off
-  reflect settle vote bid based look looking put fit log fill hand turn send invest`);
+  reflect settle vote bid based look looking put fit log fill hand turn send invest take bring weigh`);
 
 /** Form a phrasal verb with "by", which then stays in the title. */
-export const VISITING_VERBS = createWordSet('stop stopping drop dropping swing come coming pop');
+export const VISITING_VERBS = createWordSet('stop drop swing come pop');
 
 /** Directly precede a number that is an identifier, a score or a setting. */
 export const NUMBER_LABELS = createWordSet(`
@@ -93,6 +111,12 @@ export const NUMBER_LABELS = createWordSet(`
   year years age ages size sizes room flat apt unit suite gate platform seat seats row number no
   ref code serial model sku version v ratio scale score scored rated rating odds slide slides item
   items set sets batch day week timestamp pace lane table track figure fig line lines
+  aisle bay shelf floor block building stand stall ward terminal route junction exit zone lot plot
+  round phase stage module tier term volume vol issue attempt dose channel port`);
+
+/** Directly precede a number with a colon that is a verse, a ratio or a duration. */
+export const RATIO_LABELS = createWordSet(`
+  ratio scale score odds timestamp pace sub under verse verses chapter section
   genesis exodus psalm psalms proverbs isaiah jeremiah romans corinthians galatians ephesians
   philippians hebrews revelation acts`);
 
@@ -117,7 +141,7 @@ export const MEASURE_WORDS = createWordSet(`
   months years more different other new options places houses flats apartments quotes items`);
 
 export const STREET_WORDS = createWordSet(`
-  street st road rd avenue ave lane ln boulevard blvd crescent terrace square gardens`);
+  street st road rd avenue ave lane ln boulevard blvd crescent terrace square gardens floor`);
 
 /** Well-known names that contain a date word. */
 export const FIXED_EXPRESSIONS = [
