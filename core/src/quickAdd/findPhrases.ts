@@ -12,7 +12,8 @@ import {
 import { DATE_PHRASES } from './phrases/dates';
 import { ESTIMATE_PHRASES } from './phrases/estimates';
 import { MARKER_PHRASES } from './phrases/markers';
-import { RECURRENCE_MODIFIER_PHRASE, RECURRENCE_PHRASES } from './phrases/recurrences';
+import { RECURRENCE_MODIFIER_PHRASE } from './phrases/recurrenceModifiers';
+import { RECURRENCE_PHRASES } from './phrases/recurrences';
 import { addReminderLink, REMINDER_PHRASES } from './phrases/reminders';
 import { TIME_PHRASES } from './phrases/times';
 import { TITLE_TEXT_PHRASE } from './phrases/titleText';

@@ -12,6 +12,7 @@ test.each([
   ['today at 05:30', '2027-03-10', '05:30'],
   ['Sat', '2027-03-13', null],
   ['24/7', '2027-07-24', null],
+  ['30 May - 5 June', '2027-05-30', null],
   ['27th', '2027-03-27', null],
   ['every monday', '2027-03-15', null],
 ])('parseDatePhrase reads %s', (text, dueDate, dueTime) => {
@@ -36,7 +37,7 @@ test.each([
   expect(parseRecurrencePhrase(text, options)).toMatchObject(expected);
 });
 
-test.each(['', 'tomorrow', 'every', 'every 0 days', 'swim every day'])(
+test.each(['', 'tomorrow', 'every', 'every 0 days', 'every other weekday', 'swim every day'])(
   'parseRecurrencePhrase rejects "%s"',
   (text) => {
     expect(parseRecurrencePhrase(text, options)).toBeNull();

@@ -36,7 +36,11 @@ export function groupByKeys<Item>(
 ): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
-    for (const key of new Set(getKeys(item))) groups.set(key, [...(groups.get(key) ?? []), item]);
+    for (const key of new Set(getKeys(item))) {
+      const group = groups.get(key);
+      if (group) group.push(item);
+      else groups.set(key, [item]);
+    }
   }
   return groups;
 }

@@ -1,5 +1,6 @@
 // Guards on where a match stands in its sentence.
 import {
+  ADVERBIAL_OPENERS,
   ARTICLES,
   CONNECTIVES,
   DAY_NAMED_NOUNS,
@@ -74,4 +75,10 @@ export function followsEventNoun({ previous }: Surroundings): boolean {
 export function isInMainClause({ lexemes, startIndex }: Surroundings): boolean {
   const preceding = lexemes.slice(Math.max(0, startIndex - CLAUSE_LOOKBEHIND), startIndex);
   return !preceding.some((lexeme) => SUBORDINATORS.has(lexeme.text));
+}
+
+/** Accepts "next week team lunch" and "on the 3rd rent", and rejects "end of year accounts". */
+export function startsWithAdverbial(surroundings: Surroundings): boolean {
+  const { lexemes, startIndex } = surroundings;
+  return followsBoundary(surroundings) && isListed(lexemes[startIndex], ADVERBIAL_OPENERS);
 }

@@ -6,6 +6,7 @@ import {
   MEASURE_WORDS,
   NUMBER_JOINERS,
   NUMBER_LABELS,
+  OFFSET_ANCHORS,
   RATING_VERBS,
   RATIO_LABELS,
   SCALING_VERBS,
@@ -59,4 +60,9 @@ export function isNotCount({ lexemes, endIndex, next, precedesPhrase }: Surround
   if (isListed(next, CONNECTIVES)) return true;
   const following = lexemes.slice(endIndex, endIndex + NAME_LOOKAHEAD);
   return !isListed(next, MEASURE_WORDS) && !following.some((word) => isListed(word, STREET_WORDS));
+}
+
+/** Rejects "check in 2 days before the flight" and "put in 3 days of leave". */
+export function isOffsetFromNow({ next, precedesPhrase }: Surroundings): boolean {
+  return precedesPhrase || !isListed(next, OFFSET_ANCHORS);
 }

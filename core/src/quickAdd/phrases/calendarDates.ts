@@ -117,6 +117,7 @@ const OPTIONAL_YEAR = matchOptional(matchSequence([',|-|/?', YEAR], ([year]) => 
 
 /** `12-14 October`, `Oct 12-14`, as the first day. */
 const DAY_RANGE = matchLongest<AnnualDate>(
+  matchSequence([DAY_AND_MONTH, '-|–', DAY_AND_MONTH], ([firstDate]) => firstDate),
   matchSequence([DAY, RANGE_WORDS, DAY, MONTH_AFTER_DAY], ([day, lastDay, month]) =>
     day < lastDay ? { month, day } : null,
   ),

@@ -24,10 +24,11 @@ import {
   isNotQuantity,
   isNotTopic,
   isNotVerbObject,
+  isOffsetFromNow,
   precedesImperative,
   precedesVerb,
   requireAny,
-  type Surroundings,
+  startsWithAdverbial,
 } from '../guards';
 import {
   END_OF_DAY_WORDS,
@@ -55,17 +56,6 @@ function matchDue(prepositions: string, date: Matcher<DateValue>): Matcher<Phras
     [prepositions, matchOptional(DAY_PART_BEFORE_DATE), date, matchOptional(DAY_PART_AFTER_DATE)],
     ([dayPartBefore, due, dayPartAfter]) => ({ due, dayPart: dayPartAfter ?? dayPartBefore }),
   );
-}
-
-/** Rejects "check in 2 days before the flight" and "put in 3 days of leave". */
-export function isOffsetFromNow({ next, precedesPhrase }: Surroundings): boolean {
-  return precedesPhrase || !/^(before|after|ago|prior|early|ahead|of)$/.test(next?.text ?? '');
-}
-
-/** Accepts "next week team lunch" and "on the 3rd rent", and rejects "end of year accounts". */
-function startsWithAdverbial(surroundings: Surroundings): boolean {
-  const firstWord = surroundings.lexemes[surroundings.startIndex]?.text ?? '';
-  return followsBoundary(surroundings) && /^(this|next|on|by)$/.test(firstWord);
 }
 
 const NAMED_DAY = matchLongest(UPCOMING_WEEKDAY, QUALIFIED_WEEKDAY, CALENDAR_DATE);

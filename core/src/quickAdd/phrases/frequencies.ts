@@ -151,7 +151,8 @@ const WEEKLY_FREQUENCY = matchLongest(
       'every other|every! other|every alternate|alternate|alternating|on alternate|on alternating',
       WEEKDAY_LIST,
     ],
-    ([weekdays]) => createWeeklyFrequency(weekdays, 2),
+    // "Every other weekday" skips days, not weeks, which no rule can express.
+    ([weekdays]) => (weekdays.length < WORKDAYS.length ? createWeeklyFrequency(weekdays, 2) : null),
   ),
   matchSequence([WEEK_INTERVAL, ',?', 'on|on a|every|by?', WEEKDAY_LIST], ([interval, weekdays]) =>
     createWeeklyFrequency(weekdays, interval),

@@ -1,4 +1,3 @@
-import { getDateInWeek, getPeriodEnd } from '../dateArithmetic';
 import {
   matchList,
   matchLongest,
@@ -10,7 +9,6 @@ import {
 import { definePhrase, type Frequency, type PhraseValue } from '../grammar/phrase';
 import {
   endsClause,
-  followsBoundary,
   followsSchedule,
   introducesTask,
   isInMainClause,
@@ -22,19 +20,15 @@ import {
   precedesImperative,
   requireAny,
 } from '../guards';
-import { MONDAY, NIGHT, SUNDAY, TRAILING_DAY_PARTS, WORKDAYS } from '../vocabulary/calendar';
+import { NIGHT, TRAILING_DAY_PARTS, WORKDAYS } from '../vocabulary/calendar';
 import {
   COMPLETION_WORDS,
   EVERY_WORDS,
-  EXCEPT_WORDS,
   LIST_SEPARATORS,
   REPEAT_WORDS,
-  START_WORDS,
-  UNTIL_WORDS,
 } from '../vocabulary/keywords';
-import { ANY_DATE } from './dates';
 import { DAY_PART, DAY_PART_AFTER_DATE, PLURAL_DAY_PART } from './dayParts';
-import { PERIOD, PERIOD_NAME } from './durations';
+import { PERIOD } from './durations';
 import {
   ADVERB_PERIOD,
   ANCHORED_FREQUENCY,
@@ -43,11 +37,7 @@ import {
   ELLIPTICAL_FREQUENCY,
   EVERY_PERIOD,
 } from './frequencies';
-import { CARDINAL, matchInRange } from './numbers';
-import { MONTH_START, RELATIVE_MONTH_START } from './relativeDates';
-import { PLURAL_WEEKDAY, WEEK_OFFSET, WEEKDAY, WEEKDAY_LIST, WEEKDAY_RANGE } from './weekdays';
-
-const MAX_REPEAT_COUNT = 366;
+import { PLURAL_WEEKDAY, WEEKDAY, WEEKDAY_LIST, WEEKDAY_RANGE } from './weekdays';
 
 const OPTIONAL_DAY_PART = matchOptional(
   matchLongest(
@@ -166,81 +156,3 @@ export const RECURRENCE_PHRASES = [
   // 3 days after completion
   definePhrase('recurrence', PERIOD_AFTER_COMPLETION),
 ];
-
-const START_DATE = matchLongest(
-  ANY_DATE,
-  matchSequence(['in?', MONTH_START], ([date]) => ({ date })),
-  matchSequence(['now'], (_, { today }) => ({ date: today })),
-);
-
-const END_DATE = matchLongest(
-  ANY_DATE,
-  matchSequence([MONTH_START], ([date]) => ({ date: getPeriodEnd(date, 1, 0) })),
-);
-
-/** `this week`, `in April`: both bounds of a recurrence. */
-const ACTIVE_PERIOD = matchLongest<PhraseValue>(
-  matchSequence(['this week|for the rest of the week'], (_, { today }) => ({
-    until: { date: getDateInWeek(today, 0, SUNDAY) },
-  })),
-  matchSequence([WEEK_OFFSET], ([offset], { today }) => ({
-    due: { date: getDateInWeek(today, offset, MONDAY) },
-    until: { date: getDateInWeek(today, offset, SUNDAY) },
-  })),
-  matchSequence(
-    [
-      matchLongest(
-        RELATIVE_MONTH_START,
-        matchSequence(['in|during|throughout|for the rest of', MONTH_START], ([date]) => date),
-      ),
-    ],
-    ([date]) => ({
-      due: { date },
-      until: { date: getPeriodEnd(date, 1, 0) },
-    }),
-  ),
-);
-
-/** Phrases that apply only in a text that has one of `RECURRENCE_PHRASES`. */
-export const RECURRENCE_MODIFIER_PHRASE = definePhrase(
-  'recurrence',
-  matchLongest<PhraseValue>(
-    matchSequence([START_WORDS, 'on?', START_DATE, OPTIONAL_DAY_PART], ([due, dayPart]) => ({
-      due,
-      dayPart,
-    })),
-    matchSequence(['from|between', START_DATE, 'to|and|-|–', END_DATE], ([due, until]) => ({
-      due,
-      until,
-    })),
-    ACTIVE_PERIOD,
-    matchSequence(['on?', WEEKDAY_LIST], ([weekdays]) =>
-      weekdays.length > 1 ? { weekdays } : null,
-    ),
-    matchSequence([UNTIL_WORDS, 'on?', END_DATE], ([until]) => ({ until })),
-    matchSequence(['for', 'the next|next|another?', PERIOD], ([repeatPeriod]) => ({
-      repeatPeriod,
-    })),
-    matchSequence(['for the next', PERIOD_NAME], ([repeatPeriod]) => ({ repeatPeriod })),
-    matchSequence(
-      ['for?', matchInRange(CARDINAL, 1, MAX_REPEAT_COUNT), 'times|occurrences|x'],
-      ([repeatCount]) => ({ repeatCount }),
-    ),
-    matchSequence(
-      [
-        'for',
-        matchInRange(CARDINAL, 1, MAX_REPEAT_COUNT),
-        'sessions|lessons|classes|nights|mornings|visits|payments',
-      ],
-      ([repeatCount]) => ({ repeatCount }),
-    ),
-    matchSequence(['x', matchInRange(CARDINAL, 1, MAX_REPEAT_COUNT)], ([repeatCount]) => ({
-      repeatCount,
-    })),
-    matchSequence([EXCEPT_WORDS, 'on|at|the?', WEEKDAY_LIST], ([excludedWeekdays]) => ({
-      excludedWeekdays,
-    })),
-    matchSequence([COMPLETION_WORDS], () => ({ fromCompletion: true })),
-  ),
-  requireAny(endsClause, followsBoundary),
-);

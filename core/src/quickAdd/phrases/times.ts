@@ -19,6 +19,7 @@ import {
   isNotQuantity,
   isNotTopic,
   isNotVerbObject,
+  isOffsetFromNow,
   precedesBoundary,
   precedesVerb,
   requireAny,
@@ -33,7 +34,6 @@ import {
   TIME_PREPOSITIONS,
 } from '../vocabulary/keywords';
 import { ANY_TIME, COLON_TIME, MARKED_TIME, PLAIN_TIME, SPOKEN_TIME } from './clockTimes';
-import { isOffsetFromNow } from './dates';
 import { ADVERBIAL_DAY_PART } from './dayParts';
 import { DURATION } from './durations';
 

@@ -94,6 +94,12 @@ export const STATE_WORDS = createWordSet(`
   free available busy late early missing cancelled canceled around away open opens closed close closes works working runs coming come
   deliver delivers starts ends leaves happened said is are was were be`);
 
+/** Start a date that cannot modify a following noun. */
+export const ADVERBIAL_OPENERS = createWordSet('this next on by');
+
+/** Follow a duration that does not count from now. */
+export const OFFSET_ANCHORS = createWordSet('before after ago prior early ahead of');
+
 export const NUMBER_JOINERS = createWordSet('or to and by in');
 
 /** Take an object with "on", "at" or "in". */

@@ -58,6 +58,7 @@ export const REPEAT_WORDS = 'repeat|repeats|repeating|recurring|due';
 export const START_WORDS =
   'starting|starts|start|beginning|begins|commencing|from|starting from|as of|effective';
 export const UNTIL_WORDS = "until|till|til|'til|untill|up to|up until|through|thru|ending|ends";
+export const OCCURRENCE_NOUNS = 'sessions|lessons|classes|nights|mornings|visits|payments';
 export const EXCEPT_WORDS = 'except|except for|but|but not|not|excluding|apart from|other than';
 export const COMPLETION_WORDS = [
   'after completion|from completion|on completion|upon completion|after completing|after completed',
