@@ -22,7 +22,7 @@ export class ApiError extends Error {
   }
 }
 
-type Authorization = { token: string; onUnauthorized?: () => void };
+export type Authorization = { token: string; onUnauthorized?: () => void };
 
 /** Returns a client whose requests reject with `ApiError`. */
 export function createHttpClient(apiUrl: string, authorization?: Authorization): HttpClient {

@@ -1,5 +1,11 @@
-import { LIVE_CHANNEL_PATH, type LiveClientMessage, type LiveServerMessage } from '@nowlane/core';
+import {
+  LIVE_CHANNEL_PATH,
+  LIVE_UNAUTHORIZED_CLOSE_CODE,
+  type LiveClientMessage,
+  type LiveServerMessage,
+} from '@nowlane/core';
 import { getRetryDelayMs } from './backoff';
+import type { Authorization } from './httpClient';
 
 export type LiveChannel = {
   /** Opens a new socket in place of the current one, and reconnects until `disconnect`. */
@@ -8,7 +14,10 @@ export type LiveChannel = {
   subscribe: (listener: (message: LiveServerMessage) => void) => () => void;
 };
 
-export function createLiveChannel(apiUrl: string, token: string): LiveChannel {
+export function createLiveChannel(
+  apiUrl: string,
+  { token, onUnauthorized }: Authorization,
+): LiveChannel {
   const listeners = new Set<(message: LiveServerMessage) => void>();
   let activeSocket: WebSocket | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -35,7 +44,8 @@ export function createLiveChannel(apiUrl: string, token: string): LiveChannel {
       const message = JSON.parse(String(event.data)) as LiveServerMessage;
       for (const listener of listeners) listener(message);
     };
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
+      if (code === LIVE_UNAUTHORIZED_CLOSE_CODE) return onUnauthorized?.();
       retryTimer = setTimeout(openSocket, getRetryDelayMs(++failureCount));
     };
   }

@@ -55,7 +55,7 @@ export async function openAccount({
     api: createSyncApi(http),
     environment,
   });
-  const liveChannel = createLiveChannel(apiUrl, token);
+  const liveChannel = createLiveChannel(apiUrl, { token, onUnauthorized });
   liveChannel.subscribe(() => void requestSync());
 
   return {

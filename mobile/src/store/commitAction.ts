@@ -6,7 +6,9 @@ import {
   toInstant,
   type Action,
   type Change,
+  type EntityName,
 } from '@nowlane/core';
+import type { ZodType } from 'zod';
 import type { AccountStore } from './accountStore';
 import { mutationsCommitted } from './replica';
 import { splitChanges } from './sync/batching';
@@ -21,11 +23,11 @@ export type Commit = {
   inverseAction: Action;
 };
 
+const partialSchemas: Partial<Record<EntityName, ZodType>> = {};
+
 function parseChange(change: Change): Change {
-  return {
-    ...change,
-    fields: ENTITIES[change.entity].schema.partial().parse(change.fields),
-  } as Change;
+  const schema = (partialSchemas[change.entity] ??= ENTITIES[change.entity].schema.partial());
+  return { ...change, fields: schema.parse(change.fields) } as Change;
 }
 
 /**

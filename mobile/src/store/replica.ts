@@ -34,6 +34,8 @@ export type ReplicaState = {
   cursor: string | null;
   /** Whether a pull has reached the last page at least once. */
   isInitialized: boolean;
+  /** Progress of the first pull; not persisted. */
+  remainingRowCount: number;
   clock: MutationClock;
   outbox: readonly OutboxEntry[];
   refusals: readonly Refusal[];
@@ -45,6 +47,7 @@ export const INITIAL_REPLICA: ReplicaState = {
   pulledRows: EMPTY_ROWS,
   cursor: null,
   isInitialized: false,
+  remainingRowCount: 0,
   clock: INITIAL_CLOCK,
   outbox: [],
   refusals: [],
@@ -142,6 +145,7 @@ export function createReplicaReducer(userId: string): Reducer<ReplicaState> {
         pulledRows: mergePage(state.pulledRows, page),
         cursor: page.cursor,
         isInitialized: state.isInitialized || !page.hasMore,
+        remainingRowCount: page.remainingCount ?? 0,
         clock: adjustClock(state.clock, page, page.rows),
         // Pushes and pulls never overlap, so every accepted mutation was accepted before this pull.
         outbox: page.hasMore ? state.outbox : state.outbox.filter(({ isAccepted }) => !isAccepted),

@@ -1,0 +1,11 @@
+import { getConfiguredApiUrl } from '@nowlane/mobile/src/config/apiUrl';
+import { registerApp } from '@nowlane/mobile/src/root/registerApp';
+import { createProductionServices } from '@nowlane/mobile/src/services/productionServices';
+import { DemoSignIn } from './DemoSignIn';
+import { DevPanel } from './DevPanel';
+
+registerApp({
+  // Not validated: a development build on a phone reaches the API over plain HTTP.
+  ...createProductionServices(getConfiguredApiUrl()),
+  slots: { SignInFooter: DemoSignIn, MoreFooter: DevPanel },
+});

@@ -1,0 +1,32 @@
+import { parseConfig, startServer, type Environment, type RunningServer } from '@nowlane/server';
+import { Router } from 'express';
+import { startMailInbox, type MailInbox, type MailListener } from './mailInbox';
+
+function createDevRouter(inbox: MailInbox): Router {
+  return Router().get('/dev/mail', (request, response) => {
+    response.json(inbox.listMail(String(request.query.to)));
+  });
+}
+
+/** Starts the production server with a loopback mail inbox, the fake providers and the /dev routes. */
+export async function startDevServer(
+  environment: Environment,
+  onMail?: MailListener,
+): Promise<RunningServer> {
+  const inbox = await startMailInbox(onMail);
+  try {
+    const config = parseConfig({
+      MAIL_FROM: 'Nowlane <hello@nowlane.test>',
+      LOG_LEVEL: 'warn',
+      ...environment,
+      SMTP_URL: inbox.smtpUrl,
+    });
+    const server = await startServer(config, {
+      createExtraRouter: () => createDevRouter(inbox),
+    });
+    return { ...server, close: () => server.close().then(inbox.close) };
+  } catch (error) {
+    await inbox.close();
+    throw error;
+  }
+}

@@ -1,0 +1,4 @@
+import { registerApp } from './src/root/registerApp';
+import { createProductionServices } from './src/services/productionServices';
+
+registerApp(createProductionServices());

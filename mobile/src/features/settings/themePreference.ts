@@ -1,0 +1,7 @@
+import type { DeviceValue } from '../../store/deviceValues';
+import type { ThemePreference } from '../../theme';
+
+export const THEME_PREFERENCE: DeviceValue<ThemePreference> = {
+  key: 'themePreference',
+  defaultValue: 'system',
+};

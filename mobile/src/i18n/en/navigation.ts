@@ -1,0 +1,16 @@
+export const navigation = {
+  Today: 'Today',
+  Views: 'Views',
+  Calendar: 'Calendar',
+  More: 'More',
+  Projects: 'Projects',
+  Habits: 'Habits',
+  Insights: 'Insights',
+  Templates: 'Templates',
+  Integrations: 'Integrations',
+  ImportExport: 'Import and export',
+  RecentlyDeleted: 'Recently deleted',
+  Settings: 'Settings',
+  addTask: 'Add task',
+  mainNavigation: 'Main',
+} as const;

@@ -1,0 +1,25 @@
+export const sync = {
+  offline: 'Offline — changes will sync',
+  writeFailure: 'Changes cannot be saved on this device',
+  writeFailureDetail: 'Free up some storage. Keep Nowlane open until they have synced.',
+  refused_one: 'A change could not be saved',
+  refused_other: '{{count}} changes could not be saved',
+  keepCopy: 'Keep a copy',
+  copyKept_one: 'Kept as a new task',
+  copyKept_other: 'Kept as {{count}} new tasks',
+  recoveredTitle: 'Recovered text',
+  invalidChange: 'That could not be saved. Check the value and try again.',
+  firstSync: 'Getting your tasks…',
+  firstSyncProgress_one: 'Getting your tasks… {{count}} item to go',
+  firstSyncProgress_other: 'Getting your tasks… {{count, number}} items to go',
+  firstSyncOfflineTitle: 'One moment online',
+  firstSyncOffline:
+    'Nowlane needs a connection once to get your tasks. After that it works offline.',
+  lockedTitle: 'Open in another tab',
+  lockedMessage: 'Nowlane runs in one tab at a time, so that nothing is overwritten.',
+  useHere: 'Use here',
+  unreadableTitle: 'Your tasks could not be read',
+  unreadableMessage:
+    'Nothing on this device was changed. If trying again does not help, download your tasks again; changes that are waiting to sync are kept if they can be read.',
+  downloadAgain: 'Download again',
+} as const;

@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { SnackbarProvider } from '../components/SnackbarProvider';
+import { navigationRef, useCurrentRouteName } from '../config/navigationRef';
+import { SyncBannerLayout } from '../features/sync/SyncBannerLayout';
+import { t } from '../i18n';
+import { useTheme } from '../theme';
+import { DeferredScreenPreloader } from './deferScreen';
+import { FloatingBarInset } from './FloatingBarInset';
+import { linking } from './linking';
+import { StackNavigator } from './StackNavigator';
+
+function CurrentRouteInset({ children }: { children: ReactNode }): ReactNode {
+  return <FloatingBarInset routeName={useCurrentRouteName()}>{children}</FloatingBarInset>;
+}
+
+/** The navigators, and the providers and overlays that all screens share. */
+export function AppShell(): ReactNode {
+  const { scheme, colors } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <CurrentRouteInset>
+        <SnackbarProvider>
+          <SyncBannerLayout>
+            <StackNavigator />
+          </SyncBannerLayout>
+          <DeferredScreenPreloader />
+        </SnackbarProvider>
+      </CurrentRouteInset>
+    </NavigationContainer>
+  );
+}

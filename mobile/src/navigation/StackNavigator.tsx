@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import type { StackParamList } from '../config/routes';
+import { deferScreen } from './deferScreen';
+import { FloatingBarInset } from './FloatingBarInset';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+// No screen uses a modal presentation: iOS cannot present the app's sheets from beneath one.
+const SCREENS = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Settings" component={deferScreen('SettingsScreen')} />
+  </>
+);
+
+export function StackNavigator(): ReactNode {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <FloatingBarInset routeName={route.name}>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </FloatingBarInset>
+      )}
+    >
+      {SCREENS}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,87 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import type { TabParamList } from '../config/routes';
+import { t } from '../i18n';
+import { BORDER_WIDTH, RADII, SPACING, useTheme } from '../theme';
+import { TAB_BAR_HEIGHT, useTabBarOffset } from './FloatingBarInset';
+import { TAB_ICONS } from './tabs';
+
+type TabButtonProps = { name: keyof TabParamList; isCurrent: boolean; onPress: () => void };
+
+function TabButton({ name, isCurrent, onPress }: TabButtonProps): ReactNode {
+  const color = isCurrent ? 'accent' : 'textSecondary';
+  const label = t(`navigation.${name}`);
+  return (
+    <Touchable aria-label={label} selected={isCurrent} onPress={onPress} style={styles.tab}>
+      <Icon name={TAB_ICONS[name]} color={color} />
+      <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { colors, floatingShadow } = useTheme();
+  const bottom = useTabBarOffset();
+  const buttons = state.routes.map(({ key, name }, index) => (
+    <TabButton
+      key={key}
+      name={name as keyof TabParamList}
+      isCurrent={index === state.index}
+      onPress={() => {
+        navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+        navigation.navigate(name);
+      }}
+    />
+  ));
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <View
+        role="navigation"
+        aria-label={t('navigation.mainNavigation')}
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            boxShadow: floatingShadow,
+          },
+        ]}
+      >
+        {buttons}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: 440,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.full,
+    borderWidth: BORDER_WIDTH,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADII.full,
+  },
+});
