@@ -70,7 +70,9 @@ function addDemoTask({ account, clock }: DemoDevice, task: DemoTask): void {
 
   setClock(ageDays, '06:00');
   account.commit((context) => {
-    const members = projects.flatMap((project) => project.members.map(({ id, displayName }) => ({ id, name: displayName })));
+    const members = projects.flatMap((project) =>
+      project.members.map(({ id, displayName }) => ({ id, name: displayName })),
+    );
     const parsed = parseQuickAdd(text, {
       now: context.now,
       timeZone,
@@ -110,7 +112,6 @@ async function seedDevice(device: DemoDevice, tasks: DemoTask[]): Promise<void> 
   await device.account.requireSync();
   for (const task of tasks) addDemoTask(device, task);
   await device.account.requireSync();
-  await device.account.closeAccount();
 }
 
 function expireTrial(context: ServerContext, userId: string): Promise<void> {
@@ -134,17 +135,23 @@ export async function seedDemoAccounts(server: RunningServer): Promise<void> {
   const collaborator = await openDemoDevice(server, DEMO_ACCOUNTS.collaborator);
   const expiredTrial = await openDemoDevice(server, DEMO_ACCOUNTS.expiredTrial);
 
-  const projectId = randomUUID();
-  const memberIds = [owner.account.userId, collaborator.account.userId];
-  await owner.account.commitAndSync((current) =>
-    createProject(current, { id: projectId, name: 'Home', kind: 'personal' }),
-  );
-  await runWrite(context, { actorId: owner.account.userId }, ({ editRows }) =>
-    editRows((draft) => updateServerRow(draft, 'project', projectId, { memberIds })),
-  );
+  try {
+    const projectId = randomUUID();
+    const memberIds = [owner.account.userId, collaborator.account.userId];
+    await owner.account.commitAndSync((current) =>
+      createProject(current, { id: projectId, name: 'Home', kind: 'personal' }),
+    );
+    await runWrite(context, { actorId: owner.account.userId }, ({ editRows }) =>
+      editRows((draft) => updateServerRow(draft, 'project', projectId, { memberIds })),
+    );
 
-  await seedDevice(owner, OWNER_TASKS);
-  await seedDevice(collaborator, COLLABORATOR_TASKS);
-  await seedDevice(expiredTrial, EXPIRED_TRIAL_TASKS);
-  await expireTrial(context, expiredTrial.account.userId);
+    await seedDevice(owner, OWNER_TASKS);
+    await seedDevice(collaborator, COLLABORATOR_TASKS);
+    await seedDevice(expiredTrial, EXPIRED_TRIAL_TASKS);
+    await expireTrial(context, expiredTrial.account.userId);
+  } finally {
+    await Promise.all(
+      [owner, collaborator, expiredTrial].map(({ account }) => account.closeAccount()),
+    );
+  }
 }

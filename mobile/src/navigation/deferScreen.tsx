@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ComponentType, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { preloadDatePicker } from '../components/DatePicker';
 import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
@@ -41,5 +42,6 @@ export function deferScreen<Name extends keyof DeferredScreens>(name: Name): Def
 /** Loads the deferred screens in advance, so that they open at once and also offline. */
 export function DeferredScreenPreloader(): null {
   useDeferredScreens();
+  useEffect(() => void preloadDatePicker(), []);
   return null;
 }
