@@ -14,22 +14,15 @@ export const PRO_FEATURES = [
 
 export type Plan = (typeof PLANS)[number];
 export type ProFeature = (typeof PRO_FEATURES)[number];
-export type Entitlement = {
-  userId: string;
-  plan: Plan;
-  activeUntil: Instant | null;
-  source: string;
-};
+export type PlanPeriod = { plan: Plan; activeUntil: Instant | null };
+export type Entitlement = PlanPeriod & { userId: string; source: string };
 
 export function getTrialEnd(createdAt: InstantInput): Instant {
   return toInstant(toEpochMs(createdAt) + TRIAL_DAYS * DAY_MS);
 }
 
 /** Decides access to every entry of `PRO_FEATURES`, in the app and on the server. */
-export function hasProAccess(
-  { plan, activeUntil }: Pick<Entitlement, 'plan' | 'activeUntil'>,
-  now: InstantInput,
-): boolean {
+export function hasProAccess({ plan, activeUntil }: PlanPeriod, now: InstantInput): boolean {
   if (plan === 'lifetime') return true;
   return plan !== 'none' && activeUntil !== null && toEpochMs(now) < toEpochMs(activeUntil);
 }

@@ -34,4 +34,8 @@ export const LIVE_UNAUTHORIZED_CLOSE_CODE = 4401;
 export type LiveClientMessage = { type: 'auth'; token: string };
 
 /** `ready` confirms authentication; `pull` reports that the user's rows have changed. */
-export type LiveServerMessage = { type: 'ready' } | { type: 'pull' };
+export type LiveServerMessage =
+  | { type: 'ready' }
+  | { type: 'pull' }
+  /** A resource outside sync has changed. */
+  | { type: 'entitlement' | 'invites' };

@@ -1,4 +1,4 @@
-import { hasProAccess, ServiceError, type Entitlement } from '@nowlane/core';
+import { hasProAccess, ServiceError, type Entitlement, type ProFeature } from '@nowlane/core';
 import type { ServerContext } from '../context';
 import { findEntitlement } from '../repositories/entitlement.repository';
 
@@ -9,4 +9,16 @@ export async function getEntitlement(context: ServerContext, userId: string): Pr
   return hasProAccess(entitlement, context.getNow())
     ? entitlement
     : { ...entitlement, plan: 'none' };
+}
+
+/** Throws `PLAN_REQUIRED` unless `userId` has an active trial or plan. */
+export async function assertProAccess(
+  context: ServerContext,
+  userId: string,
+  feature?: ProFeature,
+): Promise<void> {
+  if ((await getEntitlement(context, userId)).plan !== 'none') return;
+  throw new ServiceError('PLAN_REQUIRED', `User ${userId} has no active plan`, {
+    details: { feature },
+  });
 }

@@ -1,5 +1,6 @@
 export { auth } from './auth';
 export { common } from './common';
+export { entitlement } from './entitlement';
 export { errors } from './errors';
 export { format } from './format';
 export { navigation } from './navigation';
