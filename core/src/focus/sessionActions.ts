@@ -12,6 +12,9 @@ export type SessionDraft = {
   plannedMin?: number;
 };
 
+/** The length of a "Just 5 min" session. */
+export const SHORT_START_MIN = 5;
+
 const LENGTH_SETTINGS = { work: 'workMin', short: 'shortBreakMin', long: 'longBreakMin' } as const;
 
 /** Ends the running session at `endedAt`, which defaults to `getDefaultEndAt`. */

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, type ReactNode } from 'react';
 import { SnackbarProvider } from '../components/SnackbarProvider';
 import { navigationRef, useCurrentRouteName } from '../config/navigationRef';
+import { StartFocusProvider } from '../features/focus/StartFocusProvider';
 import { SyncBannerLayout } from '../features/sync/SyncBannerLayout';
 import { t } from '../i18n';
 import { useTheme } from '../theme';
@@ -31,10 +32,12 @@ export function AppShell(): ReactNode {
     >
       <CurrentRouteInset>
         <SnackbarProvider>
-          <SyncBannerLayout>
-            <StackNavigator />
-          </SyncBannerLayout>
-          <DeferredScreenPreloader />
+          <StartFocusProvider>
+            <SyncBannerLayout>
+              <StackNavigator />
+            </SyncBannerLayout>
+            <DeferredScreenPreloader />
+          </StartFocusProvider>
         </SnackbarProvider>
       </CurrentRouteInset>
     </NavigationContainer>

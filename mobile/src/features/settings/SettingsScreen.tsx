@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../config/routes';
 import { t } from '../../i18n';
 import { useDeviceValue } from '../../store/hooks';
 import { SignOutRow } from '../auth/SignOutRow';
+import { FocusSettingsSection } from '../focus/FocusSettingsSection';
 import { THEME_PREFERENCE } from './themePreference';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         value={theme}
         onChange={setTheme}
       />
+      <FocusSettingsSection />
       <SectionHeader title={t('settings.account')} />
       <ListCard>
         <SignOutRow />

@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { entitlement } from './entitlement';
 export { errors } from './errors';
+export { focus } from './focus';
 export { format } from './format';
 export { navigation } from './navigation';
 export { pickers } from './pickers';

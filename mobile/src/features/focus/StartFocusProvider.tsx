@@ -1,0 +1,68 @@
+import { getRunningSession, getTimerState, getVisibleTask } from '@nowlane/core';
+import { useCallback, useState, type ReactNode } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { navigationRef } from '../../config/navigationRef';
+import { t } from '../../i18n';
+import type { Account } from '../../store/account';
+import { useAccount } from '../../store/hooks';
+import { playHaptic } from '../../theme';
+import { isLocalSession, startLocalSession } from './localSession';
+import { StartFocusContext, type FocusRequest, type StartFocus } from './useStartFocus';
+
+type Conflict = { request: FocusRequest; isLocal: boolean; taskTitle: string | undefined };
+
+function openFocus({ taskId }: FocusRequest): void {
+  navigationRef.navigate('Focus', taskId ? { taskId } : undefined, { pop: true });
+}
+
+function startAndOpenFocus(account: Account, request: FocusRequest): void {
+  playHaptic('medium');
+  startLocalSession(account, request);
+  openFocus(request);
+}
+
+export function StartFocusProvider({ children }: { children: ReactNode }): ReactNode {
+  const account = useAccount();
+  const [conflict, setConflict] = useState<Conflict | null>(null);
+
+  const startFocus = useCallback<StartFocus>(
+    (request = {}) => {
+      const { rows, now } = account.getContext();
+      const session = getRunningSession(rows);
+      if (session?.kind !== 'work') return startAndOpenFocus(account, request);
+      // Focus asks for the end of the forgotten session, then offers the requested task.
+      if (getTimerState(session, now).isForgotten) return openFocus(request);
+      if (session.taskId === (request.taskId ?? null)) return startAndOpenFocus(account, request);
+      setConflict({
+        request,
+        isLocal: isLocalSession(account, session.id),
+        taskTitle: getVisibleTask(rows, session.taskId)?.title,
+      });
+    },
+    [account],
+  );
+
+  return (
+    <StartFocusContext value={startFocus}>
+      {children}
+      {conflict && (
+        <ConfirmDialog
+          visible
+          title={t(conflict.isLocal ? 'focus.conflict.title' : 'focus.conflict.remoteTitle')}
+          message={
+            conflict.taskTitle
+              ? t('focus.conflict.taskMessage', { title: conflict.taskTitle })
+              : t('focus.conflict.message')
+          }
+          confirmLabel={t('focus.conflict.confirm')}
+          cancelLabel={t('focus.conflict.cancel')}
+          onCancel={() => setConflict(null)}
+          onConfirm={() => {
+            setConflict(null);
+            startAndOpenFocus(account, conflict.request);
+          }}
+        />
+      )}
+    </StartFocusContext>
+  );
+}
