@@ -1,2 +1,6 @@
+export * from './inbox';
 export * from './relativeFireAt';
+export * from './reminderActions';
 export * from './reminderChanges';
+export * from './reminderPresets';
+export * from './reminderQueries';

@@ -6,5 +6,6 @@ export { focus } from './focus';
 export { format } from './format';
 export { navigation } from './navigation';
 export { pickers } from './pickers';
+export { reminders } from './reminders';
 export { settings } from './settings';
 export { sync } from './sync';

@@ -1,0 +1,41 @@
+import { buildCreate, buildDelete, LIMITS, type Change } from '../model';
+import {
+  buildDiff,
+  getRow,
+  getVisibleTask,
+  listReminders,
+  type ActionContext,
+  type Rows,
+} from '../rows';
+import { toInstant, type Instant } from '../time';
+
+/** Refuses a `fireAt` that has passed or that the task already has, and a task at the limit. */
+export function addAbsoluteReminder(
+  { rows, now, createId }: ActionContext,
+  taskId: string,
+  fireAt: Instant,
+): Change[] {
+  const reminders = listReminders(rows, taskId);
+  if (!getVisibleTask(rows, taskId) || reminders.length >= LIMITS.remindersPerTask) return [];
+  if (fireAt <= toInstant(now) || reminders.some((other) => other.fireAt === fireAt)) return [];
+  return [buildCreate('reminder', createId(), { taskId, fireAt })];
+}
+
+export function deleteReminder({ rows }: ActionContext, reminderId: string): Change[] {
+  return getRow(rows, 'reminder', reminderId) ? [buildDelete('reminder', reminderId)] : [];
+}
+
+/** "Keep reminding me" is a property of the task: it covers reminders that are added later. */
+export function hasFollowUps(rows: Rows, taskId: string): boolean {
+  return listReminders(rows, taskId).some(({ followUpEnabled }) => followUpEnabled);
+}
+
+export function setFollowUpEnabled(
+  { rows }: ActionContext,
+  taskId: string,
+  followUpEnabled: boolean,
+): Change[] {
+  return listReminders(rows, taskId).flatMap((reminder) =>
+    buildDiff('reminder', reminder, { followUpEnabled }),
+  );
+}

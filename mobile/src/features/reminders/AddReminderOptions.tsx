@@ -1,0 +1,77 @@
+import {
+  addAbsoluteReminder,
+  addRelativeReminder,
+  fromLocalDateTime,
+  listReminderPresets,
+  toInstant,
+  type Instant,
+  type ReminderPreset,
+  type Task,
+} from '@nowlane/core';
+import { useCallback, useState, type ReactNode } from 'react';
+import { DateTimeSheet } from '../../components/DateTimeSheet';
+import { SheetRow } from '../../components/SheetRow';
+import { useSnackbar } from '../../components/SnackbarProvider';
+import { t, useFormatter } from '../../i18n';
+import { useAccount, useAccountQuery } from '../../store/hooks';
+import { useCommit } from '../undo/useCommit';
+import { formatReminderOffset } from './reminderLabels';
+
+export function AddReminderOptions({ task }: { task: Task }): ReactNode {
+  const account = useAccount();
+  const commit = useCommit();
+  const formatter = useFormatter();
+  const { showSnackbar } = useSnackbar();
+  const presets = useAccountQuery<ReminderPreset[]>(
+    useCallback((context) => listReminderPresets(context, task), [task]),
+  );
+  const [picker, setPicker] = useState<'time' | null>(null);
+
+  function addReminderAt(fireAt: Instant): void {
+    if (commit((context) => addAbsoluteReminder(context, task.id, fireAt))) return;
+    const hasPassed = fireAt <= toInstant(account.getContext().now);
+    showSnackbar({ message: t(hasPassed ? 'reminders.timePassed' : 'reminders.duplicate') });
+  }
+
+  function addPreset(preset: ReminderPreset): void {
+    if (preset.type !== 'relative') addReminderAt(preset.fireAt);
+    else commit((context) => addRelativeReminder(context, task.id, preset.offsetMin));
+  }
+
+  return (
+    <>
+      {presets.map((preset) => {
+        const isRelative = preset.type === 'relative';
+        const title = isRelative
+          ? formatReminderOffset(preset.offsetMin, task.dueDate !== null, formatter)
+          : t(`reminders.presets.${preset.type}`);
+        return (
+          <SheetRow
+            key={title}
+            icon={isRelative ? 'bell' : 'clock'}
+            title={title}
+            value={formatter.formatDateTime(preset.fireAt)}
+            onPress={() => addPreset(preset)}
+          />
+        );
+      })}
+      <SheetRow
+        icon="calendar"
+        title={t('reminders.pickTime')}
+        chevron
+        onPress={() => setPicker('time')}
+      />
+      <DateTimeSheet
+        visible={picker === 'time'}
+        title={t('reminders.pickTimeTitle')}
+        value={null}
+        minDate={formatter.today}
+        timeRequired
+        onChange={({ date, time }) => {
+          if (time) addReminderAt(fromLocalDateTime(date, time, formatter.timeZone));
+        }}
+        onClose={() => setPicker(null)}
+      />
+    </>
+  );
+}

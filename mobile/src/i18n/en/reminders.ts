@@ -1,0 +1,28 @@
+export const reminders = {
+  title: 'Reminders',
+  titleUnread: 'Reminders, new items',
+  chipEmpty: 'Remind me',
+  chipLabel: 'Reminders: {{summary}}',
+  count_one: '{{count}} reminder',
+  count_other: '{{count}} reminders',
+
+  atDueTime: 'At due time',
+  onTheDay: 'On the day',
+  before: '{{duration}} before',
+  needsDeadline: 'Starts when the task has a due date',
+  snoozedUntil: 'Snoozed until {{time}}',
+  arrive: 'Arriving at {{place}}',
+  leave: 'Leaving {{place}}',
+
+  addTitle: 'Add a reminder',
+  presets: { inOneHour: 'In 1 hour', thisEvening: 'This evening', tomorrow: 'Tomorrow' },
+  pickTime: 'Pick a date and time',
+  pickTimeTitle: 'Remind me',
+  removeLabel: 'Remove reminder: {{label}}',
+  removed: 'Reminder removed',
+  timePassed: 'That time has passed. Pick a later one.',
+  duplicate: 'This task already has a reminder at that time.',
+  limitReached: 'A task can have {{count}} reminders. Remove one to add another.',
+  followUp: 'Keep reminding me',
+  followUpDetail: 'Again after 5, 15 and 45 minutes, until you respond',
+} as const;
