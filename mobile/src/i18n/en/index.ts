@@ -9,3 +9,4 @@ export { pickers } from './pickers';
 export { reminders } from './reminders';
 export { settings } from './settings';
 export { sync } from './sync';
+export { tasks } from './tasks';

@@ -1,0 +1,127 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardSegment } from '../../components/CardSegment';
+import { Text } from '../../components/Text';
+import { useScrollContentStyle } from '../../components/useScrollContentStyle';
+import { t } from '../../i18n';
+import { ROW_PADDING } from '../../theme';
+import {
+  buildListItems,
+  type SectionState,
+  type SectionStates,
+  type TaskListItem,
+  type TaskSection,
+} from './taskListItems';
+import { TaskRow } from './TaskRow';
+import { TaskSectionHeader } from './TaskSectionHeader';
+
+export type { TaskSection } from './taskListItems';
+
+const INITIAL_ITEM_COUNT = 100;
+// Anchoring would hide a task that is inserted above the first visible row.
+const SCROLL_ANCHORING = { disabled: true };
+
+type TaskListProps = {
+  sections: readonly TaskSection[];
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  /** Shown between the header and the footer when no section has content. */
+  empty?: ReactElement | null;
+  testID?: string;
+};
+
+function getItemKey({ key }: TaskListItem): string {
+  return key;
+}
+
+function getItemType({ type }: TaskListItem): string {
+  return type;
+}
+
+/** A virtualised list of task sections, for `<Screen scrollable={false} padded={false}>`. */
+export function TaskList({ sections, header, footer, empty, testID }: TaskListProps): ReactNode {
+  const contentStyle = useScrollContentStyle();
+  const [sectionStates, setSectionStates] = useState<SectionStates>({});
+  const [maxItemCount, setMaxItemCount] = useState(INITIAL_ITEM_COUNT);
+  const items = useMemo(
+    () => buildListItems(sections, sectionStates, maxItemCount),
+    [sections, sectionStates, maxItemCount],
+  );
+
+  const renderItem = useCallback(({ item }: ListRenderItemInfo<TaskListItem>): ReactElement => {
+    const { section } = item;
+    function updateSection(update: SectionState): void {
+      setSectionStates((states) => ({
+        ...states,
+        [section.key]: { ...states[section.key], ...update },
+      }));
+    }
+
+    switch (item.type) {
+      case 'header':
+        return (
+          <TaskSectionHeader
+            section={section}
+            isCollapsed={item.isCollapsed}
+            onToggle={() => updateSection({ isCollapsed: !item.isCollapsed })}
+          />
+        );
+      case 'task':
+        return (
+          <CardSegment position={item.position}>
+            <TaskRow
+              taskId={item.taskId}
+              impliedDate={section.impliedDate}
+              hideProjectName={section.hideProjectName}
+            />
+          </CardSegment>
+        );
+      case 'limit':
+        return (
+          <CardSegment position="last">
+            <Button
+              variant="text"
+              label={
+                item.hiddenCount > 0
+                  ? t('tasks.showMore', { count: item.hiddenCount })
+                  : t('tasks.showFewer')
+              }
+              onPress={() => updateSection({ isUnlimited: item.hiddenCount > 0 })}
+              style={styles.limitButton}
+            />
+          </CardSegment>
+        );
+      case 'empty':
+        return (
+          <CardSegment position="only" style={styles.emptySection}>
+            <Text color="textSecondary">{section.emptyText}</Text>
+          </CardSegment>
+        );
+    }
+  }, []);
+
+  return (
+    <FlashList
+      testID={testID}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      onEndReached={() => setMaxItemCount((count) => (items.length >= count ? count * 2 : count))}
+      onEndReachedThreshold={3}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  limitButton: { borderRadius: 0 },
+  emptySection: { padding: ROW_PADDING },
+});

@@ -1,0 +1,124 @@
+import {
+  getRow,
+  isOverdue,
+  listSubtasks,
+  type AccountContext,
+  type LocalDate,
+  type Project,
+  type Subtask,
+  type Task,
+} from '@nowlane/core';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Dot } from '../../components/Dot';
+import { Icon, type IconName } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { t, useFormatter } from '../../i18n';
+import { useAccountQuery } from '../../store/hooks';
+import type { ColorToken } from '../../theme';
+import { PRIORITY_STYLES } from './priorityStyles';
+import { getScheduleLabels, type ScheduleLabels } from './taskLabels';
+
+const SEPARATOR = ' · ';
+
+export type TaskSummaryOptions = {
+  /** The date that the surroundings already show. On that date, only times appear. */
+  impliedDate?: LocalDate;
+  /** Omits the project's name and keeps its colour. */
+  hideProjectName?: boolean;
+};
+
+type TaskSummaryProps = TaskSummaryOptions & {
+  taskId: string;
+  /** Text after the task's own values. */
+  suffix?: string;
+};
+
+type SummaryValues = ScheduleLabels & {
+  task: Task;
+  project: Project | undefined;
+  subtasks: readonly Subtask[];
+  isLate: boolean;
+};
+
+type LabelledIconProps = { name: IconName; label: string; color: ColorToken };
+
+function LabelledIcon({ name, label, color }: LabelledIconProps): ReactNode {
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Icon name={name} size={13} color={color} />
+    </View>
+  );
+}
+
+/** The metadata line under a task's title, in rows and on cards. */
+export const TaskSummary = memo(function TaskSummary({
+  taskId,
+  impliedDate,
+  hideProjectName = false,
+  suffix,
+}: TaskSummaryProps): ReactNode {
+  const formatter = useFormatter();
+  const values = useAccountQuery((context: AccountContext): SummaryValues | null => {
+    const task = getRow(context.rows, 'task', taskId);
+    if (!task) return null;
+    return {
+      task,
+      project: getRow(context.rows, 'project', task.projectId),
+      subtasks: listSubtasks(context.rows, taskId),
+      isLate: isOverdue(task, context),
+      ...getScheduleLabels(task, context, formatter, impliedDate),
+    };
+  });
+  if (!values) return null;
+
+  const { task, project, subtasks, isLate, planLabel, dueLabel } = values;
+  const priority = PRIORITY_STYLES[task.priority];
+  const assignee = project?.members.find(({ id }) => id === task.assigneeId);
+  const leadingText = [!hideProjectName && project?.name, planLabel]
+    .filter(Boolean)
+    .join(SEPARATOR);
+  const trailingText = [
+    task.estimateMin && formatter.formatDuration(task.estimateMin),
+    subtasks.length > 0 && `${subtasks.filter(({ done }) => done).length}/${subtasks.length}`,
+    suffix,
+  ]
+    .filter(Boolean)
+    .join(SEPARATOR);
+
+  return (
+    <View style={styles.summary}>
+      {project && <Dot color={project.colour} />}
+      <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
+        {leadingText}
+        {leadingText && dueLabel ? SEPARATOR : null}
+        {isLate && dueLabel ? (
+          <Text variant="inherit" color="warning">
+            {dueLabel}
+          </Text>
+        ) : (
+          dueLabel
+        )}
+        {(leadingText || dueLabel) && trailingText ? SEPARATOR : null}
+        {trailingText}
+      </Text>
+      {priority && (
+        <LabelledIcon
+          name="flag"
+          label={t(`tasks.priority.${priority.name}`)}
+          color={priority.color}
+        />
+      )}
+      {task.recurrenceId !== null && (
+        <LabelledIcon name="repeat" label={t('tasks.repeats')} color="textSecondary" />
+      )}
+      {assignee && <Avatar name={assignee.displayName} size={20} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import {
+  getDueDate,
+  getPlannedDate,
+  isOpen,
+  type AccountContext,
+  type Instant,
+  type LocalDate,
+  type Occurrence,
+  type Task,
+} from '@nowlane/core';
+import type { Formatter } from '../../i18n/formatter';
+import { t } from '../../i18n/i18n';
+
+const MESSAGE_TITLE_LENGTH = 40;
+
+/** Shortens a title for a snackbar, so that the text after it stays visible. */
+export function abbreviateTitle(title: string): string {
+  const characters = Array.from(title);
+  if (characters.length <= MESSAGE_TITLE_LENGTH) return title;
+  return `${characters.slice(0, MESSAGE_TITLE_LENGTH).join('').trimEnd()}…`;
+}
+
+export function formatOccurrence({ date, dueAt }: Occurrence, formatter: Formatter): string {
+  return dueAt ? formatter.formatDateTime(dueAt) : formatter.formatRelativeDay(date);
+}
+
+export type ScheduleLabels = { planLabel: string | null; dueLabel: string | null };
+
+/** Returns the plan and deadline text of a row. Neither repeats `impliedDate`. */
+export function getScheduleLabels(
+  task: Task,
+  context: AccountContext,
+  formatter: Formatter,
+  impliedDate?: LocalDate,
+): ScheduleLabels {
+  function formatSchedule(date: LocalDate | null, instant: Instant | null): string | null {
+    if (!date) return null;
+    // An open habit is never late, so the date of a missed occurrence is omitted.
+    const isMissedHabit = task.isHabit && isOpen(task) && date < context.today;
+    if (date === impliedDate || isMissedHabit) return instant && formatter.formatTime(instant);
+    if (date < context.today) return formatter.formatRelativeDay(date, 'past');
+    return formatOccurrence({ date, dueAt: instant }, formatter);
+  }
+
+  const dueDate = getDueDate(task, context);
+  const plannedDate = getPlannedDate(task, context);
+  const dueText = formatSchedule(dueDate, task.dueAt);
+  const planText = formatSchedule(plannedDate, task.scheduledStart);
+  const isPlanRedundant =
+    plannedDate === null ||
+    (plannedDate === dueDate && (!task.scheduledStart || planText === dueText));
+  if (isPlanRedundant) return { planLabel: null, dueLabel: dueText };
+  return { planLabel: planText, dueLabel: dueText && t('tasks.due', { date: dueText }) };
+}
