@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './calendar';
 export * from './entitlement';
 export * from './focus';
 export * from './model';

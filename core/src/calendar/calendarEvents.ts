@@ -1,0 +1,79 @@
+import type { CalendarEvent, Integration } from '../model';
+import { compareStrings, type ZoneContext } from '../rows';
+import { getLogicalDayRange, type LocalDate } from '../time';
+import { intersectsSpan } from './timeSpan';
+
+export type TimedEvent = Extract<CalendarEvent, { isAllDay: false }>;
+
+/** Logical dates; both are inclusive. */
+export type CalendarRange = { firstDate: LocalDate; lastDate: LocalDate };
+
+/** The result of reading one calendar. `events` is `null` if it could not be read. */
+export type CalendarResult = { integration: Integration; events: readonly CalendarEvent[] | null };
+
+export type CachedCalendar = { integration: Integration; events: readonly CalendarEvent[] };
+
+function createRangePredicate(
+  { firstDate, lastDate }: CalendarRange,
+  { timeZone, settings }: ZoneContext,
+): (event: CalendarEvent) => boolean {
+  const { startAt } = getLogicalDayRange(firstDate, timeZone, settings.dayStartHour);
+  const { endAt } = getLogicalDayRange(lastDate, timeZone, settings.dayStartHour);
+  return (event) =>
+    event.isAllDay
+      ? event.startDate <= lastDate && event.endDate > firstDate
+      : intersectsSpan(event, { startAt, endAt });
+}
+
+function compareEvents(a: CalendarEvent, b: CalendarEvent): number {
+  return (
+    compareStrings(a.isAllDay ? '' : a.startAt, b.isAllDay ? '' : b.startAt) ||
+    compareStrings(a.id, b.id)
+  );
+}
+
+/** Returns the events that intersect `range`: all-day events first, then by start. */
+export function listEventsInRange(
+  events: readonly CalendarEvent[],
+  range: CalendarRange,
+  context: ZoneContext,
+): CalendarEvent[] {
+  return events.filter(createRangePredicate(range, context)).sort(compareEvents);
+}
+
+export function listEventsOnDate(
+  events: readonly CalendarEvent[],
+  date: LocalDate,
+  context: ZoneContext,
+): CalendarEvent[] {
+  return listEventsInRange(events, { firstDate: date, lastDate: date }, context);
+}
+
+/** Whether the event takes time that cannot be planned. All-day and free events do not. */
+export function isBlockingEvent(event: CalendarEvent): event is TimedEvent {
+  return event.isBusy && !event.isAllDay;
+}
+
+/**
+ * Returns the cache after `results` were read for `fetchedRange`. A calendar without a result is
+ * removed, one that could not be read keeps its events, and events outside both ranges are evicted.
+ */
+export function mergeCalendarResults(
+  cache: readonly CachedCalendar[],
+  results: readonly CalendarResult[],
+  ranges: { fetchedRange: CalendarRange; retainedRange: CalendarRange },
+  context: ZoneContext,
+): CachedCalendar[] {
+  const isFetched = createRangePredicate(ranges.fetchedRange, context);
+  const isRetained = createRangePredicate(ranges.retainedRange, context);
+  return results.map(({ integration, events }) => {
+    const cachedEvents =
+      cache.find((calendar) => calendar.integration.id === integration.id)?.events ?? [];
+    if (!events) return { integration, events: cachedEvents };
+    const fetchedIds = new Set(events.map(({ id }) => id));
+    const retainedEvents = cachedEvents.filter(
+      (event) => isRetained(event) && !isFetched(event) && !fetchedIds.has(event.id),
+    );
+    return { integration, events: [...retainedEvents, ...events] };
+  });
+}

@@ -1,0 +1,2 @@
+export * from './calendarEvents';
+export * from './timeSpan';
