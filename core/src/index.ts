@@ -8,6 +8,7 @@ export * from './quickAdd';
 export * from './recurrence';
 export * from './reminders';
 export * from './rows';
+export * from './search';
 export * from './sync';
 export * from './tasks';
 export * from './time';

@@ -64,3 +64,15 @@ export function getZoneOffsetMs(epochMs: number, timeZone: string): number {
 export function isValidTimeZone(timeZone: string): boolean {
   return /^[A-Za-z][\w+\-/]{1,63}$/.test(timeZone) && !Number.isNaN(getTimezoneOffset(timeZone));
 }
+
+/** Whether two zones, such as a name and its alias, have equal offsets in each season from `epochMs`. */
+export function areZonesEquivalent(
+  firstZone: string,
+  secondZone: string,
+  epochMs: number,
+): boolean {
+  return [0, 13, 26, 39].every((weekCount) => {
+    const sampleMs = epochMs + weekCount * WEEK_MS;
+    return getZoneOffsetMs(sampleMs, firstZone) === getZoneOffsetMs(sampleMs, secondZone);
+  });
+}
