@@ -1,5 +1,5 @@
 import { PROJECT_COLOURS, type Project } from '../model';
-import { listProjects, type AccountContext, type Rows } from '../rows';
+import { getRow, listProjects, type AccountContext, type Rows } from '../rows';
 
 /**
  * Returns the project for a task that names none. If the configured one is archived or deleted, the
@@ -14,6 +14,15 @@ export function getDefaultProject({
     projects.find(({ id }) => id === settings.defaultProjectId) ??
     projects.find(({ memberIds }) => memberIds.length === 1)
   );
+}
+
+/** Returns the project that takes a new task: `projectId`, unless it is missing or deleted. */
+export function getTargetProject(
+  context: Pick<AccountContext, 'rows' | 'settings'>,
+  projectId: string | null,
+): Project | undefined {
+  const project = getRow(context.rows, 'project', projectId);
+  return project?.deleted === false ? project : getDefaultProject(context);
 }
 
 /** Returns the first of the colours that the fewest active projects use. */

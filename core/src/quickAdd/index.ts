@@ -1,4 +1,5 @@
 export * from './caretMarker';
+export * from './parseAccountText';
 export * from './parsePhrase';
 export * from './parseQuickAdd';
 export * from './pastedText';

@@ -1,9 +1,8 @@
 import { RECURRENCE_DEFAULTS, type RecurrenceRule } from '../model';
-import { listOccurrences } from '../recurrence';
+import { listOccurrences, setRuleEndDate } from '../recurrence';
 import {
   addDays,
   createLocalDate,
-  fromLocalDateTime,
   getDateParts,
   getWeekday,
   type LocalDate,
@@ -95,5 +94,5 @@ export function resolveRecurrence(
   const rule = alignStartDate(unalignedRule, month, context);
   const endDate = findEndDate(rule, value);
   if (!endDate || getDateParts(endDate).year > MAX_YEAR) return rule;
-  return { ...rule, until: fromLocalDateTime(endDate, '23:59', timeZone) };
+  return setRuleEndDate(rule, endDate);
 }

@@ -1,5 +1,5 @@
-import type { RecurrenceRule, SettingsFields } from '../model';
-import type { LocalDate, LocalTime } from '../time';
+import type { RecurrenceRule, SettingsFields, TaskStatus } from '../model';
+import type { Instant, LocalDate, LocalTime } from '../time';
 
 /** UTF-16 offsets; `end` is exclusive. */
 export type TextRange = { start: number; end: number };
@@ -60,4 +60,15 @@ export type QuickAddResult = ParsedSchedule & {
   reminderOffsetMin: number | null;
   /** In source order, without overlaps. */
   tokens: QuickAddToken[];
+};
+
+/** What the caller of Quick add supplies. The text and the pickers override these values. */
+export type QuickAddDefaults = {
+  text?: string;
+  notes?: string;
+  projectId?: string | null;
+  plannedDate?: LocalDate | null;
+  scheduledStart?: Instant | null;
+  status?: TaskStatus;
+  isHabit?: boolean;
 };

@@ -1,1 +1,2 @@
 export * from './occurrences';
+export * from './ruleEditing';

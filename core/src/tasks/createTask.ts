@@ -1,8 +1,8 @@
 import { buildCreate, LIMITS, type Change, type RecurrenceRule, type UpdateFields } from '../model';
-import { createProject, getDefaultProject } from '../projects';
+import { createProject, getTargetProject } from '../projects';
 import { getFirstOccurrence, getUpcomingOccurrence } from '../recurrence';
 import { addDefaultReminder, addRelativeReminder } from '../reminders';
-import { getRow, getVisibleTask, runActions, runForEach, type ActionContext } from '../rows';
+import { getVisibleTask, runActions, runForEach, type ActionContext } from '../rows';
 import type { Instant, LocalDate, LocalTime } from '../time';
 import {
   buildRuleCreate,
@@ -134,9 +134,7 @@ function createReminders(
 export function createTask(context: ActionContext, draft: TaskDraft): Change[] {
   if (!draft.title.trim()) return [];
   const taskId = draft.id ?? context.createId();
-  const requestedProject = getRow(context.rows, 'project', draft.projectId ?? null);
-  const project =
-    requestedProject?.deleted === false ? requestedProject : getDefaultProject(context);
+  const project = getTargetProject(context, draft.projectId ?? null);
   const projectId = project?.id ?? context.createId();
   return runActions(context, [
     (current) => (project ? [] : createProject(current, { ...FALLBACK_PROJECT, id: projectId })),

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { SnackbarProvider } from '../components/SnackbarProvider';
 import { navigationRef, useCurrentRouteName } from '../config/navigationRef';
 import { StartFocusProvider } from '../features/focus/StartFocusProvider';
+import { QuickAddProvider } from '../features/quickAdd/QuickAddProvider';
 import { SyncBannerLayout } from '../features/sync/SyncBannerLayout';
 import { t } from '../i18n';
 import { useTheme } from '../theme';
@@ -32,12 +33,14 @@ export function AppShell(): ReactNode {
     >
       <CurrentRouteInset>
         <SnackbarProvider>
-          <StartFocusProvider>
-            <SyncBannerLayout>
-              <StackNavigator />
-            </SyncBannerLayout>
-            <DeferredScreenPreloader />
-          </StartFocusProvider>
+          <QuickAddProvider>
+            <StartFocusProvider>
+              <SyncBannerLayout>
+                <StackNavigator />
+              </SyncBannerLayout>
+              <DeferredScreenPreloader />
+            </StartFocusProvider>
+          </QuickAddProvider>
         </SnackbarProvider>
       </CurrentRouteInset>
     </NavigationContainer>

@@ -5,10 +5,13 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import type { TabParamList } from '../config/routes';
+import { useQuickAdd } from '../features/quickAdd/useQuickAdd';
 import { t } from '../i18n';
 import { BORDER_WIDTH, RADII, SPACING, useTheme } from '../theme';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './FloatingBarInset';
 import { TAB_ICONS } from './tabs';
+
+const ADD_BUTTON_SIZE = 56;
 
 type TabButtonProps = { name: keyof TabParamList; isCurrent: boolean; onPress: () => void };
 
@@ -22,6 +25,29 @@ function TabButton({ name, isCurrent, onPress }: TabButtonProps): ReactNode {
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+function AddTaskButton(): ReactNode {
+  const { colors } = useTheme();
+  const { openQuickAdd } = useQuickAdd();
+  return (
+    <View style={styles.addSlot}>
+      <View
+        style={[
+          styles.addRing,
+          { backgroundColor: colors.surface, borderColor: colors.accentBorder },
+        ]}
+      >
+        <Touchable
+          aria-label={t('navigation.addTask')}
+          onPress={openQuickAdd}
+          style={[styles.addButton, { backgroundColor: colors.accent }]}
+        >
+          <Icon name="plus" size={26} color="onAccent" />
+        </Touchable>
+      </View>
+    </View>
   );
 }
 
@@ -39,6 +65,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       }}
     />
   ));
+  const middleIndex = Math.floor(buttons.length / 2);
 
   return (
     <View style={[styles.container, { bottom }]}>
@@ -54,7 +81,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           },
         ]}
       >
-        {buttons}
+        {buttons.slice(0, middleIndex)}
+        <AddTaskButton />
+        {buttons.slice(middleIndex)}
       </View>
     </View>
   );
@@ -76,6 +105,20 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.full,
     borderWidth: BORDER_WIDTH,
+  },
+  addSlot: { flex: 1, minWidth: ADD_BUTTON_SIZE + SPACING.sm, alignItems: 'center' },
+  addRing: {
+    marginTop: -SPACING.sm,
+    padding: 2,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADII.full,
+  },
+  addButton: {
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
   },
   tab: {
     flex: 1,

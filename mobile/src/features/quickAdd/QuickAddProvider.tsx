@@ -1,0 +1,50 @@
+import type { LocalDate, QuickAddDefaults } from '@nowlane/core';
+import { useMemo, useState, type ReactNode } from 'react';
+import { navigationRef } from '../../config/navigationRef';
+import type { StackParamList } from '../../config/routes';
+import { useAccount } from '../../store/hooks';
+import { QuickAddSheet } from './QuickAddSheet';
+import { QuickAddContext, type QuickAddControls } from './useQuickAdd';
+
+function getRouteDefaults(
+  defaultsByRouteKey: ReadonlyMap<string, QuickAddDefaults>,
+  today: LocalDate,
+): QuickAddDefaults {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  if (!route) return {};
+  const routeName: string = route.name;
+  return {
+    ...(routeName === 'Today' && { plannedDate: today }),
+    ...(routeName === 'ProjectDetail' && {
+      projectId: (route.params as StackParamList['ProjectDetail']).projectId,
+    }),
+    ...defaultsByRouteKey.get(route.key),
+  };
+}
+
+export function QuickAddProvider({ children }: { children: ReactNode }): ReactNode {
+  const account = useAccount();
+  const [defaults, setDefaults] = useState<QuickAddDefaults | null>(null);
+
+  const controls = useMemo((): QuickAddControls => {
+    const defaultsByRouteKey = new Map<string, QuickAddDefaults>();
+    return {
+      openQuickAdd(callerDefaults) {
+        setDefaults(
+          callerDefaults ?? getRouteDefaults(defaultsByRouteKey, account.getContext().today),
+        );
+      },
+      registerRouteDefaults(routeKey, routeDefaults) {
+        defaultsByRouteKey.set(routeKey, routeDefaults);
+        return () => defaultsByRouteKey.delete(routeKey);
+      },
+    };
+  }, [account]);
+
+  return (
+    <QuickAddContext value={controls}>
+      {children}
+      {defaults && <QuickAddSheet defaults={defaults} onClose={() => setDefaults(null)} />}
+    </QuickAddContext>
+  );
+}

@@ -1,0 +1,4 @@
+export const quickAdd = {
+  title: 'Quick add',
+  field: 'Task',
+} as const;
