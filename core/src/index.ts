@@ -3,6 +3,7 @@ export * from './calendar';
 export * from './entitlement';
 export * from './focus';
 export * from './model';
+export * from './planning';
 export * from './projects';
 export * from './quickAdd';
 export * from './recurrence';

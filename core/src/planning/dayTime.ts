@@ -1,0 +1,140 @@
+// The time that a day offers, and the time that its tasks take.
+import { getTaskSpan, isBlockingEvent, listEventsOnDate } from '../calendar';
+import { getRunningSession, getTimerState, listTaskSessions, sumFocusSec } from '../focus';
+import type { CalendarEvent, Task } from '../model';
+import { getAccountDate, getVisibleTask, type AccountContext, type ZoneContext } from '../rows';
+import { getDueDate, isOpen } from '../tasks';
+import {
+  addDays,
+  DAY_MS,
+  fromLocalDateTime,
+  getLogicalDayRange,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  toEpochMs,
+  type LocalDate,
+} from '../time';
+import { toInterval, type Interval } from './intervals';
+import { roundUpToStep, SCHEDULE_STEP_MIN, type TaskRank } from './scheduleDay';
+
+/** A deadline within this number of days outranks priority. */
+export const DUE_SOON_DAYS = 3;
+
+/** Working hours count as over when less than this remains. */
+const MIN_WORKING_TIME_MS = 15 * MINUTE_MS;
+
+/** The longest plan that is proposed after working hours. */
+const MAX_EVENING_MS = 4 * HOUR_MS;
+
+/** The time reserved for an open task whose focus time has reached its estimate. */
+const MIN_REMAINING_MIN = 10;
+
+export function getDayInterval({ timeZone, settings }: ZoneContext, date: LocalDate): Interval {
+  return toInterval(getLogicalDayRange(date, timeZone, settings.dayStartHour));
+}
+
+/** An end that is not after the start lies past midnight. The interval stays within the logical day. */
+export function getWorkingInterval(context: ZoneContext, date: LocalDate): Interval {
+  const { workStartTime, workEndTime } = context.settings;
+  const dayInterval = getDayInterval(context, date);
+  const endDate = workEndTime > workStartTime ? date : addDays(date, 1);
+  const startAt = fromLocalDateTime(date, workStartTime, context.timeZone);
+  const endAt = fromLocalDateTime(endDate, workEndTime, context.timeZone);
+  return {
+    startMs: Math.max(dayInterval.startMs, toEpochMs(startAt)),
+    endMs: Math.min(dayInterval.endMs, toEpochMs(endAt)),
+  };
+}
+
+export function isAfterWorkingHours(context: AccountContext): boolean {
+  const { endMs } = getWorkingInterval(context, context.today);
+  return endMs - toEpochMs(context.now) < MIN_WORKING_TIME_MS;
+}
+
+/** Returns the rest of the working hours of `date` or, once today's are over, the evening. */
+export function getPlanningWindow(context: AccountContext, date: LocalDate): Interval {
+  const nowMs = roundUpToStep(Math.floor(toEpochMs(context.now) / MINUTE_MS) * MINUTE_MS);
+  if (date === context.today && isAfterWorkingHours(context)) {
+    const endMs = Math.min(nowMs + MAX_EVENING_MS, getDayInterval(context, date).endMs);
+    return { startMs: nowMs, endMs };
+  }
+  const { startMs, endMs } = getWorkingInterval(context, date);
+  return { startMs: Math.max(startMs, nowMs), endMs };
+}
+
+/** Returns the task's block or due time on `date`. A block from another day does not apply. */
+export function getIntervalOnDate(
+  task: Task,
+  context: ZoneContext,
+  date: LocalDate,
+): Interval | null {
+  const hasBlock = task.scheduledStart && getAccountDate(task.scheduledStart, context) === date;
+  const span = getTaskSpan(
+    hasBlock ? task : { ...task, scheduledStart: null, autoBlockMin: null },
+    context,
+  );
+  return span && getAccountDate(span.startAt, context) === date ? toInterval(span) : null;
+}
+
+export function listBusyEvents(
+  context: ZoneContext,
+  events: readonly CalendarEvent[],
+  date: LocalDate,
+): (Interval & { title: string })[] {
+  return listEventsOnDate(events, date, context)
+    .filter(isBlockingEvent)
+    .map((event) => ({ ...toInterval(event), title: event.title }));
+}
+
+/** Deadlines before `date` rank as the end of `date`, so that priority decides among them. */
+export function getTaskRank(task: Task, context: ZoneContext, date: LocalDate): TaskRank {
+  const dueDate = getDueDate(task, context);
+  const isDueSoon = dueDate !== null && dueDate <= addDays(date, DUE_SOON_DAYS);
+  const deadline =
+    task.dueAt && dueDate === date
+      ? task.dueAt
+      : isDueSoon && getDayInterval(context, dueDate < date ? date : dueDate).endMs;
+  return {
+    taskId: task.id,
+    deadlineMs: deadline === false ? null : toEpochMs(deadline),
+    priority: task.priority,
+    order: task.order,
+  };
+}
+
+/** Returns `durationMin` less the focus time that the task already has. */
+export function getRemainingMin(
+  { rows, now }: AccountContext,
+  taskId: string,
+  durationMin: number,
+): number {
+  const focusMin = sumFocusSec(listTaskSessions(rows, taskId), now) / 60;
+  const spentMin = Math.floor(focusMin / SCHEDULE_STEP_MIN) * SCHEDULE_STEP_MIN;
+  return Math.max(Math.min(durationMin, MIN_REMAINING_MIN), durationMin - spentMin);
+}
+
+export type RunningWork = { task: Task; startMs: number; timerEndMs: number; isOvertime: boolean };
+
+/** Returns the open task whose timer is running or paused, unless that timer was forgotten. */
+export function getRunningWork({ rows, now }: AccountContext): RunningWork | null {
+  const session = getRunningSession(rows);
+  const task = session?.kind === 'work' ? getVisibleTask(rows, session.taskId) : undefined;
+  if (!session || !task || !isOpen(task)) return null;
+  const { remainingSec, overtimeSec, isForgotten } = getTimerState(session, now);
+  const startMs = toEpochMs(session.startedAt);
+  if (isForgotten || toEpochMs(now) - startMs > DAY_MS) return null;
+  const timerEndMs = toEpochMs(now) + remainingSec * SECOND_MS;
+  return { task, startMs, timerEndMs, isOvertime: overtimeSec > 0 };
+}
+
+/** Returns the time from now until the running task is expected to end. */
+export function getRunningInterval(
+  context: AccountContext,
+  { task, timerEndMs }: RunningWork,
+  durationMin: number,
+): Interval {
+  const startMs = toEpochMs(context.now);
+  const endMs = startMs + getRemainingMin(context, task.id, durationMin) * MINUTE_MS;
+  return { startMs, endMs: roundUpToStep(Math.max(endMs, timerEndMs)) };
+}

@@ -1,0 +1,114 @@
+// "Running late? Replan the rest".
+import type { CalendarEvent, Change, Task } from '../model';
+import type { AccountContext, ActionContext } from '../rows';
+import { getPlannedDate, setTimeBlock } from '../tasks';
+import { MINUTE_MS, toEpochMs, toInstant } from '../time';
+import { groupDayTasks } from './dayTasks';
+import {
+  getDayInterval,
+  getPlanningWindow,
+  getRemainingMin,
+  getRunningInterval,
+  getRunningWork,
+  getIntervalOnDate,
+  getWorkingInterval,
+  isAfterWorkingHours,
+  listBusyEvents,
+} from './dayTime';
+import { getIntervalMin, type Interval } from './intervals';
+import { createDurationEstimator } from './learnedEstimates';
+import {
+  scheduleDay,
+  type DaySchedule,
+  type ScheduledBlock,
+  type ScheduleItem,
+} from './scheduleDay';
+
+/** The next instance of a series inherits a manual block's time, so such a block never moves. */
+function isBlockMovable(task: Task, interval: Interval, context: AccountContext): boolean {
+  if (!task.scheduledStart || getPlannedDate(task, context) !== context.today) return false;
+  return (
+    task.autoBlockMin !== null || (!task.recurrenceId && interval.startMs < toEpochMs(context.now))
+  );
+}
+
+/**
+ * Whether a block has ended with its task open, or the timer runs over into another block. After
+ * working hours, only evening blocks count: the others are left to Wrap up.
+ */
+export function isRunningLate(context: AccountContext, todayTasks: readonly Task[]): boolean {
+  const nowMs = toEpochMs(context.now);
+  const work = getRunningWork(context);
+  const cutoffMs = isAfterWorkingHours(context)
+    ? getWorkingInterval(context, context.today).endMs
+    : 0;
+  return todayTasks.some((task) => {
+    const interval = getIntervalOnDate(task, context, context.today);
+    if (!interval || interval.endMs <= cutoffMs || !isBlockMovable(task, interval, context))
+      return false;
+    const isDelayed = work?.isOvertime && work.task.id !== task.id && interval.startMs <= nowMs;
+    return interval.endMs <= nowMs || isDelayed;
+  });
+}
+
+/** Reschedules today's movable blocks from now on, in their present order, after the running task. */
+export function computeReplan(
+  context: AccountContext,
+  events: readonly CalendarEvent[],
+): DaySchedule {
+  const { today, settings } = context;
+  const estimateDuration = createDurationEstimator(context);
+  const work = getRunningWork(context);
+  const runningInterval =
+    work && getRunningInterval(context, work, estimateDuration(work.task).durationMin);
+  const busyIntervals: Interval[] = listBusyEvents(context, events, today);
+  if (runningInterval) busyIntervals.push(runningInterval);
+
+  const runningBlocks: ScheduledBlock[] = [];
+  const items: ScheduleItem[] = [];
+  for (const task of groupDayTasks(context, today).current) {
+    const interval = getIntervalOnDate(task, context, today);
+    if (!interval) continue;
+    if (!isBlockMovable(task, interval, context)) {
+      busyIntervals.push(interval);
+    } else if (runningInterval && task.id === work.task.id) {
+      const sessionStartMs = Math.floor(work.startMs / MINUTE_MS) * MINUTE_MS;
+      const startMs = Math.max(sessionStartMs, getDayInterval(context, today).startMs);
+      runningBlocks.push({ taskId: task.id, startMs, endMs: runningInterval.endMs });
+    } else {
+      items.push({
+        taskId: task.id,
+        durationMin: getRemainingMin(context, task.id, estimateDuration(task).durationMin),
+        deadlineMs: null,
+        priority: 0,
+        order: interval.startMs,
+      });
+    }
+  }
+
+  const window = getPlanningWindow(context, today);
+  const { blocks, unscheduled } = scheduleDay({
+    items,
+    window,
+    busyIntervals,
+    nowMs: window.startMs,
+    bufferMin: settings.bufferMin,
+  });
+  return { blocks: [...runningBlocks, ...blocks], unscheduled };
+}
+
+/** Stores `blocks` as scheduler blocks. An unscheduled task loses its block and keeps its day. */
+export function applySchedule(
+  context: ActionContext,
+  { blocks, unscheduled }: DaySchedule,
+): Change[] {
+  return [
+    ...blocks.flatMap((block) =>
+      setTimeBlock(context, block.taskId, {
+        startAt: toInstant(block.startMs),
+        autoBlockMin: getIntervalMin(block),
+      }),
+    ),
+    ...unscheduled.flatMap(({ taskId }) => setTimeBlock(context, taskId, null)),
+  ];
+}
