@@ -5,6 +5,7 @@ export * from './dateQueries';
 export * from './editTask';
 export { getOccurrenceFireAt } from './nextInstance';
 export * from './subtaskActions';
+export { getOccurrenceDueFields } from './taskFields';
 export * from './taskOccurrences';
 export * from './taskOrder';
 export * from './taskProperties';
