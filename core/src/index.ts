@@ -10,6 +10,7 @@ export * from './recurrence';
 export * from './reminders';
 export * from './rows';
 export * from './search';
+export * from './sharing';
 export * from './sync';
 export * from './tasks';
 export * from './time';

@@ -17,7 +17,13 @@ runMain(async () => {
 
   await createDatabaseIfMissing(DATABASE_URL);
   const server = await startDevServer(
-    { CORS_ORIGINS: `${appUrl},http://${HOST}:${APP_PORT}`, ...process.env, DATABASE_URL, HOST },
+    {
+      PUBLIC_URL: appUrl,
+      CORS_ORIGINS: `${appUrl},http://${HOST}:${APP_PORT}`,
+      ...process.env,
+      DATABASE_URL,
+      HOST,
+    },
     (recipient, { subject, text }) => console.log(`\nMail to ${recipient}: ${subject}\n${text}`),
   );
   try {

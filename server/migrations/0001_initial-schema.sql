@@ -131,12 +131,15 @@ CREATE TABLE invites (
   inviter_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   email text NOT NULL CHECK (email = lower(email)),
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'accepted', 'revoked')),
+  -- The account that answered through the link can have an address other than email.
+  closed_by_id uuid REFERENCES users ON DELETE CASCADE,
   token_hash bytea NOT NULL UNIQUE,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE UNIQUE INDEX ON invites (email, project_id) WHERE status = 'pending';
 CREATE INDEX ON invites (project_id);
 CREATE INDEX ON invites (inviter_id);
+CREATE INDEX ON invites (closed_by_id);
 
 CREATE TABLE recurrences (
   id uuid PRIMARY KEY,

@@ -78,6 +78,11 @@ export const ILLUSTRATION_PATHS = {
     stroked: 'M48 32h84M76 32V22a8 8 0 0 1 8-8h12a8 8 0 0 1 8 8v10',
     faint: 'M80 52l1 36M100 52l-1 36M18 108h32M130 108h32',
   },
+  envelope: {
+    filled: buildRectangle(42, 28, 96, 68, 12),
+    stroked: 'M54 42l36 26 36-26',
+    faint: 'M14 50h16M8 64h22M18 78h12M150 34l10-7M152 62h14M150 90l10 7',
+  },
   lock: {
     filled: buildRectangle(52, 50, 76, 58, 14),
     stroked: `M68 50V34a22 22 0 0 1 44 0v16M90 80v11${buildCircle(90, 74, 6)}`,

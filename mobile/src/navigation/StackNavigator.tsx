@@ -12,6 +12,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Invitation" component={deferScreen('InvitationScreen')} />
     <Stack.Screen name="Settings" component={deferScreen('SettingsScreen')} />
   </>
 );

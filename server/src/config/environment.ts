@@ -8,6 +8,11 @@ const environmentSchema = z.object({
   DATABASE_POOL_SIZE: countSchema.default(10),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string(),
+  /** The address of the web app, for links in mail. */
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'expected an https:// URL' })
+    .transform((url) => url.replace(/\/+$/, ''))
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   /** The number of reverse proxies in front of the server. */
@@ -27,6 +32,8 @@ const environmentSchema = z.object({
   RATE_LIMIT_CODES_PER_ADDRESS: countSchema.default(5),
   /** Sign-in requests per IP address in 15 minutes. */
   RATE_LIMIT_SIGN_IN_PER_IP: countSchema.default(100),
+  /** Invitations per user in one day. */
+  RATE_LIMIT_INVITES_PER_USER: countSchema.default(60),
   /** Authenticated requests per session and instance in one minute. */
   RATE_LIMIT_REQUESTS_PER_SESSION: countSchema.default(1_200),
 });

@@ -53,6 +53,14 @@ export function createRowSource(database: Database): RowSource {
   };
 }
 
+export async function findRow<E extends EntityName>(
+  database: Database,
+  entity: E,
+  id: string,
+): Promise<Row<E> | undefined> {
+  return (await selectRows(database, entity, 'id = $1', id))[0]?.row;
+}
+
 export async function findUserByEmail(
   database: Database,
   email: string,

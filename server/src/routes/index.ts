@@ -4,6 +4,7 @@ import { handleGetHealth } from '../controllers/health.controller';
 import { createSessionGuard } from '../middleware/authentication';
 import { createAuthRouter } from './auth.routes';
 import { createEntitlementRouter } from './entitlement.routes';
+import { createInviteRouter, createProjectRouter } from './sharing.routes';
 import { createSyncRouter } from './sync.routes';
 import { createWebRouter } from './web.routes';
 
@@ -18,6 +19,8 @@ export function createRootRouter(context: ServerContext): Router {
 
   router.use('/sync', requireSession, createSyncRouter(context));
   router.use('/auth', createAuthRouter(context, requireSession));
+  router.use('/projects', requireSession, createProjectRouter(context));
+  router.use('/invites', requireSession, createInviteRouter(context));
   router.use('/entitlement', requireSession, createEntitlementRouter(context));
   return router;
 }

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { addAccountRows, type AccountProfile, type User } from '@nowlane/core';
+import { addAccountRows, ServiceError, type AccountProfile, type User } from '@nowlane/core';
 import type { ServerContext } from '../context';
 import { saveEntitlement } from '../repositories/entitlement.repository';
-import { findUserByEmail } from '../repositories/rows.repository';
+import { findRow, findUserByEmail } from '../repositories/rows.repository';
 import { insertSyncCounter } from '../repositories/syncIndex.repository';
 import { runWrite } from './write.service';
+
+export async function getUser(context: ServerContext, userId: string): Promise<User> {
+  const user = await findRow(context.pool, 'user', userId);
+  if (!user) throw new ServiceError('UNAUTHORIZED', `User ${userId} is deleted`);
+  return user;
+}
 
 /** `profile.email` must be normalized by `emailSchema` and proven to belong to the caller. */
 export function findOrCreateAccount(

@@ -7,6 +7,8 @@ export const errors = {
   INVALID_CODE: 'That code is not right. Check the latest e-mail.',
   CODE_EXPIRED: 'That code has expired. Send a new one.',
   TOO_MANY_ATTEMPTS: 'Too many tries with this code. Send a new one.',
+  INVITE_CLOSED: 'This invitation is no longer open.',
+  ALREADY_MEMBER: 'This person is already in the project.',
   PLAN_REQUIRED: 'This needs Nowlane Pro.',
   LIMIT_EXCEEDED: 'This goes past a limit of your account.',
   FORBIDDEN: 'You no longer have permission for this.',

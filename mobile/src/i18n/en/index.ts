@@ -10,6 +10,7 @@ export { quickAdd } from './quickAdd';
 export { recurrence } from './recurrence';
 export { reminders } from './reminders';
 export { settings } from './settings';
+export { sharing } from './sharing';
 export { sync } from './sync';
 export { taskFields } from './taskFields';
 export { tasks } from './tasks';

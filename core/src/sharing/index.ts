@@ -1,0 +1,2 @@
+export * from './invite';
+export * from './membership';
