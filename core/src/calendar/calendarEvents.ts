@@ -1,7 +1,7 @@
 import type { CalendarEvent, Integration } from '../model';
 import { compareStrings, type ZoneContext } from '../rows';
 import { getLogicalDayRange, type LocalDate } from '../time';
-import { intersectsSpan } from './timeSpan';
+import { intersectsSpan, type TimeSpan } from './timeSpan';
 
 export type TimedEvent = Extract<CalendarEvent, { isAllDay: false }>;
 
@@ -13,16 +13,25 @@ export type CalendarResult = { integration: Integration; events: readonly Calend
 
 export type CachedCalendar = { integration: Integration; events: readonly CalendarEvent[] };
 
-function createRangePredicate(
+export function getRangeSpan(
   { firstDate, lastDate }: CalendarRange,
   { timeZone, settings }: ZoneContext,
+): TimeSpan {
+  return {
+    startAt: getLogicalDayRange(firstDate, timeZone, settings.dayStartHour).startAt,
+    endAt: getLogicalDayRange(lastDate, timeZone, settings.dayStartHour).endAt,
+  };
+}
+
+function createRangePredicate(
+  range: CalendarRange,
+  context: ZoneContext,
 ): (event: CalendarEvent) => boolean {
-  const { startAt } = getLogicalDayRange(firstDate, timeZone, settings.dayStartHour);
-  const { endAt } = getLogicalDayRange(lastDate, timeZone, settings.dayStartHour);
+  const rangeSpan = getRangeSpan(range, context);
   return (event) =>
     event.isAllDay
-      ? event.startDate <= lastDate && event.endDate > firstDate
-      : intersectsSpan(event, { startAt, endAt });
+      ? event.startDate <= range.lastDate && event.endDate > range.firstDate
+      : intersectsSpan(event, rangeSpan);
 }
 
 function compareEvents(a: CalendarEvent, b: CalendarEvent): number {

@@ -1,2 +1,4 @@
 export * from './calendarEvents';
+export * from './calendarTasks';
+export * from './gridLayout';
 export * from './timeSpan';

@@ -24,11 +24,12 @@ function listDateKeys(task: Task): string[] {
     .map(getDateKey);
 }
 
-function getAssigneeKey(projectId: string, assigneeId: string | null): string {
+export function getAssigneeKey(projectId: string, assigneeId: string | null): string {
   return `${projectId} ${assigneeId ?? ''}`;
 }
 
-function listOwnAssigneeKeys({ rows, userId }: AccountContext): string[] {
+/** Returns the `getAssigneeKey` values of the `isMine` tasks of active projects. */
+export function listOwnAssigneeKeys({ rows, userId }: AccountContext): string[] {
   return listProjects(rows).flatMap(({ id }) => [
     getAssigneeKey(id, null),
     getAssigneeKey(id, userId),

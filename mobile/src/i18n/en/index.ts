@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { calendar } from './calendar';
 export { common } from './common';
 export { entitlement } from './entitlement';
 export { errors } from './errors';

@@ -1,0 +1,155 @@
+import type { Change, Task } from '../model';
+import { getOccurrence, listOccurrencesBetween } from '../recurrence';
+import {
+  compareByOrder,
+  compareStrings,
+  createRowIndex,
+  getDateKey,
+  getRow,
+  getVisibleTask,
+  isDateBetween,
+  isTaskActive,
+  listDateCandidates,
+  type AccountContext,
+  type ActionContext,
+} from '../rows';
+import {
+  getAssigneeKey,
+  getNextTaskOccurrence,
+  isMine,
+  isOpen,
+  listOwnAssigneeKeys,
+  setTimeBlock,
+  updateTask,
+} from '../tasks';
+import { addDays, type LocalDate } from '../time';
+import { getRangeSpan, type CalendarRange } from './calendarEvents';
+import {
+  createSpan,
+  getTaskDurationMin,
+  getTaskSpan,
+  intersectsSpan,
+  type TimeSpan,
+} from './timeSpan';
+
+/** A task on the calendar. A `preview` is a future occurrence that has no task row yet. */
+export type CalendarEntry = { id: string; task: Task; state: 'open' | 'done' | 'preview' } & (
+  { span: TimeSpan; date: null } | { span: null; date: LocalDate | null }
+);
+
+const MAX_DATE = '9999-12-31';
+
+function getUntimedDate({ plannedDate, dueDate }: Task): LocalDate | null {
+  return plannedDate ?? dueDate;
+}
+
+/** A timed deadline gives a task its time, unless the user has planned a day to work on it. */
+function isUnscheduled(task: Task): boolean {
+  return isOpen(task) && !task.scheduledStart && (!task.dueAt || task.plannedDate !== null);
+}
+
+function compareByUrgency(a: Task, b: Task): number {
+  return (
+    compareStrings(getUntimedDate(a) ?? MAX_DATE, getUntimedDate(b) ?? MAX_DATE) ||
+    b.priority - a.priority ||
+    compareByOrder(a, b)
+  );
+}
+
+const tasksByCalendarDate = createRowIndex('task', (task) => {
+  const position = task.scheduledStart ?? task.dueAt ?? getUntimedDate(task);
+  return position && !task.deleted ? [getDateKey(position)] : [];
+});
+const recurringTasksByAssignee = createRowIndex('task', (task) =>
+  isOpen(task) && task.recurrenceId ? [getAssigneeKey(task.projectId, task.assigneeId)] : [],
+);
+const unscheduledTasksByAssignee = createRowIndex(
+  'task',
+  (task) => (isUnscheduled(task) ? [getAssigneeKey(task.projectId, task.assigneeId)] : []),
+  compareByUrgency,
+);
+
+function createEntry(task: Task, context: AccountContext): CalendarEntry {
+  const span = getTaskSpan(task, context);
+  return {
+    id: task.id,
+    task,
+    state: isOpen(task) ? 'open' : 'done',
+    ...(span ? { span, date: null } : { span, date: getUntimedDate(task) }),
+  };
+}
+
+function listPreviews(task: Task, range: CalendarRange, context: AccountContext): CalendarEntry[] {
+  const rule = getRow(context.rows, 'recurrence', task.recurrenceId);
+  // The dates of a `fromCompletion` rule are unknown until the task is completed.
+  const nextOccurrence = rule && !rule.fromCompletion && getNextTaskOccurrence(task, context);
+  if (!nextOccurrence) return [];
+  // The rule's dates can differ from the account's logical dates by one day.
+  return listOccurrencesBetween(rule, addDays(range.firstDate, -1), addDays(range.lastDate, 1))
+    .filter((date) => date >= nextOccurrence.date)
+    .map((date) => {
+      const { dueAt } = getOccurrence(rule, date);
+      const durationMin = getTaskDurationMin({ ...task, autoBlockMin: null }, context);
+      return {
+        id: `${task.id} ${date}`,
+        task,
+        state: 'preview',
+        ...(dueAt ? { span: createSpan(dueAt, durationMin), date: null } : { span: null, date }),
+      };
+    });
+}
+
+/** Returns the user's tasks in `range` and the future occurrences of the recurring ones. */
+export function listCalendarEntries(
+  context: AccountContext,
+  range: CalendarRange,
+): CalendarEntry[] {
+  const { rows } = context;
+  const { firstDate, lastDate } = range;
+  const rangeSpan = getRangeSpan(range, context);
+  // A block that starts on the previous day can extend into the range.
+  const entries = listDateCandidates(tasksByCalendarDate, rows, addDays(firstDate, -1), lastDate)
+    .filter((task) => isTaskActive(rows, task) && isMine(task, context))
+    .map((task) => createEntry(task, context));
+  const previews = listOwnAssigneeKeys(context)
+    .flatMap((key) => recurringTasksByAssignee.getRows(rows, key))
+    .flatMap((task) => listPreviews(task, range, context));
+  return [...entries, ...previews]
+    .filter(({ span, date }) =>
+      span ? intersectsSpan(span, rangeSpan) : isDateBetween(date, firstDate, lastDate),
+    )
+    .sort(
+      (a, b) =>
+        Number(b.state === 'open') - Number(a.state === 'open') || compareByOrder(a.task, b.task),
+    );
+}
+
+/** Returns up to `limit` of the user's tasks that need a time: by date, then priority, then order. */
+export function listUnscheduledTasks(context: AccountContext, limit: number, query = ''): Task[] {
+  const searchText = query.trim().toLowerCase();
+  return listOwnAssigneeKeys(context)
+    .flatMap((key) => {
+      const tasks = unscheduledTasksByAssignee.getRows(context.rows, key);
+      const matches = searchText
+        ? tasks.filter(({ title }) => title.toLowerCase().includes(searchText))
+        : tasks;
+      return matches.slice(0, limit);
+    })
+    .sort(compareByUrgency)
+    .slice(0, limit);
+}
+
+export function countUnscheduledTasks(context: AccountContext): number {
+  return listOwnAssigneeKeys(context).reduce(
+    (count, key) => count + unscheduledTasksByAssignee.countRows(context.rows, key),
+    0,
+  );
+}
+
+/** Sets the estimate, and with it the length of the task's span. */
+export function resizeTask(context: ActionContext, taskId: string, estimateMin: number): Change[] {
+  const startAt = getVisibleTask(context.rows, taskId)?.scheduledStart;
+  return startAt
+    ? setTimeBlock(context, taskId, { startAt, estimateMin })
+    : updateTask(context, taskId, { estimateMin });
+}

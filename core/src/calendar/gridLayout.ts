@@ -1,0 +1,96 @@
+// A grid minute counts wall-clock minutes from the start of a logical day, so a block stays beside
+// its hour label on the day of a daylight-saving change.
+import type { ZoneContext } from '../rows';
+import {
+  fromLogicalDateTime,
+  fromMinuteOfDay,
+  getLogicalDayRange,
+  MINUTES_PER_DAY,
+  toLocalDateTime,
+  toMinuteOfDay,
+  type Instant,
+  type InstantInput,
+  type LocalDate,
+} from '../time';
+import { intersectsSpan, type TimeSpan } from './timeSpan';
+
+/** The step of a drag, and the shortest length at which an item is drawn. */
+export const GRID_STEP_MIN = 15;
+
+/** The part of `item` within one day. Overlapping segments share the width as `laneCount` lanes. */
+export type GridSegment<T> = {
+  item: T;
+  startMin: number;
+  endMin: number;
+  laneIndex: number;
+  laneCount: number;
+  /** False if the item continues on the next day. */
+  includesEnd: boolean;
+};
+
+export function toGridMinute(instant: InstantInput, { timeZone, settings }: ZoneContext): number {
+  const minuteOfDay = toMinuteOfDay(toLocalDateTime(instant, timeZone).time);
+  return (minuteOfDay - settings.dayStartHour * 60 + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+export function fromGridMinute(
+  date: LocalDate,
+  gridMinute: number,
+  { timeZone, settings: { dayStartHour } }: ZoneContext,
+): Instant {
+  const time = fromMinuteOfDay((gridMinute + dayStartHour * 60) % MINUTES_PER_DAY);
+  return fromLogicalDateTime(date, time, timeZone, dayStartHour);
+}
+
+/** Returns the multiple of `GRID_STEP_MIN` nearest to `minutes`, clamped to `min` and `max`. */
+export function snapToGrid(
+  minutes: number,
+  min = 0,
+  max: number = MINUTES_PER_DAY - GRID_STEP_MIN,
+): number {
+  return Math.max(min, Math.min(max, Math.round(minutes / GRID_STEP_MIN) * GRID_STEP_MIN));
+}
+
+/** `segments` must be sorted by start. */
+function assignLanes(segments: readonly GridSegment<unknown>[]): void {
+  let cluster: GridSegment<unknown>[] = [];
+  let laneEnds: number[] = [];
+  for (const segment of segments) {
+    if (laneEnds.every((endMin) => endMin <= segment.startMin)) {
+      cluster = [];
+      laneEnds = [];
+    }
+    const freeIndex = laneEnds.findIndex((endMin) => endMin <= segment.startMin);
+    segment.laneIndex = freeIndex === -1 ? laneEnds.length : freeIndex;
+    laneEnds[segment.laneIndex] = segment.endMin;
+    cluster.push(segment);
+    for (const member of cluster) member.laneCount = laneEnds.length;
+  }
+}
+
+/** Returns the segments of `items` on the logical day `date`, by start. */
+export function layOutDay<T extends TimeSpan>(
+  items: readonly T[],
+  date: LocalDate,
+  context: ZoneContext,
+): GridSegment<T>[] {
+  const day = getLogicalDayRange(date, context.timeZone, context.settings.dayStartHour);
+  const segments = items
+    .filter((item) => intersectsSpan(item, day))
+    .map((item) => {
+      const exactStartMin = item.startAt <= day.startAt ? 0 : toGridMinute(item.startAt, context);
+      const startMin = Math.min(exactStartMin, MINUTES_PER_DAY - GRID_STEP_MIN);
+      const endMin = item.endAt >= day.endAt ? MINUTES_PER_DAY : toGridMinute(item.endAt, context);
+      return {
+        item,
+        startMin,
+        endMin: Math.max(endMin, startMin + GRID_STEP_MIN),
+        laneIndex: 0,
+        laneCount: 1,
+        includesEnd: item.endAt <= day.endAt,
+      };
+    })
+    .sort((a, b) => a.startMin - b.startMin || b.endMin - a.endMin);
+  assignLanes(segments);
+  return segments;
+}
