@@ -6,7 +6,12 @@ export const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/nowlane_dev';
 
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
-export type TestDatabase = { url: string; drop: () => Promise<void> };
+export type TestDatabase = {
+  url: string;
+  /** The database must have no open connection. */
+  copy: () => Promise<TestDatabase>;
+  drop: () => Promise<void>;
+};
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
@@ -27,10 +32,10 @@ async function runMaintenanceStatement(databaseUrl: string, statement: string): 
   }
 }
 
-function createDatabase(databaseUrl: string): Promise<void> {
+function createDatabase(databaseUrl: string, template = 'template0'): Promise<void> {
   return runMaintenanceStatement(
     databaseUrl,
-    `CREATE DATABASE ${getDatabaseIdentifier(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
+    `CREATE DATABASE ${getDatabaseIdentifier(databaseUrl)} TEMPLATE ${template} ENCODING 'UTF8'`,
   );
 }
 
@@ -46,13 +51,17 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-/** Creates an empty, uniquely named database on the PostgreSQL server of `DATABASE_URL`. */
-export async function createTestDatabase(prefix = 'nowlane_server_test'): Promise<TestDatabase> {
+/** Creates a uniquely named database on the PostgreSQL server of `DATABASE_URL`. */
+export async function createTestDatabase(
+  prefix = 'nowlane_test',
+  template?: string,
+): Promise<TestDatabase> {
   const name = `${prefix}_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(process.env.DATABASE_URL || DEFAULT_DATABASE_URL, name);
-  await createDatabase(url);
+  await createDatabase(url, template);
   return {
     url,
+    copy: () => createTestDatabase(prefix, getDatabaseIdentifier(url)),
     drop: () =>
       runMaintenanceStatement(url, `DROP DATABASE ${getDatabaseIdentifier(url)} WITH (FORCE)`),
   };

@@ -14,13 +14,8 @@ export const UNLIMITED_RATE_ENVIRONMENT: Environment = {
   RATE_LIMIT_REQUESTS_PER_SESSION: UNLIMITED_COUNT,
 };
 
-/** Starts a server on a free port. Mail is discarded unless `SMTP_URL` or `mailer` is given. */
-export function startTestServer(
-  databaseUrl: string,
-  environment: Environment = {},
-  dependencies: ServerDependencies = {},
-): Promise<RunningServer> {
-  const config = parseConfig({
+export function createTestEnvironment(databaseUrl: string): Environment {
+  return {
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '5',
     PORT: '0',
@@ -28,6 +23,17 @@ export function startTestServer(
     MAIL_FROM: 'Nowlane <hello@nowlane.test>',
     LOG_LEVEL: 'error',
     ...UNLIMITED_RATE_ENVIRONMENT,
+  };
+}
+
+/** Starts a server on a free port. Mail is discarded unless `SMTP_URL` or `mailer` is given. */
+export function startTestServer(
+  databaseUrl: string,
+  environment: Environment = {},
+  dependencies: ServerDependencies = {},
+): Promise<RunningServer> {
+  const config = parseConfig({
+    ...createTestEnvironment(databaseUrl),
     ...environment,
   });
   const mailer = environment.SMTP_URL ? undefined : { sendMail: () => Promise.resolve() };
