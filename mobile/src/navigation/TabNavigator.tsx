@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import type { TabParamList } from '../config/routes';
+import { TodayScreen } from '../features/today/TodayScreen';
 import { deferScreen } from './deferScreen';
 import { FloatingBarInset } from './FloatingBarInset';
 import { PausedWhenHidden } from './PausedWhenHidden';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const SCREENS = (
   <>
+    <Tab.Screen name="Today" component={TodayScreen} />
     <Tab.Screen name="More" component={deferScreen('MoreScreen')} />
   </>
 );
