@@ -14,3 +14,4 @@ export * from './sharing';
 export * from './sync';
 export * from './tasks';
 export * from './time';
+export * from './views';

@@ -1,2 +1,3 @@
+export * from './deletedProjects';
 export * from './projectActions';
 export * from './projectQueries';

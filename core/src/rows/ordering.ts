@@ -16,3 +16,8 @@ export function compareByOrder(a: Task, b: Task): number {
 export function compareByPosition(a: Subtask, b: Subtask): number {
   return a.position - b.position || compareStrings(a.id, b.id);
 }
+
+/** Puts the most recently completed task first. */
+export function compareByCompletion(a: Task, b: Task): number {
+  return compareStrings(b.completedAt ?? '', a.completedAt ?? '') || compareByOrder(a, b);
+}

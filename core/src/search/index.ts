@@ -1,1 +1,3 @@
 export * from './foldText';
+export * from './highlighting';
+export * from './searchTasks';

@@ -1,8 +1,8 @@
 // Date ranges in this module are inclusive and consist of logical dates.
 import type { Task } from '../model';
 import {
+  compareByCompletion,
   compareByOrder,
-  compareStrings,
   createRowIndex,
   getAccountDate,
   getDateKey,
@@ -93,7 +93,5 @@ export function listCompletedTasksBetween(
       const date = task.completedAt && getAccountDate(task.completedAt, context);
       return isTaskVisible(context.rows, task) && isDateBetween(date, firstDate, lastDate);
     })
-    .sort(
-      (a, b) => compareStrings(b.completedAt ?? '', a.completedAt ?? '') || compareByOrder(a, b),
-    );
+    .sort(compareByCompletion);
 }

@@ -1,4 +1,5 @@
-import { LIMITS, type Task, type TaskStatus } from '../model';
+import type { Task, TaskStatus } from '../model';
+import { countRestorableDays } from '../projects';
 import {
   compareByCreation,
   compareByOrder,
@@ -11,7 +12,6 @@ import {
   type ProjectState,
   type Rows,
 } from '../rows';
-import { DAY_MS, toEpochMs } from '../time';
 import { isOpen } from './taskProperties';
 
 export type CompletionState = 'open' | 'done';
@@ -114,11 +114,10 @@ export function listTags(rows: Rows): string[] {
  * and a successor that was tombstoned because its predecessor was reopened.
  */
 export function listDeletedTasks({ rows, now }: AccountContext): Task[] {
-  const cutoffMs = toEpochMs(now) - LIMITS.tombstoneRetentionDays * DAY_MS;
   return deletedTasks.getRows(rows, SINGLE_KEY).filter((task) => {
     const predecessor = getRow(rows, 'task', task.predecessorId);
     return (
-      toEpochMs(task.deletedAt ?? task.updatedAt) > cutoffMs &&
+      countRestorableDays(task, now) > 0 &&
       getRow(rows, 'project', task.projectId)?.deleted === false &&
       (!predecessor || predecessor.status === 'done')
     );

@@ -13,6 +13,10 @@ const SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Invitation" component={deferScreen('InvitationScreen')} />
+    <Stack.Screen name="Search" component={deferScreen('SearchScreen')} />
+    <Stack.Screen name="Projects" component={deferScreen('ProjectsScreen')} />
+    <Stack.Screen name="ProjectDetail" component={deferScreen('ProjectDetailScreen')} />
+    <Stack.Screen name="RecentlyDeleted" component={deferScreen('RecentlyDeletedScreen')} />
     <Stack.Screen name="Settings" component={deferScreen('SettingsScreen')} />
   </>
 );

@@ -13,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const SCREENS = (
   <>
     <Tab.Screen name="Today" component={TodayScreen} />
+    <Tab.Screen name="Views" component={deferScreen('ViewsScreen')} />
     <Tab.Screen name="More" component={deferScreen('MoreScreen')} />
   </>
 );

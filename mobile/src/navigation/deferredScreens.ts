@@ -1,4 +1,9 @@
 // These screens form one chunk, which the web build loads after the first screen has painted.
 export { InvitationScreen } from '../features/sharing/InvitationScreen';
 export { MoreScreen } from '../features/more/MoreScreen';
+export { ProjectDetailScreen } from '../features/projects/ProjectDetailScreen';
+export { ProjectsScreen } from '../features/projects/ProjectsScreen';
+export { RecentlyDeletedScreen } from '../features/recentlyDeleted/RecentlyDeletedScreen';
+export { SearchScreen } from '../features/search/SearchScreen';
 export { SettingsScreen } from '../features/settings/SettingsScreen';
+export { ViewsScreen } from '../features/views/ViewsScreen';

@@ -1,0 +1,4 @@
+export * from './boardColumns';
+export * from './dateGroups';
+export * from './projectGroups';
+export * from './taskFilter';

@@ -1,0 +1,80 @@
+import type { Project, ProjectKind, ProjectMember, Task } from '../model';
+import { listProjects, type Rows } from '../rows';
+
+/** A task must match every criterion, and any one value of a list. An empty list matches all. */
+export type TaskFilter = {
+  kind: ProjectKind | null;
+  projectIds: readonly string[];
+  /** `null` matches unassigned tasks. */
+  assigneeIds: readonly (string | null)[];
+  tags: readonly string[];
+  showCompleted: boolean;
+};
+
+export const DEFAULT_TASK_FILTER: TaskFilter = {
+  kind: null,
+  projectIds: [],
+  assigneeIds: [],
+  tags: [],
+  showCompleted: false,
+};
+
+type FilterResult = { filter: TaskFilter; projects: Rows['project']; tasks: readonly Task[] };
+
+const resultsByList = new WeakMap<readonly Task[], FilterResult>();
+
+/** Whether `filter` can hide an open task. */
+export function hasFilterCriteria({ kind, projectIds, assigneeIds, tags }: TaskFilter): boolean {
+  return kind !== null || projectIds.length + assigneeIds.length + tags.length > 0;
+}
+
+/** Returns each member of the active projects once. */
+export function listAssignees(rows: Rows): ProjectMember[] {
+  const members = listProjects(rows).flatMap((project) => project.members);
+  return Array.from(new Map(members.map((member) => [member.id, member])).values());
+}
+
+/** Drops the projects and people of a stored filter that are no longer available. */
+export function pruneTaskFilter(rows: Rows, filter: TaskFilter): TaskFilter {
+  const projects = listProjects(rows);
+  return {
+    ...filter,
+    projectIds: filter.projectIds.filter((id) => projects.some((project) => project.id === id)),
+    assigneeIds: filter.assigneeIds.filter(
+      (id) => id === null || projects.some(({ memberIds }) => memberIds.includes(id)),
+    ),
+  };
+}
+
+export function filterProjects(rows: Rows, { kind, projectIds }: TaskFilter): Project[] {
+  return listProjects(rows).filter(
+    (project) =>
+      (kind === null || project.kind === kind) &&
+      (projectIds.length === 0 || projectIds.includes(project.id)),
+  );
+}
+
+/**
+ * Returns the `tasks` of active projects that match the criteria of `filter`. The result is cached
+ * per index list, so an edit filters only the list that it changed.
+ */
+export function filterTasks(
+  rows: Rows,
+  tasks: readonly Task[],
+  filter: TaskFilter,
+): readonly Task[] {
+  const cachedResult = resultsByList.get(tasks);
+  if (cachedResult?.filter === filter && cachedResult.projects === rows.project) {
+    return cachedResult.tasks;
+  }
+  const { assigneeIds, tags } = filter;
+  const projectIds = new Set(filterProjects(rows, filter).map(({ id }) => id));
+  const matches = tasks.filter(
+    (task) =>
+      projectIds.has(task.projectId) &&
+      (assigneeIds.length === 0 || assigneeIds.includes(task.assigneeId)) &&
+      (tags.length === 0 || task.tags.some((tag) => tags.includes(tag))),
+  );
+  resultsByList.set(tasks, { filter, projects: rows.project, tasks: matches });
+  return matches;
+}

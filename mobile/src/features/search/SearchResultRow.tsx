@@ -1,0 +1,62 @@
+import { getSearchExcerpt, splitMatchSegments, type SearchExcerpt, type Task } from '@nowlane/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
+import { SegmentedText } from '../../components/SegmentedText';
+import { Touchable } from '../../components/Touchable';
+import { useAccountQuery } from '../../store/hooks';
+import { ROW_PADDING } from '../../theme';
+import { TaskSummary } from '../tasks/TaskSummary';
+
+const FIELD_ICONS: Record<SearchExcerpt['field'], IconName> = {
+  tags: 'tag',
+  subtask: 'corner-down-right',
+  notes: 'file-text',
+};
+
+type SearchResultRowProps = {
+  task: Task;
+  terms: readonly string[];
+  onPress: (taskId: string) => void;
+};
+
+export function SearchResultRow({ task, terms, onPress }: SearchResultRowProps): ReactNode {
+  const excerpt = useAccountQuery(({ rows }) => getSearchExcerpt(rows, task, terms));
+  const isDone = task.status === 'done';
+  return (
+    <Touchable
+      testID="search-result"
+      feedback="highlight"
+      onPress={() => onPress(task.id)}
+      style={styles.row}
+    >
+      <SegmentedText
+        segments={splitMatchSegments(task.title, terms)}
+        variant="row"
+        color={isDone ? 'textSecondary' : 'text'}
+        numberOfLines={2}
+        style={isDone && styles.doneTitle}
+      />
+      {excerpt && (
+        <View style={styles.excerpt}>
+          <Icon name={FIELD_ICONS[excerpt.field]} size={13} color="textSecondary" />
+          <SegmentedText
+            segments={splitMatchSegments(excerpt.text, terms)}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.excerptText}
+          />
+        </View>
+      )}
+      <TaskSummary taskId={task.id} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: ROW_PADDING, paddingVertical: 10 },
+  doneTitle: { textDecorationLine: 'line-through' },
+  excerpt: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  excerptText: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { Chip } from '../../components/Chip';
+import { MultiOptionSheet } from '../../components/MultiOptionSheet';
+import type { Option, OptionValue } from '../../components/OptionSheet';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+
+type FilterChipProps<Value> = {
+  title: string;
+  options: readonly Option<Value>[];
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+  /** Shown in the sheet when there are no options. */
+  emptyText?: string;
+};
+
+/** A chip that names its selected options and opens a sheet to change them. */
+export function FilterChip<Value extends OptionValue>({
+  emptyText,
+  ...props
+}: FilterChipProps<Value>): ReactNode {
+  const { title, options, values } = props;
+  const [isOpen, setIsOpen] = useState(false);
+  const [firstOption, ...otherOptions] = options.filter(({ value }) => values.includes(value));
+  const valueLabel =
+    firstOption && otherOptions.length > 0
+      ? t('views.filterValues', { value: firstOption.label, count: otherOptions.length })
+      : firstOption?.label;
+
+  return (
+    <>
+      <Chip
+        dropdown
+        label={valueLabel ?? title}
+        aria-label={valueLabel ? t('views.filterValue', { name: title, value: valueLabel }) : title}
+        variant={valueLabel ? 'accent' : 'default'}
+        dotColor={firstOption?.dotColor}
+        onPress={() => setIsOpen(true)}
+      />
+      <MultiOptionSheet {...props} visible={isOpen} onClose={() => setIsOpen(false)}>
+        {options.length === 0 && <Text color="textSecondary">{emptyText}</Text>}
+      </MultiOptionSheet>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+export const projects = {
+  newProject: 'New project',
+  editProject: 'Edit project',
+  editDescription: 'Name, colour and kind',
+  create: 'Create project',
+  name: 'Name',
+  namePlaceholder: 'Home, Thesis, Side project…',
+  nameRequired: 'Give the project a name.',
+  colour: 'Colour',
+  colours: {
+    '#4fc596': 'Green',
+    '#8b9cf7': 'Indigo',
+    '#ee9565': 'Orange',
+    '#e57fb0': 'Pink',
+    '#d9b441': 'Gold',
+    '#4fb8d9': 'Blue',
+    '#b088e8': 'Purple',
+    '#8fbf4d': 'Lime',
+    '#e8736f': 'Red',
+    '#8d9aa8': 'Grey',
+  },
+  kind: 'Kind',
+  kindHint: 'Today and Views can show only personal or only work tasks.',
+  kinds: { personal: 'Personal', work: 'Work', other: 'Other' },
+
+  emptyTitle: 'No projects',
+  emptyMessage: 'A project keeps related tasks together, and you can share it.',
+  archivedSection: 'Archived',
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+
+  progress: 'Progress',
+  progressCount: '{{completedCount}} of {{totalCount}} done',
+  noTasksYet: 'No tasks yet',
+  tasks: 'Tasks',
+  completed: 'Completed',
+  noOpenTasks: 'No open tasks',
+
+  archive: 'Archive',
+  archiveDescription: 'Its tasks leave Today and stop reminding you.',
+  archivedNotice: 'This project is archived',
+  archivedDetail: 'Its tasks are not on Today and do not remind you.',
+  restore: 'Restore',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage:
+    'Its tasks go with it. You can restore it from Recently deleted for {{count}} days.',
+  deleteSharedMessage:
+    'It disappears for every member, with its tasks. You can restore it from Recently deleted for {{count}} days.',
+
+  updated: 'Saved “{{name}}”',
+  archived: 'Archived “{{name}}”',
+  restored: 'Restored “{{name}}”',
+  deleted: 'Deleted “{{name}}”',
+
+  missingTitle: 'This project is no longer here',
+  missingMessage: 'It was deleted, or it is no longer shared with you.',
+  seeProjects: 'See your projects',
+} as const;

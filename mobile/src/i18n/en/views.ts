@@ -1,0 +1,30 @@
+export const views = {
+  mode: 'View',
+  modes: { list: 'List', board: 'Board', project: 'Project' },
+  openCount_one: '{{count}} open task',
+  openCount_other: '{{count}} open tasks',
+
+  project: 'Project',
+  assignee: 'Assignee',
+  tag: 'Tag',
+  showCompleted: 'Show completed',
+  filterValue: '{{name}}: {{value}}',
+  filterValues: '{{value}} +{{count}}',
+  clearFilters: 'Clear filters',
+  noProjects: 'You have no projects yet.',
+  noTags: 'No tags yet. Add one to a task by typing, for example, @errands.',
+
+  overdue: 'Overdue',
+  undated: 'No date',
+  laterInMonth: 'Later in {{month}}',
+  completedEarlier: 'Completed earlier',
+  completedInProject: 'Completed in {{name}}',
+  openProject: 'Open {{name}}',
+
+  emptyTitle: 'No open tasks',
+  emptyMessage: 'Everything you add shows up here, with or without a date.',
+  emptyAction: 'Add a task',
+  noMatchTitle: 'No tasks match',
+  noMatchMessage: 'The filters above are hiding the rest.',
+  showAll: 'Show all tasks',
+} as const;
