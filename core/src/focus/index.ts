@@ -2,4 +2,6 @@ export * from './focusCycle';
 export * from './sessionActions';
 export * from './sessionQueries';
 export * from './sessionTime';
+export * from './taskFocusTime';
+export * from './timerCues';
 export * from './timerState';

@@ -1,4 +1,10 @@
-import { buildCreate, buildUpdate, type Change, type FocusSession } from '../model';
+import {
+  buildCreate,
+  buildUpdate,
+  type Change,
+  type FocusSession,
+  type SettingsFields,
+} from '../model';
 import { buildDiff, getRow, getVisibleTask, type ActionContext } from '../rows';
 import { SECOND_MS, toEpochMs, toInstant, type InstantInput } from '../time';
 import { getRunningSession, listRunningSessions } from './sessionQueries';
@@ -16,6 +22,19 @@ export type SessionDraft = {
 export const SHORT_START_MIN = 5;
 
 const LENGTH_SETTINGS = { work: 'workMin', short: 'shortBreakMin', long: 'longBreakMin' } as const;
+
+export function getSessionLengthMin(settings: SettingsFields, kind: FocusSession['kind']): number {
+  return settings[LENGTH_SETTINGS[kind]];
+}
+
+/** Returns the minutes that extend a "Just 5 min" session to a full one; `null` for any other session. */
+export function getContinuationMin(
+  { kind, plannedSec }: FocusSession,
+  { workMin }: SettingsFields,
+): number | null {
+  const isShortStart = kind === 'work' && plannedSec === SHORT_START_MIN * 60;
+  return isShortStart && workMin > SHORT_START_MIN ? workMin - SHORT_START_MIN : null;
+}
 
 /** Ends the running session at `endedAt`, which defaults to `getDefaultEndAt`. */
 export function stopSession({ rows, now }: ActionContext, endedAt?: InstantInput): Change[] {
@@ -47,7 +66,7 @@ export function resumeSession({ rows, now }: ActionContext): Change[] {
 /** Starts a session and ends the running one. A session of the same kind and task continues. */
 export function startSession(context: ActionContext, draft: SessionDraft = {}): Change[] {
   const { rows, now, settings } = context;
-  const { kind = 'work', plannedMin = settings[LENGTH_SETTINGS[kind]] } = draft;
+  const { kind = 'work', plannedMin = getSessionLengthMin(settings, kind) } = draft;
   const taskId = getVisibleTask(rows, draft.taskId ?? null)?.id ?? null;
   const session = getRunningSession(rows);
   if (

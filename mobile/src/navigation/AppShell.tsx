@@ -8,7 +8,7 @@ import { SyncBannerLayout } from '../features/sync/SyncBannerLayout';
 import { t } from '../i18n';
 import { useTheme } from '../theme';
 import { DeferredScreenPreloader } from './deferScreen';
-import { FloatingBarInset } from './FloatingBarInset';
+import { FloatingBarInset, FloatingTimerPill } from './FloatingBarInset';
 import { linking } from './linking';
 import { StackNavigator } from './StackNavigator';
 
@@ -38,6 +38,7 @@ export function AppShell(): ReactNode {
               <SyncBannerLayout>
                 <StackNavigator />
               </SyncBannerLayout>
+              <FloatingTimerPill />
               <DeferredScreenPreloader />
             </StartFocusProvider>
           </QuickAddProvider>

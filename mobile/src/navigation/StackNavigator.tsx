@@ -12,6 +12,11 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen
+      name="Focus"
+      component={deferScreen('FocusScreen')}
+      options={{ animation: 'slide_from_bottom' }}
+    />
     <Stack.Screen name="Invitation" component={deferScreen('InvitationScreen')} />
     <Stack.Screen name="Search" component={deferScreen('SearchScreen')} />
     <Stack.Screen name="Projects" component={deferScreen('ProjectsScreen')} />

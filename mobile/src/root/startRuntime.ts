@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { startEntitlementRefresh } from '../features/entitlement/entitlementCache';
+import { startTimerMonitor } from '../features/focus/timerMonitor';
 import { startConnectionMonitor } from '../features/sync/connectionMonitor';
 import type { Services } from '../services/services';
 import { AccountManager } from '../store/accountManager';
@@ -15,6 +16,7 @@ export function startRuntime(services: Services): AccountManager {
 
   const accountManager = new AccountManager(services);
   accountManager.addAccountEffect(startMinuteClock);
+  accountManager.addAccountEffect((account) => startTimerMonitor(account, services.soundPlayer));
   accountManager.addAccountEffect(startConnectionMonitor);
   accountManager.addAccountEffect(startEntitlementRefresh);
 

@@ -2,7 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { getConfiguredApiUrl, validateApiUrl } from '../config/apiUrl';
 import { credentialStore } from './credentialStore';
 import type { Services } from './services';
+import { createSoundPlayer } from './soundPlayer';
 import { storage, storageLock } from './storage';
+import { acquireWakeLock } from './wakeLock';
 
 export function createProductionServices(apiUrl = validateApiUrl(getConfiguredApiUrl())): Services {
   return {
@@ -11,6 +13,8 @@ export function createProductionServices(apiUrl = validateApiUrl(getConfiguredAp
     storageLock,
     credentialStore,
     environment: { getTimeMs: () => Date.now(), createId: randomUUID },
+    soundPlayer: createSoundPlayer(),
+    acquireWakeLock,
     slots: {},
   };
 }

@@ -1,8 +1,12 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { AccountManagerOptions } from '../store/accountManager';
+import type { SoundPlayer } from './sounds';
+import type { AcquireWakeLock } from './wakeLock';
 
 /** Everything that an entry point supplies. A capability that the platform lacks is `null`. */
 export type Services = AccountManagerOptions & {
+  soundPlayer: SoundPlayer;
+  acquireWakeLock: AcquireWakeLock;
   /** Components that the entry point adds to the end of a screen. */
   slots: { SignInFooter?: ComponentType; MoreFooter?: ComponentType };
 };

@@ -3,10 +3,10 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { navigationRef } from '../../config/navigationRef';
 import { t } from '../../i18n';
-import type { Account } from '../../store/account';
 import { useAccount } from '../../store/hooks';
 import { playHaptic } from '../../theme';
 import { isLocalSession, startLocalSession } from './localSession';
+import { usePlaySound } from './usePlaySound';
 import { StartFocusContext, type FocusRequest, type StartFocus } from './useStartFocus';
 
 type Conflict = { request: FocusRequest; isLocal: boolean; taskTitle: string | undefined };
@@ -15,31 +15,37 @@ function openFocus({ taskId }: FocusRequest): void {
   navigationRef.navigate('Focus', taskId ? { taskId } : undefined, { pop: true });
 }
 
-function startAndOpenFocus(account: Account, request: FocusRequest): void {
-  playHaptic('medium');
-  startLocalSession(account, request);
-  openFocus(request);
-}
-
 export function StartFocusProvider({ children }: { children: ReactNode }): ReactNode {
   const account = useAccount();
+  const playSound = usePlaySound();
   const [conflict, setConflict] = useState<Conflict | null>(null);
+
+  const startAndOpenFocus = useCallback(
+    (request: FocusRequest) => {
+      if (startLocalSession(account, request)) {
+        playHaptic('medium');
+        playSound('start');
+      }
+      openFocus(request);
+    },
+    [account, playSound],
+  );
 
   const startFocus = useCallback<StartFocus>(
     (request = {}) => {
       const { rows, now } = account.getContext();
       const session = getRunningSession(rows);
-      if (session?.kind !== 'work') return startAndOpenFocus(account, request);
+      if (session?.kind !== 'work') return startAndOpenFocus(request);
       // Focus asks for the end of the forgotten session, then offers the requested task.
       if (getTimerState(session, now).isForgotten) return openFocus(request);
-      if (session.taskId === (request.taskId ?? null)) return startAndOpenFocus(account, request);
+      if (session.taskId === (request.taskId ?? null)) return startAndOpenFocus(request);
       setConflict({
         request,
         isLocal: isLocalSession(account, session.id),
         taskTitle: getVisibleTask(rows, session.taskId)?.title,
       });
     },
-    [account],
+    [account, startAndOpenFocus],
   );
 
   return (
@@ -59,7 +65,7 @@ export function StartFocusProvider({ children }: { children: ReactNode }): React
           onCancel={() => setConflict(null)}
           onConfirm={() => {
             setConflict(null);
-            startAndOpenFocus(account, conflict.request);
+            startAndOpenFocus(conflict.request);
           }}
         />
       )}

@@ -1,21 +1,14 @@
 import { settingsFieldsSchema } from '@nowlane/core';
 import { t } from '../../i18n';
 
-export const DURATION_SETTINGS = [
-  'dailyFocusGoalMin',
-  'workMin',
-  'shortBreakMin',
-  'longBreakMin',
-] as const;
-
-export type DurationSetting = (typeof DURATION_SETTINGS)[number];
-
-const PRESETS_MIN: Record<DurationSetting, number[]> = {
+const PRESETS_MIN = {
   dailyFocusGoalMin: [25, 50, 100, 120, 180, 240],
   workMin: [1, 5, 10, 15, 20, 25, 30, 45, 50, 60, 90],
   shortBreakMin: [1, 3, 5, 10, 15],
   longBreakMin: [10, 15, 20, 30, 45],
 };
+
+export type DurationSetting = keyof typeof PRESETS_MIN;
 
 /** Returns the `DurationSheet` props of a setting. The range is that of its schema. */
 export function getDurationSheetProps(name: DurationSetting): {

@@ -8,6 +8,7 @@ export type Destination = { route: keyof StackParamList & keyof typeof navigatio
 export const DESTINATION_GROUPS: Destination[][] = [
   [
     { route: 'Projects', icon: 'folder' },
+    { route: 'Focus', icon: 'target' },
     { route: 'Habits', icon: 'repeat' },
     { route: 'Insights', icon: 'bar-chart-2' },
     { route: 'Templates', icon: 'copy' },

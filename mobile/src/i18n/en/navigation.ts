@@ -4,6 +4,7 @@ export const navigation = {
   Calendar: 'Calendar',
   More: 'More',
   Projects: 'Projects',
+  Focus: 'Focus timer',
   Habits: 'Habits',
   Insights: 'Insights',
   Templates: 'Templates',

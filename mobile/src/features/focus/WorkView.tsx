@@ -1,0 +1,94 @@
+import { extendSession, getContinuationMin, type FocusSession, type Task } from '@nowlane/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import { useSettings } from '../../store/hooks';
+import { playHaptic, SPACING } from '../../theme';
+import { useCompleteTask } from '../tasks/useCompleteTask';
+import { useCommit } from '../undo/useCommit';
+import { CaptureField } from './CaptureField';
+import { ControlRow, type Control } from './ControlRow';
+import { CurrentSubtaskCard } from './CurrentSubtaskCard';
+import { WorkHeading } from './FocusHeading';
+import { FocusLayout } from './FocusLayout';
+import { SessionRing } from './SessionRing';
+import { useBreak } from './useBreak';
+import { usePlaySound } from './usePlaySound';
+import { useSessionControls } from './useSessionControls';
+
+function ContinuationOffer({ session }: { session: FocusSession }): ReactNode {
+  const commit = useCommit();
+  const minutes = getContinuationMin(session, useSettings());
+  if (minutes === null) return null;
+  return (
+    <Card variant="accent" style={styles.offer}>
+      <Text variant="row" align="center">
+        {t('focus.keepGoing.title')}
+      </Text>
+      <Button
+        variant="secondary"
+        icon="play"
+        label={t('focus.keepGoing.action', { minutes })}
+        onPress={() => commit((context) => extendSession(context, minutes))}
+      />
+    </Card>
+  );
+}
+
+type WorkViewProps = {
+  session: FocusSession;
+  task: Task | undefined;
+  isOvertime: boolean;
+};
+
+export function WorkView({ session, task, isOvertime }: WorkViewProps): ReactNode {
+  const completeTask = useCompleteTask();
+  const playSound = usePlaySound();
+  const { pause, stop, extend } = useSessionControls(session);
+  const { label: breakLabel, startBreak } = useBreak(task?.id);
+  const breakControl: Control = {
+    label: t('focus.actions.break'),
+    icon: 'coffee',
+    onPress: startBreak,
+  };
+
+  function finishTask(taskId: string): void {
+    playHaptic('success');
+    playSound('complete');
+    completeTask(taskId);
+  }
+
+  return (
+    <FocusLayout
+      footer={
+        <>
+          <ControlRow
+            controls={isOvertime && task ? [breakControl, pause, stop] : [pause, stop, extend]}
+          />
+          {task ? (
+            <Button
+              icon="check"
+              label={t('focus.actions.complete')}
+              onPress={() => finishTask(task.id)}
+            />
+          ) : (
+            <Button icon="coffee" label={breakLabel} onPress={startBreak} />
+          )}
+        </>
+      }
+    >
+      <WorkHeading task={task} />
+      <SessionRing session={session} />
+      {isOvertime && <ContinuationOffer session={session} />}
+      {task && <CurrentSubtaskCard taskId={task.id} />}
+      <CaptureField />
+    </FocusLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: SPACING.md },
+});
