@@ -29,7 +29,7 @@ export function completeMarker(
 ): { text: string; caretIndex: number } {
   const textBeforeCaret = `${text.slice(0, start + 1)}${name} `;
   return {
-    text: textBeforeCaret + text.slice(end).trimStart(),
+    text: textBeforeCaret + text.slice(end).replace(/^ +/, ''),
     caretIndex: textBeforeCaret.length,
   };
 }

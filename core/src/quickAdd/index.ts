@@ -1,7 +1,9 @@
 export * from './caretMarker';
+export * from './draft';
+export { isScheduleType } from './findPhrases';
 export * from './parseAccountText';
 export * from './parsePhrase';
 export * from './parseQuickAdd';
-export * from './pastedText';
+export { splitPastedText, type PastedLine, type PastedTask } from './pastedText';
 export { createSuppressedPhrase } from './suppression';
 export type * from './types';

@@ -15,6 +15,9 @@ function mergeValues(phrases: readonly Phrase[]): PhraseValue {
 }
 
 function listImpliedTypes({ type, value }: Phrase, merged: PhraseValue): QuickAddTokenType[] {
+  if (value.reminderTime && !merged.time && !merged.dayPart) {
+    return (merged.due ?? merged.frequency) ? ['time'] : ['date', 'time'];
+  }
   if (type !== 'time') return value.dayPart && !merged.time ? ['time'] : [];
   const impliedTypes: QuickAddTokenType[] = [];
   if (value.due ?? !(merged.due ?? merged.frequency)) impliedTypes.push('date');

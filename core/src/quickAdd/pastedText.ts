@@ -5,7 +5,7 @@ export type PastedLine = { text: string; done: boolean };
 export type PastedTask = PastedLine & { subtasks: PastedLine[] };
 
 const TAB_WIDTH = 4;
-const LINE_BREAK = /[\r\n\u2028\u2029]/;
+export const LINE_BREAK = /[\r\n\u2028\u2029]/;
 const LIST_MARKER = /^(?:[•◦▪▫‣⁃●○■·]\s*|(?:[-*+–—>]|\(?\d{1,3}[.)]|\(?[a-z]\)|[a-z]\.)(?:\s+|$))/;
 const CHECKBOX = /^(?:\[ ?\]|[☐□]|(\[[xX]\]|[☑☒✓✔✅]))\uFE0F?\s*/;
 const HORIZONTAL_RULE = /^[-=_*\s]*$/;

@@ -18,6 +18,11 @@ export type ReminderPreset = { fireAt: Instant } & (
 
 const TIMED_OFFSETS_MIN = [0, 10, 30, 60, MINUTES_PER_DAY];
 const ALL_DAY_OFFSETS_MIN = [0, 1, 2, 7].map((dayCount) => dayCount * MINUTES_PER_DAY);
+
+/** Returns the suggested offsets before a deadline, in minutes. */
+export function listReminderOffsets(isAllDay: boolean): readonly number[] {
+  return isAllDay ? ALL_DAY_OFFSETS_MIN : TIMED_OFFSETS_MIN;
+}
 const EVENING_TIME = '18:00';
 
 /** Returns the one-tap reminders for `task` that lie in the future and that it does not have yet. */
@@ -25,7 +30,7 @@ export function listReminderPresets(context: AccountContext, task: Task): Remind
   const { rows, now, today, timeZone, settings } = context;
   const minuteStartMs = toEpochMs(now) - (toEpochMs(now) % MINUTE_MS);
   const presets: ReminderPreset[] = [
-    ...(task.dueAt ? TIMED_OFFSETS_MIN : ALL_DAY_OFFSETS_MIN).flatMap((offsetMin) => {
+    ...listReminderOffsets(!task.dueAt).flatMap((offsetMin) => {
       const fireAt = getRelativeFireAt(task, offsetMin, context);
       return fireAt ? [{ type: 'relative' as const, offsetMin, fireAt }] : [];
     }),

@@ -75,8 +75,12 @@ function createMemberResolver({ members = [] }: QuickAddOptions): NameResolver {
   };
 }
 
+export function isTagWord(tag: string): boolean {
+  return tag.length <= LIMITS.tagLength && TAG_PATTERN.test(tag);
+}
+
 function resolveTag(tag: string): PhraseValue | undefined {
-  return tag.length <= LIMITS.tagLength && TAG_PATTERN.test(tag) ? { tag } : undefined;
+  return isTagWord(tag) ? { tag } : undefined;
 }
 
 /** Matches `symbol` and the longest run of whole words after it that the resolver accepts. */

@@ -24,15 +24,16 @@ function getRouteDefaults(
 
 export function QuickAddProvider({ children }: { children: ReactNode }): ReactNode {
   const account = useAccount();
-  const [defaults, setDefaults] = useState<QuickAddDefaults | null>(null);
+  // The id restarts a sheet that is already open, so that it takes the new defaults.
+  const [request, setRequest] = useState<{ id: number; defaults: QuickAddDefaults } | null>(null);
 
   const controls = useMemo((): QuickAddControls => {
     const defaultsByRouteKey = new Map<string, QuickAddDefaults>();
     return {
       openQuickAdd(callerDefaults) {
-        setDefaults(
-          callerDefaults ?? getRouteDefaults(defaultsByRouteKey, account.getContext().today),
-        );
+        const defaults =
+          callerDefaults ?? getRouteDefaults(defaultsByRouteKey, account.getContext().today);
+        setRequest((previous) => ({ id: (previous?.id ?? 0) + 1, defaults }));
       },
       registerRouteDefaults(routeKey, routeDefaults) {
         defaultsByRouteKey.set(routeKey, routeDefaults);
@@ -44,7 +45,13 @@ export function QuickAddProvider({ children }: { children: ReactNode }): ReactNo
   return (
     <QuickAddContext value={controls}>
       {children}
-      {defaults && <QuickAddSheet defaults={defaults} onClose={() => setDefaults(null)} />}
+      {request && (
+        <QuickAddSheet
+          key={request.id}
+          defaults={request.defaults}
+          onClose={() => setRequest(null)}
+        />
+      )}
     </QuickAddContext>
   );
 }

@@ -1,10 +1,6 @@
-import type { QuickAddToken } from '@nowlane/core';
+import { isScheduleType, type QuickAddToken } from '@nowlane/core';
 
 export type TextSegment = { start: number; text: string; isHighlighted: boolean };
-
-function isScheduleToken({ type }: QuickAddToken): boolean {
-  return type === 'date' || type === 'time' || type === 'recurrence';
-}
 
 /** Partitions `text`. Adjacent date, time and recurrence tokens form one highlighted segment. */
 export function splitHighlightSegments(
@@ -18,7 +14,9 @@ export function splitHighlightSegments(
     const previousSegment = segments.at(-1);
     const gap = text.slice(offset, token.start);
     const isContinuation =
-      previousToken && !gap.trim() && [previousToken, token].every(isScheduleToken);
+      previousToken &&
+      !gap.trim() &&
+      [previousToken, token].every(({ type }) => isScheduleType(type));
     if (previousSegment && isContinuation) {
       previousSegment.text += gap + token.text;
     } else {

@@ -23,7 +23,7 @@ import type { FieldSheetProps } from './fieldSheet';
 import { RecurrencePatternControls } from './RecurrencePatternControls';
 import { RecurrenceRangeControls } from './RecurrenceRangeControls';
 
-const PREVIEW_DATE_COUNT = 3;
+export const PREVIEW_DATE_COUNT = 3;
 
 type RecurrenceSheetProps = FieldSheetProps<RecurrenceRule | null, RecurrenceRule> & {
   /** The start date and time of a new rule. The default is today, all day. */

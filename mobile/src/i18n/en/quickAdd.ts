@@ -1,4 +1,47 @@
 export const quickAdd = {
   title: 'Quick add',
   field: 'Task',
+  placeholder: 'What’s on your mind?',
+  habitPlaceholder: 'Stretch every weekday at 8',
+
+  added: 'Added “{{title}}”',
+  addedCount: 'Added {{count}} tasks',
+  error: {
+    emptyTitle: 'Give the task a title first.',
+    textTooLong: 'That is more text than one task can hold. Shorten it or split it up.',
+  },
+  titleOverflow: 'Text after the first {{count}} characters goes to the notes.',
+  nextDates: 'Then {{dates}}',
+
+  picker: {
+    dueDate: 'Due date',
+    dueTime: 'Due time',
+    plannedDate: 'Planned day',
+    scheduledStart: 'Time block',
+    reminderOffsetMin: 'Reminder',
+    projectId: 'Project',
+    priority: 'Priority',
+    tags: 'Tags',
+    estimateMin: 'Estimate',
+    status: 'Status',
+  },
+  plannedToday: 'Planned today',
+  plannedTomorrow: 'Planned tomorrow',
+  plannedDate: 'Planned {{date}}',
+  noReminder: 'No reminder',
+  reminderWithoutTime: 'Choose when to remind',
+  habit: 'Habit',
+  status: { todo: 'To do', doing: 'Doing', done: 'Done' },
+  subtaskCount_one: '{{count}} subtask',
+  subtaskCount_other: '{{count}} subtasks',
+  removeNotes: 'Remove notes',
+
+  suggestions: 'Suggestions',
+  createProject: 'New project “{{name}}”',
+
+  lineMode: 'How to save these lines',
+  linesAsTasks_one: 'With subtasks',
+  linesAsTasks_other: '{{count}} tasks',
+  linesAsNotes: 'One with notes',
+  moreTasks: 'and {{count}} more',
 } as const;
