@@ -2,6 +2,8 @@ export * from './auth';
 export * from './calendar';
 export * from './entitlement';
 export * from './focus';
+export * from './habits';
+export * from './insights';
 export * from './model';
 export * from './planning';
 export * from './projects';

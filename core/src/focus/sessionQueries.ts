@@ -61,12 +61,14 @@ export function listSessionsBetween(
     .sort(compareByStart);
 }
 
+export type FocusSpan = { startMs: number; endMs: number; workSec: number };
+
 /**
- * Returns the work time of `sessions`, including a running one. The positions of pauses are
+ * Merges the work of `sessions`, including a running one, into spans. The positions of pauses are
  * not stored, so a group of overlapping sessions counts as its total, capped at the span it covers.
  */
-export function sumFocusSec(sessions: readonly FocusSession[], now: InstantInput): number {
-  const spans: { startMs: number; endMs: number; workSec: number }[] = [];
+export function listFocusSpans(sessions: readonly FocusSession[], now: InstantInput): FocusSpan[] {
+  const spans: FocusSpan[] = [];
   for (const session of sessions.filter(({ kind }) => kind === 'work').sort(compareByStart)) {
     const startMs = toEpochMs(session.startedAt);
     const endMs = Math.max(startMs, toEpochMs(session.endedAt ?? getDefaultEndAt(session, now)));
@@ -80,5 +82,10 @@ export function sumFocusSec(sessions: readonly FocusSession[], now: InstantInput
       spans.push({ startMs, endMs, workSec });
     }
   }
-  return spans.reduce((totalSec, { workSec }) => totalSec + workSec, 0);
+  return spans;
+}
+
+/** Returns the work time of `sessions`, in which overlapping work counts once. */
+export function sumFocusSec(sessions: readonly FocusSession[], now: InstantInput): number {
+  return listFocusSpans(sessions, now).reduce((totalSec, { workSec }) => totalSec + workSec, 0);
 }

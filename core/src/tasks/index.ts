@@ -3,7 +3,7 @@ export * from './accountTime';
 export * from './createTask';
 export * from './dateQueries';
 export * from './editTask';
-export { getOccurrenceFireAt } from './nextInstance';
+export { advanceTask, getOccurrenceFireAt } from './nextInstance';
 export * from './subtaskActions';
 export { getOccurrenceDueFields } from './taskFields';
 export * from './taskOccurrences';

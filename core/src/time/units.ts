@@ -6,3 +6,5 @@ export {
   millisecondsInWeek as WEEK_MS,
   minutesInDay as MINUTES_PER_DAY,
 } from 'date-fns/constants';
+
+export const HOURS_PER_DAY = 24;

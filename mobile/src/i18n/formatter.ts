@@ -20,6 +20,7 @@ import {
   formatList,
   formatLongDuration,
   formatOrdinal,
+  formatPercent,
   formatTimer,
 } from './textFormats';
 
@@ -71,6 +72,7 @@ export type Formatter = Omit<FormatterOptions, 'clockFormat'> & {
   formatTimer: typeof formatTimer;
   formatList: typeof formatList;
   formatOrdinal: typeof formatOrdinal;
+  formatPercent: typeof formatPercent;
 };
 
 const REFERENCE_SUNDAY = '2023-01-01';
@@ -145,5 +147,6 @@ export function createFormatter({ clockFormat, ...options }: FormatterOptions): 
     formatTimer,
     formatList,
     formatOrdinal,
+    formatPercent,
   };
 }

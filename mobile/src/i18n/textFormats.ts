@@ -51,3 +51,10 @@ export function formatOrdinal(value: number): string {
   const category = isTeen ? 'other' : (ORDINAL_CATEGORIES[value % 10] ?? 'other');
   return t(`format.ordinal.${category}`, { value });
 }
+
+/** Returns "82%" for 0.82, and a dash for `null`. */
+export function formatPercent(fraction: number | null): string {
+  return fraction === null
+    ? t('format.noValue')
+    : t('format.percent', { value: Math.round(fraction * 100) });
+}

@@ -17,6 +17,8 @@ const SCREENS = (
       component={deferScreen('FocusScreen')}
       options={{ animation: 'slide_from_bottom' }}
     />
+    <Stack.Screen name="Habits" component={deferScreen('HabitsScreen')} />
+    <Stack.Screen name="Insights" component={deferScreen('InsightsScreen')} />
     <Stack.Screen name="Invitation" component={deferScreen('InvitationScreen')} />
     <Stack.Screen name="Search" component={deferScreen('SearchScreen')} />
     <Stack.Screen name="Projects" component={deferScreen('ProjectsScreen')} />

@@ -1,5 +1,7 @@
 // These screens form one chunk, which the web build loads after the first screen has painted.
 export { FocusScreen } from '../features/focus/FocusScreen';
+export { HabitsScreen } from '../features/habits/HabitsScreen';
+export { InsightsScreen } from '../features/insights/InsightsScreen';
 export { InvitationScreen } from '../features/sharing/InvitationScreen';
 export { MoreScreen } from '../features/more/MoreScreen';
 export { ProjectDetailScreen } from '../features/projects/ProjectDetailScreen';

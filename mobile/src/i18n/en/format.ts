@@ -16,6 +16,8 @@ export const format = {
   hoursLong_other: '{{count}} hours',
   hoursMinutesLong: '{{hours}} h {{minutes}} min',
 
+  percent: '{{value}}%',
+  noValue: '–',
   listSeparator: ', ',
   listEnd: '{{items}} and {{lastItem}}',
   ordinal: { one: '{{value}}st', two: '{{value}}nd', few: '{{value}}rd', other: '{{value}}th' },

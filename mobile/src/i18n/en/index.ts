@@ -6,6 +6,8 @@ export { entitlement } from './entitlement';
 export { errors } from './errors';
 export { focus } from './focus';
 export { format } from './format';
+export { habits } from './habits';
+export { insights } from './insights';
 export { navigation } from './navigation';
 export { pickers } from './pickers';
 export { planning } from './planning';

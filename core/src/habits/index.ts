@@ -1,0 +1,3 @@
+export * from './habitActions';
+export * from './habitHistory';
+export * from './habitQueries';

@@ -1,0 +1,3 @@
+export * from './completions';
+export * from './focusStatistics';
+export * from './insights';

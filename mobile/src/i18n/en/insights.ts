@@ -1,0 +1,31 @@
+export const insights = {
+  empty: {
+    title: 'Complete a task to see insights',
+    message: 'Your finished tasks, focus time and streak will show up here.',
+  },
+  completed: 'Completed',
+  focus: 'Focus',
+  streak: 'Streak',
+  onTime: 'On time',
+  completedPerDay: 'Completed per day',
+  focusMinutes: 'Focus minutes',
+  withOvertime: '{{duration}}, {{overtime}} overtime',
+  totalOvertime: 'Includes {{duration}} of overtime',
+  allHabits: 'All',
+  focusByProject: 'Focus by project',
+  noProject: 'No project',
+  bestHours: 'Best hours',
+  bestFocusHour: 'You focus most between {{start}} and {{end}}.',
+  bestCompletionHour: 'You finish most between {{start}} and {{end}}.',
+  estimates: {
+    title: 'Estimate against actual',
+    hint: 'Give a task an estimate, run the timer on it and complete it to compare the two.',
+    accurate: 'Your estimates are about right.',
+    ratio: 'The work took {{ratio}}× your estimate.',
+  },
+  chart: {
+    value: '{{label}}: {{value}}',
+    previous: '{{title}}: earlier',
+    next: '{{title}}: later',
+  },
+} as const;
