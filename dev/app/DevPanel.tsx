@@ -1,6 +1,7 @@
 import { Button } from '@nowlane/mobile/src/components/Button';
 import { Sheet } from '@nowlane/mobile/src/components/Sheet';
 import { useState, type ReactNode } from 'react';
+import { BillingSection } from './BillingSection';
 import { MailSection } from './MailSection';
 
 /** Commands the fakes, with one section for each. */
@@ -10,6 +11,7 @@ export function DevPanel(): ReactNode {
     <>
       <Button variant="text" icon="tool" label="Dev panel" onPress={() => setIsOpen(true)} />
       <Sheet visible={isOpen} title="Dev panel" onClose={() => setIsOpen(false)}>
+        <BillingSection />
         <MailSection />
       </Sheet>
     </>

@@ -3,9 +3,11 @@ import { registerApp } from '@nowlane/mobile/src/root/registerApp';
 import { createProductionServices } from '@nowlane/mobile/src/services/productionServices';
 import { DemoSignIn } from './DemoSignIn';
 import { DevPanel } from './DevPanel';
+import { createFakeBilling } from './fakeBilling';
 
 registerApp({
   // Not validated: a development build on a phone reaches the API over plain HTTP.
   ...createProductionServices(getConfiguredApiUrl()),
+  createBilling: createFakeBilling,
   slots: { SignInFooter: DemoSignIn, MoreFooter: DevPanel },
 });

@@ -114,7 +114,7 @@ async function seedDevice(device: DemoDevice, tasks: DemoTask[]): Promise<void> 
   await device.account.requireSync();
 }
 
-function expireTrial(context: ServerContext, userId: string): Promise<void> {
+export function expireTrial(context: ServerContext, userId: string): Promise<void> {
   const trialEndsAt = getTrialEnd(Date.now() - 10 * DAY_MS);
   return runWrite(context, { actorId: userId }, async ({ database, editRows }) => {
     await editRows((draft) => updateServerRow(draft, 'user', userId, { trialEndsAt }));

@@ -1,5 +1,7 @@
 import { parseConfig, startServer, type Environment, type RunningServer } from '@nowlane/server';
 import { Router } from 'express';
+import { createBillingRouter } from './billingRouter';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier';
 import { startMailInbox, type MailInbox, type MailListener } from './mailInbox';
 
 function createDevRouter(inbox: MailInbox): Router {
@@ -22,7 +24,8 @@ export async function startDevServer(
       SMTP_URL: inbox.smtpUrl,
     });
     const server = await startServer(config, {
-      createExtraRouter: () => createDevRouter(inbox),
+      receiptVerifier: fakeReceiptVerifier,
+      createExtraRouter: (context) => createDevRouter(inbox).use(createBillingRouter(context)),
     });
     return { ...server, close: () => server.close().then(inbox.close) };
   } catch (error) {

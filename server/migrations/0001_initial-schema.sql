@@ -52,6 +52,14 @@ CREATE TABLE entitlements (
   source text NOT NULL
 );
 
+CREATE TABLE purchases (
+  source text NOT NULL,
+  purchase_id text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (source, purchase_id)
+);
+CREATE INDEX ON purchases (user_id);
+
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,
   code_hash text NOT NULL,

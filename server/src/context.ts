@@ -6,6 +6,7 @@ import type { Config } from './config/environment';
 import type { LiveRelay } from './live/liveRelay';
 import type { CodeHasher } from './services/codeHasher';
 import type { Mailer } from './services/mailer';
+import type { ReceiptVerifier } from './services/receiptVerifier';
 
 export type CommitEvent = { writes: RowWrite[]; newNotifications: Notification[] };
 
@@ -16,6 +17,8 @@ export type CommitListener = (event: CommitEvent) => void | Promise<void>;
 export type ServerDependencies = {
   logger?: Logger;
   mailer?: Mailer;
+  /** Without it, the server accepts no receipt. */
+  receiptVerifier?: ReceiptVerifier;
   getNow?: () => Instant;
   /** Mounted at the root, after the JSON body parser and before the API. */
   createExtraRouter?: (context: ServerContext) => Router;

@@ -3,12 +3,14 @@ export { parseConfig, type Config, type Environment } from './config/environment
 export type { ServerContext, ServerDependencies } from './context';
 export { connectClient } from './database/pool';
 export { purgeExpiredData } from './jobs/purge.job';
+export { createSessionGuard, getSession } from './middleware/authentication';
 export { saveEntitlement } from './repositories/entitlement.repository';
 export { findUserByEmail } from './repositories/rows.repository';
 export { rotateEpoch } from './repositories/syncIndex.repository';
 export { runMain } from './runMain';
 export { findOrCreateAccount } from './services/account.service';
 export type { Mailer, MailMessage } from './services/mailer';
+export type { ReceiptVerifier } from './services/receiptVerifier';
 export { authenticateToken, signInAccount } from './services/session.service';
 export { pullChanges, pushMutations } from './services/sync.service';
 export { runWrite } from './services/write.service';

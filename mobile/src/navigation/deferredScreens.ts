@@ -2,6 +2,7 @@
 export { FocusScreen } from '../features/focus/FocusScreen';
 export { HabitsScreen } from '../features/habits/HabitsScreen';
 export { InsightsScreen } from '../features/insights/InsightsScreen';
+export { PaywallScreen } from '../features/paywall/PaywallScreen';
 export { InvitationScreen } from '../features/sharing/InvitationScreen';
 export { MoreScreen } from '../features/more/MoreScreen';
 export { ProjectDetailScreen } from '../features/projects/ProjectDetailScreen';

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { startEntitlementRefresh } from '../features/entitlement/entitlementCache';
 import { startTimerMonitor } from '../features/focus/timerMonitor';
+import { startEntitlementCache } from '../features/entitlement/entitlementCache';
 import { startConnectionMonitor } from '../features/sync/connectionMonitor';
 import type { Services } from '../services/services';
 import { AccountManager } from '../store/accountManager';
@@ -18,7 +18,7 @@ export function startRuntime(services: Services): AccountManager {
   accountManager.addAccountEffect(startMinuteClock);
   accountManager.addAccountEffect((account) => startTimerMonitor(account, services.soundPlayer));
   accountManager.addAccountEffect(startConnectionMonitor);
-  accountManager.addAccountEffect(startEntitlementRefresh);
+  accountManager.addAccountEffect((account) => startEntitlementCache(account, services));
 
   void accountManager.restoreSession();
   return accountManager;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getConfiguredApiUrl, validateApiUrl } from '../config/apiUrl';
+import { createApiBilling } from './billing';
 import { credentialStore } from './credentialStore';
 import type { Services } from './services';
 import { createSoundPlayer } from './soundPlayer';
@@ -15,6 +16,7 @@ export function createProductionServices(apiUrl = validateApiUrl(getConfiguredAp
     environment: { getTimeMs: () => Date.now(), createId: randomUUID },
     soundPlayer: createSoundPlayer(),
     acquireWakeLock,
+    createBilling: createApiBilling,
     slots: {},
   };
 }

@@ -1,5 +1,7 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Account } from '../store/account';
 import type { AccountManagerOptions } from '../store/accountManager';
+import type { Billing } from './billing';
 import type { SoundPlayer } from './sounds';
 import type { AcquireWakeLock } from './wakeLock';
 
@@ -7,6 +9,7 @@ import type { AcquireWakeLock } from './wakeLock';
 export type Services = AccountManagerOptions & {
   soundPlayer: SoundPlayer;
   acquireWakeLock: AcquireWakeLock;
+  createBilling: (account: Account) => Billing;
   /** Components that the entry point adds to the end of a screen. */
   slots: { SignInFooter?: ComponentType; MoreFooter?: ComponentType };
 };

@@ -26,12 +26,13 @@ export function findOrCreateAccount(
     const user = await findUserByEmail(database, profile.email);
     if (!user) throw new Error(`User ${userId} was not inserted`);
     await insertSyncCounter(database, userId);
-    await saveEntitlement(database, {
-      userId,
-      plan: 'trial',
-      activeUntil: user.trialEndsAt,
-      source: 'trial',
-    });
+    const plan = context.config.NEW_ACCOUNT_PLAN;
+    await saveEntitlement(
+      database,
+      plan === 'trial'
+        ? { userId, plan, activeUntil: user.trialEndsAt, source: 'trial' }
+        : { userId, plan, activeUntil: null, source: 'operator' },
+    );
     return user;
   });
 }

@@ -1,4 +1,4 @@
-import { hasProAccess, ServiceError, type Entitlement, type ProFeature } from '@nowlane/core';
+import { getActivePlan, ServiceError, type Entitlement, type ProFeature } from '@nowlane/core';
 import type { ServerContext } from '../context';
 import { findEntitlement } from '../repositories/entitlement.repository';
 
@@ -6,9 +6,7 @@ import { findEntitlement } from '../repositories/entitlement.repository';
 export async function getEntitlement(context: ServerContext, userId: string): Promise<Entitlement> {
   const entitlement = await findEntitlement(context.pool, userId);
   if (!entitlement) throw new ServiceError('NOT_FOUND', `User ${userId} has no entitlement`);
-  return hasProAccess(entitlement, context.getNow())
-    ? entitlement
-    : { ...entitlement, plan: 'none' };
+  return { ...entitlement, plan: getActivePlan(entitlement, context.getNow()) };
 }
 
 /** Throws `PLAN_REQUIRED` unless `userId` has an active trial or plan. */

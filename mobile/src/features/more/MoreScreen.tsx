@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import { useServices } from '../../services/services';
 import { useAccount, useRow } from '../../store/hooks';
 import { SPACING } from '../../theme';
+import { PlanCard } from '../paywall/PlanCard';
 import { DESTINATION_GROUPS } from './destinations';
 
 export function MoreScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function MoreScreen(): ReactNode {
       header={<ScreenHeader eyebrow={user?.displayName} title={t('navigation.More')} />}
       contentStyle={{ gap: SPACING.md }}
     >
+      <PlanCard />
       {DESTINATION_GROUPS.map((destinations, index) => (
         <ListCard key={index}>
           {destinations.map(({ route, icon }) => (

@@ -9,6 +9,7 @@ export { format } from './format';
 export { habits } from './habits';
 export { insights } from './insights';
 export { navigation } from './navigation';
+export { paywall } from './paywall';
 export { pickers } from './pickers';
 export { planning } from './planning';
 export { projects } from './projects';
