@@ -17,7 +17,7 @@ export function CardSegment({ position, style, children, ...props }: CardSegment
       style={[
         styles.segment,
         isFirst && styles.first,
-        isLast && styles.last,
+        isLast ? styles.last : styles.overlapping,
         { backgroundColor: colors.surface, borderColor: colors.border },
         style,
       ]}
@@ -35,6 +35,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
+  // In a browser, FlashList can place the next row one point too low, which would leave a gap.
+  overlapping: { paddingBottom: 1, marginBottom: -1 },
   last: {
     borderBottomWidth: BORDER_WIDTH,
     borderBottomLeftRadius: RADII.card,

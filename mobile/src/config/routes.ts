@@ -30,6 +30,7 @@ export type StackParamList = {
   Invitation: { token: string };
   Paywall: { feature?: ProFeature } | undefined;
   Settings: undefined;
+  SettingsPage: { pageName: string };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

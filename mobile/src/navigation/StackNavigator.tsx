@@ -26,6 +26,7 @@ const SCREENS = (
     <Stack.Screen name="RecentlyDeleted" component={deferScreen('RecentlyDeletedScreen')} />
     <Stack.Screen name="Paywall" component={deferScreen('PaywallScreen')} />
     <Stack.Screen name="Settings" component={deferScreen('SettingsScreen')} />
+    <Stack.Screen name="SettingsPage" component={deferScreen('SettingsPageScreen')} />
   </>
 );
 

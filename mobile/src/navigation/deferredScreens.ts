@@ -9,5 +9,6 @@ export { ProjectDetailScreen } from '../features/projects/ProjectDetailScreen';
 export { ProjectsScreen } from '../features/projects/ProjectsScreen';
 export { RecentlyDeletedScreen } from '../features/recentlyDeleted/RecentlyDeletedScreen';
 export { SearchScreen } from '../features/search/SearchScreen';
+export { SettingsPageScreen } from '../features/settings/SettingsPageScreen';
 export { SettingsScreen } from '../features/settings/SettingsScreen';
 export { ViewsScreen } from '../features/views/ViewsScreen';

@@ -25,6 +25,7 @@ export const linking: LinkingOptions<StackParamList> = {
       Invitation: 'invitation/:token',
       Paywall: 'pro',
       Settings: 'settings',
+      SettingsPage: 'settings/:pageName',
     },
   },
 };

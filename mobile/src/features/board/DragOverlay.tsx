@@ -1,13 +1,15 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Dot } from '../../components/Dot';
 import type { Point } from '../../components/drag/geometry';
 import { RADII, useTheme } from '../../theme';
 import { BoardCardContent } from './BoardCard';
 import type { BoardDrag, DraggedCard } from './boardDrag';
 import { CARD_GAP } from './boardGeometry';
 
-const INDICATOR_HEIGHT = 4;
+const INDICATOR_HEIGHT = 3;
+const INDICATOR_END_SIZE = 9;
 
 type DragPositions = {
   /** In window coordinates. */
@@ -38,7 +40,10 @@ function DragPreview({
       <Animated.View
         testID="drop-indicator"
         style={[styles.indicator, { width, backgroundColor: colors.accent }, indicatorStyle]}
-      />
+      >
+        <Dot color={colors.accent} size={INDICATOR_END_SIZE} />
+        <Dot color={colors.accent} size={INDICATOR_END_SIZE} />
+      </Animated.View>
       <Animated.View style={[styles.preview, { width }, cardStyle]}>
         <BoardCardContent
           task={task}
@@ -65,9 +70,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -INDICATOR_HEIGHT / 2,
     height: INDICATOR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     borderRadius: RADII.full,
   },
   preview: { position: 'absolute', top: CARD_GAP / 2 },
-  // The card is narrower than the indicator and translucent, so it never hides the drop position.
-  card: { opacity: 0.9, transform: [{ scale: 0.9 }, { rotate: '2deg' }] },
+  // The card is narrower than the indicator, so it never hides the drop position.
+  card: { transform: [{ scale: 0.86 }, { rotate: '2deg' }] },
 });

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { DurationSheet } from '../../components/DurationSheet';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { t, useFormatter } from '../../i18n';
 import { useSettings } from '../../store/hooks';
@@ -41,38 +40,35 @@ export function FocusSettingsSection(): ReactNode {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   return (
-    <>
-      <SectionHeader title={t('focus.settings.title')} />
-      <ListCard>
-        <DurationRow name="workMin" />
-        <DurationRow name="shortBreakMin" />
-        <DurationRow name="longBreakMin" />
-        <OptionRow
-          title={t('focus.settings.sessionsPerLongBreak')}
-          options={SESSION_COUNTS.map((count) => ({
-            value: count,
-            label: t('focus.sessions.count', { count }),
-          }))}
-          value={settings.sessionsPerLongBreak}
-          onChange={(sessionsPerLongBreak) => updateSettings({ sessionsPerLongBreak })}
-        />
-        <DurationRow name="dailyFocusGoalMin" />
-        <SwitchRow
-          title={t('focus.settings.sound')}
-          value={settings.soundEnabled}
-          onChange={(soundEnabled) => updateSettings({ soundEnabled })}
-        />
-        <OptionRow
-          title={t('focus.settings.overtimeChime')}
-          hint={t('focus.settings.overtimeChimeHint')}
-          options={CHIME_INTERVALS_MIN.map((minutes) => ({
-            value: minutes,
-            label: minutes === 0 ? t('common.off') : t('focus.settings.chimeInterval', { minutes }),
-          }))}
-          value={settings.overtimeChimeMin}
-          onChange={(overtimeChimeMin) => updateSettings({ overtimeChimeMin })}
-        />
-      </ListCard>
-    </>
+    <ListCard>
+      <DurationRow name="workMin" />
+      <DurationRow name="shortBreakMin" />
+      <DurationRow name="longBreakMin" />
+      <OptionRow
+        title={t('focus.settings.sessionsPerLongBreak')}
+        options={SESSION_COUNTS.map((count) => ({
+          value: count,
+          label: t('focus.sessions.count', { count }),
+        }))}
+        value={settings.sessionsPerLongBreak}
+        onChange={(sessionsPerLongBreak) => updateSettings({ sessionsPerLongBreak })}
+      />
+      <DurationRow name="dailyFocusGoalMin" />
+      <SwitchRow
+        title={t('focus.settings.sound')}
+        value={settings.soundEnabled}
+        onChange={(soundEnabled) => updateSettings({ soundEnabled })}
+      />
+      <OptionRow
+        title={t('focus.settings.overtimeChime')}
+        hint={t('focus.settings.overtimeChimeHint')}
+        options={CHIME_INTERVALS_MIN.map((minutes) => ({
+          value: minutes,
+          label: minutes === 0 ? t('common.off') : t('focus.settings.chimeInterval', { minutes }),
+        }))}
+        value={settings.overtimeChimeMin}
+        onChange={(overtimeChimeMin) => updateSettings({ overtimeChimeMin })}
+      />
+    </ListCard>
   );
 }

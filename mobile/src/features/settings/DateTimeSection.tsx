@@ -2,7 +2,6 @@ import { settingsFieldsSchema } from '@nowlane/core';
 import { useState, type ReactNode } from 'react';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
 import { t, useFormatter } from '../../i18n';
 import { useSettings } from '../../store/hooks';
 import { OptionRow } from './OptionRow';
@@ -22,7 +21,6 @@ export function DateTimeSection(): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('settings.dateAndTime')} />
       <ListCard>
         <ListRow
           title={t('settings.timeZone')}

@@ -20,7 +20,7 @@ export const projects = {
     '#8d9aa8': 'Grey',
   },
   kind: 'Kind',
-  kindHint: 'Today and Views can show only personal or only work tasks.',
+  kindHint: 'Views can show just personal or just work tasks.',
   kinds: { personal: 'Personal', work: 'Work', other: 'Other' },
 
   emptyTitle: 'No projects',

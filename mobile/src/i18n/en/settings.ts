@@ -10,7 +10,14 @@ export const settings = {
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
 
-  dateAndTime: 'Date and time',
+  preferences: 'Preferences',
+  pages: {
+    focus: { title: 'Focus timer', summary: 'Timer lengths, daily goal, sounds' },
+    reminders: { title: 'Reminders', summary: 'Notifications, default reminders' },
+    planning: { title: 'Planning', summary: 'Working hours, start of the day' },
+    time: { title: 'Date and time', summary: 'Time zone, week start, formats' },
+  },
+
   weekStart: 'Week starts on',
   dateOrder: 'Date order',
   dateOrderHint: 'How Nowlane reads a date that you type, such as 3/4.',
