@@ -63,26 +63,14 @@ export function isBlockingEvent(event: CalendarEvent): event is TimedEvent {
   return event.isBusy && !event.isAllDay;
 }
 
-/**
- * Returns the cache after `results` were read for `fetchedRange`. A calendar without a result is
- * removed, one that could not be read keeps its events, and events outside both ranges are evicted.
- */
+/** Returns the calendars of `results`; one that could not be read keeps its events from `cache`. */
 export function mergeCalendarResults(
   cache: readonly CachedCalendar[],
   results: readonly CalendarResult[],
-  ranges: { fetchedRange: CalendarRange; retainedRange: CalendarRange },
-  context: ZoneContext,
 ): CachedCalendar[] {
-  const isFetched = createRangePredicate(ranges.fetchedRange, context);
-  const isRetained = createRangePredicate(ranges.retainedRange, context);
-  return results.map(({ integration, events }) => {
-    const cachedEvents =
-      cache.find((calendar) => calendar.integration.id === integration.id)?.events ?? [];
-    if (!events) return { integration, events: cachedEvents };
-    const fetchedIds = new Set(events.map(({ id }) => id));
-    const retainedEvents = cachedEvents.filter(
-      (event) => isRetained(event) && !isFetched(event) && !fetchedIds.has(event.id),
-    );
-    return { integration, events: [...retainedEvents, ...events] };
-  });
+  return results.map(({ integration, events }) => ({
+    integration,
+    events:
+      events ?? cache.find((calendar) => calendar.integration.id === integration.id)?.events ?? [],
+  }));
 }

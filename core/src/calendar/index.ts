@@ -1,4 +1,5 @@
 export * from './calendarEvents';
+export * from './calendarRequests';
 export * from './calendarTasks';
 export * from './gridLayout';
 export * from './timeSpan';

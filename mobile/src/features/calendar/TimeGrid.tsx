@@ -27,6 +27,7 @@ import { GridController } from './grid/gridController';
 import { GRID_PADDING, useGridMetrics } from './grid/gridMetrics';
 import type { GridBlock, GridDropHandlers } from './grid/gridTypes';
 import { HourLines } from './grid/HourLines';
+import { SwipeArea } from './grid/SwipeArea';
 
 export type { GridBlock };
 
@@ -44,6 +45,7 @@ type TimeGridProps = GridDropHandlers & {
   onPress?: (blockId: string) => void;
   onPressEvent?: (eventId: string) => void;
   onPressSlot?: (startAt: Instant) => void;
+  onSwipe?: (direction: -1 | 1) => void;
   /** The default is the current time. */
   initialScrollAt?: Instant;
   /** Horizontal margins of the header and the hours; the footer has the full width. */
@@ -60,7 +62,6 @@ function toEventBlocks(events: readonly CalendarEvent[], detail?: string): GridB
     .map((event) => ({
       ...event,
       title: event.title || t('calendar.untitledEvent'),
-      color: '',
       variant: 'event',
       detail,
     }));
@@ -74,6 +75,7 @@ export function TimeGrid({
   onMove,
   onResize,
   onRemove,
+  onSwipe,
   initialScrollAt,
   margins,
   header,
@@ -142,7 +144,8 @@ export function TimeGrid({
           >
             <View style={{ height: MINUTES_PER_DAY * minuteHeight }}>
               <HourLines />
-              <View style={[styles.columns, { marginLeft: gutterWidth }]}>
+              <SwipeArea onSwipe={onSwipe}>
+<View style={{ width: gutterWidth }} />
                 {isMeasured &&
                   dates.map((date, dateIndex) => (
                     <DayColumn
@@ -154,8 +157,8 @@ export function TimeGrid({
                       isResizable={onResize !== undefined}
                     />
                   ))}
-              </View>
-              <DropIndicator />
+              </SwipeArea>
+<DropIndicator />
             </View>
           </ScrollView>
         </View>
@@ -169,5 +172,4 @@ export function TimeGrid({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingVertical: GRID_PADDING },
-  columns: { flex: 1, flexDirection: 'row' },
 });

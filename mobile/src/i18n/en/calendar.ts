@@ -10,6 +10,7 @@ export const calendar = {
   showCompleted: 'Show completed tasks',
   showPreviews: 'Show future repeats',
   connectedCalendars: 'Connected calendars',
+  connectionExpired: '{{name}} has stopped updating',
 
   grid: 'Hours of the day',
   addOnDay: 'Add to {{date}}',
@@ -30,6 +31,7 @@ export const calendar = {
 
   tray: 'To schedule',
   trayHint: 'Drag onto a time',
+  scheduleTask: 'Schedule {{title}}',
   trayEmpty: 'Nothing is waiting. Tap a free time to add a task.',
   dropToUnschedule: 'Drop here to unschedule',
 

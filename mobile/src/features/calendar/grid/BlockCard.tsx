@@ -71,7 +71,7 @@ export function BlockCard({
       style={[
         styles.card,
         isNarrow && styles.narrowCard,
-        getFillStyle(variant, color, colors),
+        getFillStyle(variant, color ?? colors.accent, colors),
         { paddingTop, borderRadius },
       ]}
     >

@@ -6,6 +6,7 @@ import type { DragItem } from './gridController';
 
 type GridDraggableProps = {
   item: DragItem;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children?: ReactNode;

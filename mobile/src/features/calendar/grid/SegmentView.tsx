@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n';
-import { applyOpacity, RADII } from '../../../theme';
+import { RADII, useTheme } from '../../../theme';
 import { BlockCard } from './BlockCard';
 import { useGrid } from './gridContext';
 import { GridDraggable } from './GridDraggable';
@@ -37,6 +37,7 @@ export function SegmentView({
 }: SegmentViewProps): ReactNode {
   const { columnWidth, minuteHeight, zone } = useGrid();
   const { formatTimeRange, formatShortDate } = useFormatter();
+  const { colors } = useTheme();
   const { id, title, color, detail, startAt, endAt, variant = 'open', isLocked } = block;
   const laneWidth = columnWidth / laneCount;
   const top = startMin * minuteHeight;
@@ -80,7 +81,7 @@ export function SegmentView({
         >
           <Pressable aria-hidden tabIndex={-1} style={styles.handle} onPress={onPress}>
             {height >= MIN_HEIGHT_WITH_GRIP && (
-              <View style={[styles.grip, { backgroundColor: applyOpacity(color, 0.9) }]} />
+              <View style={[styles.grip, { backgroundColor: color ?? colors.accent }]} />
             )}
           </Pressable>
         </GridDraggable>

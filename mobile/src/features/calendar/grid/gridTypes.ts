@@ -5,8 +5,8 @@ export type BlockVariant = 'open' | 'done' | 'preview' | 'event';
 export type GridBlock = TimeSpan & {
   id: string;
   title: string;
-  /** `#rrggbb`; the `event` variant ignores it. */
-  color: string;
+  /** `#rrggbb`; the default is the accent colour. */
+  color?: string;
   /** Shown after the time range, where it fits. */
   detail?: string;
   /** The default is `open`, the only variant that can be dragged. */

@@ -1,0 +1,121 @@
+import {
+  countUnscheduledTasks,
+  getTaskDurationMin,
+  listUnscheduledTasks,
+  type Task,
+} from '@nowlane/core';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBottomInset } from '../../components/BottomInsetContext';
+import { Dot } from '../../components/Dot';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Touchable } from '../../components/Touchable';
+import { t, useFormatter } from '../../i18n';
+import { useAccountQuery, useRow } from '../../store/hooks';
+import { BORDER_WIDTH, RADII, SCREEN_PADDING, SPACING, useTheme } from '../../theme';
+import { useDragState, useGrid } from './grid/gridContext';
+import { GridDraggable } from './grid/GridDraggable';
+import { GridText } from './grid/GridText';
+
+const PAGE_SIZE = 30;
+const CARD_HEIGHT = 54;
+const MAX_CARD_WIDTH = 190;
+
+type TrayProps = { onPress: (taskId: string) => void };
+
+const TrayCard = memo(function TrayCard({ task, onPress }: TrayProps & { task: Task }): ReactNode {
+  const { colors } = useTheme();
+  const { formatDuration, formatRelativeDay } = useFormatter();
+  const project = useRow('project', task.projectId);
+  const durationMin = getTaskDurationMin(task, useGrid().zone);
+  const { id, title } = task;
+  const date = task.plannedDate ?? task.dueDate;
+
+  return (
+    <GridDraggable item={{ id, title, durationMin, mode: 'move' }} style={styles.cardSpacing}>
+      <Touchable
+        aria-label={t('calendar.scheduleTask', { title })}
+        style={[styles.card, { backgroundColor: colors.surfaceRaised, borderColor: colors.border }]}
+        onPress={() => onPress(id)}
+      >
+        <GridText variant="label" weight="bold">
+          {title}
+        </GridText>
+        <View style={styles.details}>
+          {project && <Dot color={project.colour} />}
+          <GridText variant="caption" color="textSecondary" style={styles.detailText}>
+            {formatDuration(durationMin)}
+            {date && ` · ${formatRelativeDay(date)}`}
+          </GridText>
+        </View>
+      </Touchable>
+    </GridDraggable>
+  );
+});
+
+/** The tasks that need a time, and the target on which a block is dropped to unschedule it. */
+export function UnscheduledTray({ onPress }: TrayProps): ReactNode {
+  const { colors } = useTheme();
+  const { scale } = useGrid();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const tasks = useAccountQuery((context) => listUnscheduledTasks(context, limit));
+  const taskCount = useAccountQuery(countUnscheduledTasks);
+  const acceptsDrop = useDragState((state) => state?.item.mode === 'move' && 'origin' in state.item);
+  const isDropTarget = useDragState((state) => acceptsDrop && state?.isOverFooter);
+  const idleHint = taskCount > 0 ? t('calendar.trayHint') : undefined;
+  const trayStyle = {
+    paddingBottom: useBottomInset() + SPACING.lg,
+    backgroundColor: isDropTarget ? colors.accentBackground : colors.surface,
+    borderColor: acceptsDrop ? colors.accentBorder : colors.border,
+  };
+
+  return (
+    <View testID="unscheduled-tray" style={[styles.tray, trayStyle]}>
+      <SectionHeader
+        title={t('calendar.tray')}
+        count={taskCount || undefined}
+        detail={acceptsDrop ? t('calendar.dropToUnschedule') : idleHint}
+        style={styles.padded}
+      />
+      <View style={{ height: CARD_HEIGHT * scale }}>
+        {taskCount === 0 ? (
+          <GridText variant="caption" color="textSecondary" numberOfLines={2} style={styles.padded}>
+            {t('calendar.trayEmpty')}
+          </GridText>
+        ) : (
+          <FlashList
+            horizontal
+            data={tasks}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <TrayCard task={item} onPress={onPress} />}
+            showsHorizontalScrollIndicator={false}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.padded}
+            onEndReached={() => setLimit(tasks.length + PAGE_SIZE)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: {
+    borderWidth: BORDER_WIDTH,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  padded: { paddingHorizontal: SCREEN_PADDING },
+  cardSpacing: { marginRight: SPACING.sm },
+  card: {
+    maxWidth: MAX_CARD_WIDTH,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADII.input,
+  },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  detailText: { flexShrink: 1 },
+});

@@ -1,0 +1,14 @@
+import type { DeviceValue } from '../../store/deviceValues';
+
+export const PERIODS = ['day', 'threeDays', 'week'] as const;
+
+export type Period = (typeof PERIODS)[number];
+
+export const PERIOD_DAY_COUNTS: Record<Period, number> = { day: 1, threeDays: 3, week: 7 };
+
+export type CalendarPreferences = { period: Period; showsCompleted: boolean; showsPreviews: boolean };
+
+export const CALENDAR_PREFERENCES: DeviceValue<CalendarPreferences> = {
+  key: 'calendarPreferences',
+  defaultValue: { period: 'week', showsCompleted: true, showsPreviews: true },
+};

@@ -1,0 +1,53 @@
+export const integrations = {
+  connect: 'Connect',
+  reconnect: 'Reconnect',
+  disconnect: 'Disconnect',
+  disconnectNamed: 'Disconnect {{name}}',
+  disconnectTitle: 'Disconnect {{name}}?',
+  disconnected: 'Disconnected {{name}}',
+  connected: 'Connected {{name}}',
+  statuses: {
+    connected: 'Updated {{time}}',
+    expired: 'Access was refused, so it has stopped updating.',
+    error: 'It could not be read just now. We will keep trying.',
+    paused: 'Paused. It updates again with Nowlane Pro.',
+  },
+  planned: 'More connections are planned.',
+
+  calendar: {
+    title: 'Google Calendar',
+    subtitle: 'Also Outlook, iCloud and others',
+    description:
+      'See your events beside your tasks, and let your day be planned around them. Nowlane only reads your calendar.',
+    connect: 'Connect a calendar',
+    connectAnother: 'Add another calendar',
+    refresh: 'Update now',
+    disconnectMessage:
+      'Its address and its events are erased from Nowlane. The calendar itself does not change.',
+    source: 'Calendar app',
+    address: 'Calendar address',
+    addressPlaceholder: 'Paste the address here',
+    addressHint: 'It is stored encrypted and never shown again.',
+    invalidAddress: 'Paste the whole address. It starts with https:// or webcal://.',
+    sources: {
+      google: {
+        name: 'Google',
+        open: 'Open calendar.google.com in a browser and go to Settings.',
+        find: 'Choose your calendar on the left, then “Integrate calendar”.',
+        copy: 'Copy “Secret address in iCal format”.',
+      },
+      outlook: {
+        name: 'Outlook',
+        open: 'Open Outlook in a browser and go to Settings, Calendar, Shared calendars.',
+        find: 'Under “Publish a calendar”, choose your calendar and publish it.',
+        copy: 'Copy the ICS link.',
+      },
+      icloud: {
+        name: 'iCloud',
+        open: 'In Apple’s Calendar app, open the list of calendars.',
+        find: 'Tap the info button beside yours and turn on “Public Calendar”.',
+        copy: 'Tap “Share Link” and copy it.',
+      },
+    },
+  },
+} as const;
