@@ -1,0 +1,157 @@
+import {
+  addDays,
+  DAY_MS,
+  deriveId,
+  getRangeSpan,
+  LIMITS,
+  listEventsInRange,
+  sanitizeText,
+  SECOND_MS,
+  toEpochMs,
+  toInstant,
+  type CalendarEvent,
+} from '@nowlane/core';
+import ICAL from 'ical.js';
+import type { CalendarContent, CalendarQuery } from './calendarProvider';
+import { findTimeZone, getFeedDate, getFeedEpochMs, getOccurrenceKey, listFeedTimes, type FeedTime } from './feedTime';
+
+const MAX_EVENT_COUNT = 2_000;
+
+export type FeedParseRequest = CalendarQuery & { text: string };
+
+/** A failure is a value because an error loses its class on the way out of a worker thread. */
+export type FeedParseResult = CalendarContent | { errorCode: 'CALENDAR_INVALID' | 'CALENDAR_TOO_LARGE' };
+
+type Expansion = {
+  defaultTimeZone: string;
+  startMs: number;
+  endMs: number;
+  /** The components with a RECURRENCE-ID, by UID. */
+  overrides: Map<string, ICAL.Component[]>;
+};
+
+function getText(component: ICAL.Component, propertyName: string, maxLength?: number): string {
+  return sanitizeText(String(component.getFirstPropertyValue(propertyName) ?? '').trim().slice(0, maxLength));
+}
+
+function getDurationMs(event: ICAL.Component, start: FeedTime, defaultTimeZone: string): number {
+  const [end] = listFeedTimes(event, 'dtend', defaultTimeZone);
+  if (end) return Math.max(0, getFeedEpochMs(end) - getFeedEpochMs(start));
+  const duration = event.getFirstPropertyValue('duration');
+  return duration instanceof ICAL.Duration ? Math.max(0, duration.toSeconds() * SECOND_MS) : 0;
+}
+
+/** Returns the starts that `rule` yields from `startMs` to before `endMs`, up to one too many. */
+function listRuleStarts(rule: ICAL.Recur, first: FeedTime, { startMs, endMs, defaultTimeZone }: Expansion): FeedTime[] {
+  // ical.js would compare UNTIL with a time whose zone it may not know.
+  const endlessRule = rule.clone();
+  endlessRule.until = null;
+  const { until } = rule;
+  const untilZone = until?.zone === ICAL.Timezone.utcTimezone ? null : (first.timeZone ?? defaultTimeZone);
+  const untilMs = until
+    ? getFeedEpochMs({ time: until, timeZone: untilZone }) + (until.isDate ? DAY_MS - 1 : 0)
+    : Infinity;
+  if (untilMs < startMs) return [];
+
+  const starts: FeedTime[] = [];
+  const iterator = endlessRule.iterator(first.time);
+  for (let time = iterator.next(); time && starts.length <= MAX_EVENT_COUNT; time = iterator.next()) {
+    const epochMs = getFeedEpochMs({ ...first, time });
+    if (epochMs >= endMs || epochMs > untilMs) break;
+    if (epochMs >= startMs) starts.push({ ...first, time: time.clone() });
+  }
+  return starts;
+}
+
+function listSeriesStarts(event: ICAL.Component, first: FeedTime, expansion: Expansion): FeedTime[] {
+  const { defaultTimeZone, overrides } = expansion;
+  const timeZone = first.timeZone ?? defaultTimeZone;
+  const exclusions = [
+    ...listFeedTimes(event, 'exdate', timeZone),
+    ...(overrides.get(getText(event, 'uid')) ?? []).flatMap((override) => listFeedTimes(override, 'recurrence-id', timeZone)),
+  ];
+  // Outlook excludes an occurrence of an all-day series by its local midnight.
+  const excludedKeys = new Set(exclusions.map(first.time.isDate ? getFeedDate : getOccurrenceKey));
+  const rule = event.getFirstPropertyValue('rrule');
+  return [
+    first,
+    ...listFeedTimes(event, 'rdate', timeZone),
+    ...(rule instanceof ICAL.Recur ? listRuleStarts(rule, first, expansion) : []),
+  ].filter((start) => !excludedKeys.has(getOccurrenceKey(start)) && !excludedKeys.has(getFeedDate(start)));
+}
+
+/** Returns a superset of the event's occurrences within the expansion's bounds. */
+function expandEvent(event: ICAL.Component, expansion: Expansion): CalendarEvent[] {
+  const [first] = listFeedTimes(event, 'dtstart', expansion.defaultTimeZone);
+  if (!first || getText(event, 'status').toUpperCase() === 'CANCELLED') return [];
+  const durationMs = getDurationMs(event, first, expansion.defaultTimeZone);
+  // The extra days cover all-day events, whose dates belong to no zone.
+  const startMs = expansion.startMs - durationMs - 2 * DAY_MS;
+  const endMs = expansion.endMs + DAY_MS;
+  const starts = event.hasProperty('recurrence-id')
+    ? [first]
+    : listSeriesStarts(event, first, { ...expansion, startMs, endMs });
+  const title = getText(event, 'summary', LIMITS.titleLength);
+  const isAllDay = first.time.isDate || getText(event, 'x-microsoft-cdo-alldayevent') === 'TRUE';
+  const isBusy =
+    getText(event, 'transp').toUpperCase() !== 'TRANSPARENT' && getText(event, 'x-microsoft-cdo-busystatus') !== 'FREE';
+
+  return starts.flatMap((start): CalendarEvent[] => {
+    const epochMs = getFeedEpochMs(start);
+    if (epochMs < startMs || epochMs >= endMs) return [];
+    const id = deriveId(getText(event, 'uid') || title, getOccurrenceKey(start));
+    if (!isAllDay) {
+      return [{ id, title, isBusy, isAllDay, startAt: toInstant(epochMs), endAt: toInstant(epochMs + durationMs) }];
+    }
+    const startDate = getFeedDate(start);
+    const endDate = addDays(startDate, Math.max(1, Math.round(durationMs / DAY_MS)));
+    return [{ id, title, isBusy, isAllDay, startDate, endDate }];
+  });
+}
+
+/** One malformed event must not hide the rest of a calendar. ical.js throws when a value is read. */
+function expandEventIfValid(event: ICAL.Component, expansion: Expansion): CalendarEvent[] {
+  try {
+    return expandEvent(event, expansion);
+  } catch {
+    return [];
+  }
+}
+
+function parseCalendar(text: string): ICAL.Component | null {
+  try {
+    const calendar = ICAL.Component.fromString(text.trim());
+    return calendar.name === 'vcalendar' ? calendar : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Has no bound on its running time: ical.js never returns from some rules. Run it in a worker. */
+export function parseFeed({ text, range, zone }: FeedParseRequest): FeedParseResult {
+  const calendar = parseCalendar(text);
+  if (!calendar) return { errorCode: 'CALENDAR_INVALID' };
+  const components = calendar.getAllSubcomponents('vevent');
+  const { startAt, endAt } = getRangeSpan(range, zone);
+  const expansion: Expansion = {
+    defaultTimeZone: findTimeZone(getText(calendar, 'x-wr-timezone')) ?? zone.timeZone,
+    startMs: toEpochMs(startAt),
+    endMs: toEpochMs(endAt),
+    overrides: new Map(),
+  };
+  for (const override of components.filter((event) => event.hasProperty('recurrence-id'))) {
+    const uid = getText(override, 'uid');
+    expansion.overrides.set(uid, [...(expansion.overrides.get(uid) ?? []), override]);
+  }
+
+  const eventsById = new Map<string, CalendarEvent>();
+  for (const component of components) {
+    for (const event of expandEventIfValid(component, expansion)) eventsById.set(event.id, event);
+    if (eventsById.size > MAX_EVENT_COUNT) return { errorCode: 'CALENDAR_TOO_LARGE' };
+  }
+  return {
+    // ical.js leaves the escapes in the value of a non-standard property.
+    name: getText(calendar, 'x-wr-calname', LIMITS.nameLength).replace(/\\(.)/g, '$1') || null,
+    events: listEventsInRange([...eventsById.values()], range, zone),
+  };
+}
