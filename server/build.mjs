@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['src/server.ts', 'src/commands/*.ts'],
+  entryPoints: ['src/server.ts', 'src/calendar/parseFeed.ts', 'src/commands/*.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -19,7 +19,8 @@ export function SampleCalendarControls(): ReactNode {
   const refresh = useCalendarRefresh();
   const [calendars] = useDeviceValue(CALENDAR_CACHE);
   const isConnected = calendars.some(
-    ({ integration }) => integration.externalTarget === FAKE_CALENDAR_NAME && integration.status === 'connected',
+    ({ integration }) =>
+      integration.externalTarget === FAKE_CALENDAR_NAME && integration.status === 'connected',
   );
   const command = useMutation({
     async mutationFn(isRefused: boolean) {

@@ -4,10 +4,15 @@ import { createProductionServices } from '@nowlane/mobile/src/services/productio
 import { DemoSignIn } from './DemoSignIn';
 import { DevPanel } from './DevPanel';
 import { createFakeBilling } from './fakeBilling';
+import { SampleCalendarControls } from './SampleCalendarControls';
 
 registerApp({
   // Not validated: a development build on a phone reaches the API over plain HTTP.
   ...createProductionServices(getConfiguredApiUrl()),
   createBilling: createFakeBilling,
-  slots: { SignInFooter: DemoSignIn, MoreFooter: DevPanel },
+  slots: {
+    SignInFooter: DemoSignIn,
+    MoreFooter: DevPanel,
+    CalendarIntegrationFooter: SampleCalendarControls,
+  },
 });

@@ -1,7 +1,15 @@
-import { parseConfig, startServer, type Environment, type RunningServer } from '@nowlane/server';
+import {
+  createFeedProvider,
+  parseConfig,
+  startServer,
+  type Environment,
+  type RunningServer,
+} from '@nowlane/server';
 import { Router } from 'express';
 import { createBillingRouter } from './billingRouter';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier';
+import { createFakeCalendar } from '../../test/fakes/fakeCalendar';
+import { createCalendarControlRouter } from './calendarControl';
 import { startMailInbox, type MailInbox, type MailListener } from './mailInbox';
 
 function createDevRouter(inbox: MailInbox): Router {
@@ -19,13 +27,19 @@ export async function startDevServer(
   try {
     const config = parseConfig({
       MAIL_FROM: 'Nowlane <hello@nowlane.test>',
+      CREDENTIAL_KEY: 'not secret: for local development only',
       LOG_LEVEL: 'warn',
       ...environment,
       SMTP_URL: inbox.smtpUrl,
     });
+    const calendarProvider = createFakeCalendar(createFeedProvider());
     const server = await startServer(config, {
       receiptVerifier: fakeReceiptVerifier,
-      createExtraRouter: (context) => createDevRouter(inbox).use(createBillingRouter(context)),
+      calendarProvider,
+      createExtraRouter: (context) =>
+        createDevRouter(inbox)
+          .use(createBillingRouter(context))
+          .use(createCalendarControlRouter(calendarProvider)),
     });
     return { ...server, close: () => server.close().then(inbox.close) };
   } catch (error) {

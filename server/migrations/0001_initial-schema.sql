@@ -93,11 +93,11 @@ CREATE TABLE integrations (
   provider text NOT NULL CHECK (provider IN ('gcal', 'notion')),
   status text NOT NULL CHECK (status IN ('connected', 'expired', 'error')),
   external_target text NOT NULL DEFAULT '',
-  -- The token or feed address, which never leaves the server.
-  credential text NOT NULL,
-  last_sync_at timestamptz,
-  UNIQUE (user_id, provider)
+  -- The token or feed address, as a JWE under CREDENTIAL_KEY.
+  encrypted_credential text NOT NULL,
+  last_sync_at timestamptz
 );
+CREATE INDEX ON integrations (user_id);
 
 CREATE UNLOGGED TABLE rate_limits (
   key_hash bytea PRIMARY KEY,

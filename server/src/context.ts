@@ -2,6 +2,7 @@ import type { Instant, Notification, RowWrite } from '@nowlane/core';
 import type { Router } from 'express';
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { CalendarProvider } from './calendar/calendarProvider';
 import type { Config } from './config/environment';
 import type { LiveRelay } from './live/liveRelay';
 import type { CodeHasher } from './services/codeHasher';
@@ -15,6 +16,7 @@ export type CommitListener = (event: CommitEvent) => void | Promise<void>;
 
 /** What an entry point may pass to `startServer`. External providers belong here. */
 export type ServerDependencies = {
+  calendarProvider?: CalendarProvider;
   logger?: Logger;
   mailer?: Mailer;
   /** Without it, the server accepts no receipt. */
@@ -27,6 +29,7 @@ export type ServerDependencies = {
 /** The first argument of every service function. */
 export type ServerContext = ServerDependencies & {
   config: Config;
+  calendarProvider: CalendarProvider;
   logger: Logger;
   mailer: Mailer;
   getNow: () => Instant;

@@ -1,4 +1,6 @@
 export { createApp } from './app';
+export type { CalendarProvider } from './calendar/calendarProvider';
+export { createFeedProvider } from './calendar/feedProvider';
 export { parseConfig, type Config, type Environment } from './config/environment';
 export type { ServerContext, ServerDependencies } from './context';
 export { connectClient } from './database/pool';

@@ -6,5 +6,8 @@ export const BCRYPT_WORKER_FILE = fileURLToPath(new URL('../workers/bcrypt.mjs',
 
 /** The worker is TypeScript: the build bundles it, and a run from source loads it through tsx. */
 export const FEED_WORKER = import.meta.url.endsWith('.ts')
-  ? { filename: new URL('calendar/parseFeed.ts', import.meta.url).href, execArgv: ['--import', 'tsx'] }
+  ? {
+      filename: new URL('calendar/parseFeed.ts', import.meta.url).href,
+      execArgv: ['--import', 'tsx'],
+    }
   : { filename: new URL('parseFeed.js', import.meta.url).href };

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { createApp } from './app';
+import { createFeedProvider } from './calendar/feedProvider';
 import type { Config } from './config/environment';
 import { createLogger } from './config/logger';
 import type { ServerContext, ServerDependencies } from './context';
@@ -37,6 +38,7 @@ export function createContext(
     config,
     logger,
     pool,
+    calendarProvider: dependencies.calendarProvider ?? createFeedProvider(),
     mailer: dependencies.mailer ?? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     getNow: dependencies.getNow ?? (() => new Date().toISOString()),
     codeHasher: createCodeHasher(),
@@ -47,7 +49,11 @@ export function createContext(
 
 export async function closeContext(context: ServerContext): Promise<void> {
   await context.liveRelay.close();
-  await Promise.all([context.pool.end(), context.codeHasher.close()]);
+  await Promise.all([
+    context.pool.end(),
+    context.codeHasher.close(),
+    context.calendarProvider.close(),
+  ]);
 }
 
 async function drainRequests(server: Server): Promise<void> {

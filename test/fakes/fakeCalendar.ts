@@ -10,7 +10,11 @@ import {
   type LocalDate,
 } from '@nowlane/core';
 import type { CalendarProvider } from '@nowlane/server';
-import { FAKE_CALENDAR_NAME, FAKE_CALENDAR_ORIGIN, getFakeCalendarAddress } from '../../dev/demo/fakeCalendarAddress';
+import {
+  FAKE_CALENDAR_NAME,
+  FAKE_CALENDAR_ORIGIN,
+  getFakeCalendarAddress,
+} from '../../dev/demo/fakeCalendarAddress';
 
 const WEEKLY_EVENTS = [
   { title: 'Team sync', weekdays: [1, 3, 5], time: '11:00', durationMin: 45 },
@@ -21,7 +25,9 @@ const WEEKLY_EVENTS = [
   { title: 'Bin day', weekdays: [2], time: null, durationMin: 0 },
 ];
 
-export type FakeCalendar = CalendarProvider & { setRefused: (token: string, isRefused: boolean) => void };
+export type FakeCalendar = CalendarProvider & {
+  setRefused: (token: string, isRefused: boolean) => void;
+};
 
 function listCannedEvents(date: LocalDate, timeZone: string): CalendarEvent[] {
   return WEEKLY_EVENTS.filter(({ weekdays }) => weekdays.includes(getWeekday(date))).map(
@@ -41,8 +47,10 @@ export function createFakeCalendar(provider: CalendarProvider): FakeCalendar {
   const refusals = new Map<string, boolean>();
   return {
     async readCalendar(address, query) {
-      if (new URL(address).origin !== FAKE_CALENDAR_ORIGIN) return provider.readCalendar(address, query);
-      if (refusals.get(address)) throw new ServiceError('INTEGRATION_REFUSED', 'The token is refused');
+      if (new URL(address).origin !== FAKE_CALENDAR_ORIGIN)
+        return provider.readCalendar(address, query);
+      if (refusals.get(address))
+        throw new ServiceError('INTEGRATION_REFUSED', 'The token is refused');
       const { firstDate, lastDate } = query.range;
       const dates = listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1);
       const events = dates.flatMap((date) => listCannedEvents(date, query.zone.timeZone));

@@ -13,6 +13,7 @@ import {
   type AccountContext,
   type ActionContext,
 } from '../rows';
+import { foldText } from '../search';
 import {
   getAssigneeKey,
   getNextTaskOccurrence,
@@ -126,12 +127,12 @@ export function listCalendarEntries(
 
 /** Returns up to `limit` of the user's tasks that need a time: by date, then priority, then order. */
 export function listUnscheduledTasks(context: AccountContext, limit: number, query = ''): Task[] {
-  const searchText = query.trim().toLowerCase();
+  const searchText = foldText(query.trim());
   return listOwnAssigneeKeys(context)
     .flatMap((key) => {
       const tasks = unscheduledTasksByAssignee.getRows(context.rows, key);
       const matches = searchText
-        ? tasks.filter(({ title }) => title.toLowerCase().includes(searchText))
+        ? tasks.filter(({ title }) => foldText(title).includes(searchText))
         : tasks;
       return matches.slice(0, limit);
     })

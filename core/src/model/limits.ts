@@ -11,6 +11,7 @@ export const LIMITS = {
   bytesPerPull: 2 * 1024 * 1024,
   tasksPerAccount: 200_000,
   projectsPerAccount: 500,
+  calendarsPerAccount: 5,
   membersPerProject: 50,
   subtasksPerTask: 200,
   tagsPerTask: 20,

@@ -23,6 +23,7 @@ const SCREENS = (
     <Stack.Screen name="Search" component={deferScreen('SearchScreen')} />
     <Stack.Screen name="Projects" component={deferScreen('ProjectsScreen')} />
     <Stack.Screen name="ProjectDetail" component={deferScreen('ProjectDetailScreen')} />
+    <Stack.Screen name="Integrations" component={deferScreen('IntegrationsScreen')} />
     <Stack.Screen name="RecentlyDeleted" component={deferScreen('RecentlyDeletedScreen')} />
     <Stack.Screen name="Paywall" component={deferScreen('PaywallScreen')} />
     <Stack.Screen name="Settings" component={deferScreen('SettingsScreen')} />

@@ -14,6 +14,7 @@ const SCREENS = (
   <>
     <Tab.Screen name="Today" component={TodayScreen} />
     <Tab.Screen name="Views" component={deferScreen('ViewsScreen')} />
+    <Tab.Screen name="Calendar" component={deferScreen('CalendarScreen')} />
     <Tab.Screen name="More" component={deferScreen('MoreScreen')} />
   </>
 );

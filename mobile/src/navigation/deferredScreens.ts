@@ -1,8 +1,10 @@
 // These screens form one chunk, which the web build loads after the first screen has painted.
+export { CalendarScreen } from '../features/calendar/CalendarScreen';
 export { FocusScreen } from '../features/focus/FocusScreen';
 export { HabitsScreen } from '../features/habits/HabitsScreen';
 export { InsightsScreen } from '../features/insights/InsightsScreen';
 export { PaywallScreen } from '../features/paywall/PaywallScreen';
+export { IntegrationsScreen } from '../features/integrations/IntegrationsScreen';
 export { InvitationScreen } from '../features/sharing/InvitationScreen';
 export { MoreScreen } from '../features/more/MoreScreen';
 export { ProjectDetailScreen } from '../features/projects/ProjectDetailScreen';

@@ -11,7 +11,11 @@ export type Services = AccountManagerOptions & {
   acquireWakeLock: AcquireWakeLock;
   createBilling: (account: Account) => Billing;
   /** Components that the entry point adds to the end of a screen. */
-  slots: { SignInFooter?: ComponentType; MoreFooter?: ComponentType };
+  slots: {
+    SignInFooter?: ComponentType;
+    MoreFooter?: ComponentType;
+    CalendarIntegrationFooter?: ComponentType;
+  };
 };
 
 export const ServicesContext = createContext<Services | null>(null);

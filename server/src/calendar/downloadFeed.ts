@@ -19,7 +19,9 @@ export type DownloadOptions = {
 
 export function isPublicAddress(ipAddress: string): boolean {
   const address = ipaddr.process(ipAddress);
-  return address.range() === 'unicast' && (address.kind() === 'ipv4' || address.match(GLOBAL_IPV6_RANGE));
+  return (
+    address.range() === 'unicast' && (address.kind() === 'ipv4' || address.match(GLOBAL_IPV6_RANGE))
+  );
 }
 
 function createAddressError(): ServiceError {
@@ -31,7 +33,8 @@ function createGuardedLookup(isAllowedAddress: (ipAddress: string) => boolean): 
   return (hostname, options, callback) =>
     lookup(hostname, options, (error, result, family) => {
       if (error) return callback(error, []);
-      const addresses = typeof result === 'string' ? [result] : result.map(({ address }) => address);
+      const addresses =
+        typeof result === 'string' ? [result] : result.map(({ address }) => address);
       callback(addresses.every(isAllowedAddress) ? null : createAddressError(), result, family);
     });
 }
@@ -45,14 +48,22 @@ function toServiceError(error: unknown): ServiceError {
   if (response && REFUSAL_STATUSES.includes(response.status)) {
     return new ServiceError('INTEGRATION_REFUSED', `The feed returned status ${response.status}`);
   }
-  if (message?.startsWith('maxContentLength')) return new ServiceError('CALENDAR_TOO_LARGE', message);
-  return new ServiceError('INTEGRATION_UNREACHABLE', `The feed request failed (${response?.status ?? code})`);
+  if (message?.startsWith('maxContentLength'))
+    return new ServiceError('CALENDAR_TOO_LARGE', message);
+  return new ServiceError(
+    'INTEGRATION_UNREACHABLE',
+    `The feed request failed (${response?.status ?? code})`,
+  );
 }
 
 /** Downloads `url` from allowed IP addresses only. Rejects with a `ServiceError`. */
 export async function downloadFeed(
   url: string,
-  { isAllowedAddress = isPublicAddress, timeoutMs = 12_000, maxBytes = LIMITS.bytesPerFile }: DownloadOptions = {},
+  {
+    isAllowedAddress = isPublicAddress,
+    timeoutMs = 12_000,
+    maxBytes = LIMITS.bytesPerFile,
+  }: DownloadOptions = {},
 ): Promise<string> {
   // Node does not call `lookup` for a host that is already an IP address.
   function assertAllowedHost(hostname: string): void {

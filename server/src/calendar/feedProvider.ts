@@ -11,7 +11,10 @@ const MAX_HEAP_MB = 512;
 export type FeedProviderOptions = DownloadOptions & { parseTimeoutMs?: number };
 
 /** Reads iCalendar feeds. Parsing runs in worker threads, with limits on its time and memory. */
-export function createFeedProvider({ parseTimeoutMs = 15_000, ...downloadOptions }: FeedProviderOptions = {}): CalendarProvider {
+export function createFeedProvider({
+  parseTimeoutMs = 15_000,
+  ...downloadOptions
+}: FeedProviderOptions = {}): CalendarProvider {
   const workers = new Piscina<FeedParseRequest, FeedParseResult>({
     ...FEED_WORKER,
     name: 'parseFeed',
@@ -36,7 +39,8 @@ export function createFeedProvider({ parseTimeoutMs = 15_000, ...downloadOptions
     async readCalendar(address, query) {
       const text = await downloadFeed(address, downloadOptions);
       const result = await parseInWorker({ ...query, text });
-      if ('errorCode' in result) throw new ServiceError(result.errorCode, 'The feed cannot be parsed');
+      if ('errorCode' in result)
+        throw new ServiceError(result.errorCode, 'The feed cannot be parsed');
       return result;
     },
     close: () => workers.destroy(),

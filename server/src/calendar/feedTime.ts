@@ -16,11 +16,15 @@ export type FeedTime = { time: ICAL.Time; timeZone: string | null };
 /** Outlook names zones as Windows does, and omits the VTIMEZONE of some. */
 export function findTimeZone(name: unknown): string | null {
   if (typeof name !== 'string') return null;
-  return isValidTimeZone(name) ? name : (findIana(name, '001')?.[0] ?? null);
+  return isValidTimeZone(name) ? name : (findIana(name, '001')[0] ?? null);
 }
 
 /** A known zone name takes precedence over its VTIMEZONE, which often holds outdated rules. */
-export function listFeedTimes(event: ICAL.Component, propertyName: string, defaultTimeZone: string): FeedTime[] {
+export function listFeedTimes(
+  event: ICAL.Component,
+  propertyName: string,
+  defaultTimeZone: string,
+): FeedTime[] {
   return event.getAllProperties(propertyName).flatMap((property) => {
     const namedZone = findTimeZone(property.getParameter('tzid'));
     return property.getValues().map((value: ICAL.Time | ICAL.Period) => {
@@ -40,7 +44,10 @@ export function getFeedEpochMs(feedTime: FeedTime): number {
   const { time, timeZone } = feedTime;
   if (!timeZone) return time.toUnixTime() * SECOND_MS;
   const localTime = fromMinuteOfDay(time.hour * 60 + time.minute);
-  return toEpochMs(fromLocalDateTime(getFeedDate(feedTime), localTime, timeZone)) + time.second * SECOND_MS;
+  return (
+    toEpochMs(fromLocalDateTime(getFeedDate(feedTime), localTime, timeZone)) +
+    time.second * SECOND_MS
+  );
 }
 
 /** Identifies an occurrence within its series, as EXDATE and RECURRENCE-ID do. */

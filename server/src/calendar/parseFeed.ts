@@ -13,14 +13,22 @@ import {
 } from '@nowlane/core';
 import ICAL from 'ical.js';
 import type { CalendarContent, CalendarQuery } from './calendarProvider';
-import { findTimeZone, getFeedDate, getFeedEpochMs, getOccurrenceKey, listFeedTimes, type FeedTime } from './feedTime';
+import {
+  findTimeZone,
+  getFeedDate,
+  getFeedEpochMs,
+  getOccurrenceKey,
+  listFeedTimes,
+  type FeedTime,
+} from './feedTime';
 
 const MAX_EVENT_COUNT = 2_000;
 
 export type FeedParseRequest = CalendarQuery & { text: string };
 
 /** A failure is a value because an error loses its class on the way out of a worker thread. */
-export type FeedParseResult = CalendarContent | { errorCode: 'CALENDAR_INVALID' | 'CALENDAR_TOO_LARGE' };
+export type FeedParseResult =
+  CalendarContent | { errorCode: 'CALENDAR_INVALID' | 'CALENDAR_TOO_LARGE' };
 
 type Expansion = {
   defaultTimeZone: string;
@@ -31,7 +39,11 @@ type Expansion = {
 };
 
 function getText(component: ICAL.Component, propertyName: string, maxLength?: number): string {
-  return sanitizeText(String(component.getFirstPropertyValue(propertyName) ?? '').trim().slice(0, maxLength));
+  return sanitizeText(
+    String(component.getFirstPropertyValue(propertyName) ?? '')
+      .trim()
+      .slice(0, maxLength),
+  );
 }
 
 function getDurationMs(event: ICAL.Component, start: FeedTime, defaultTimeZone: string): number {
@@ -42,12 +54,17 @@ function getDurationMs(event: ICAL.Component, start: FeedTime, defaultTimeZone: 
 }
 
 /** Returns the starts that `rule` yields from `startMs` to before `endMs`, up to one too many. */
-function listRuleStarts(rule: ICAL.Recur, first: FeedTime, { startMs, endMs, defaultTimeZone }: Expansion): FeedTime[] {
+function listRuleStarts(
+  rule: ICAL.Recur,
+  first: FeedTime,
+  { startMs, endMs, defaultTimeZone }: Expansion,
+): FeedTime[] {
   // ical.js would compare UNTIL with a time whose zone it may not know.
   const endlessRule = rule.clone();
   endlessRule.until = null;
   const { until } = rule;
-  const untilZone = until?.zone === ICAL.Timezone.utcTimezone ? null : (first.timeZone ?? defaultTimeZone);
+  const untilZone =
+    until?.zone === ICAL.Timezone.utcTimezone ? null : (first.timeZone ?? defaultTimeZone);
   const untilMs = until
     ? getFeedEpochMs({ time: until, timeZone: untilZone }) + (until.isDate ? DAY_MS - 1 : 0)
     : Infinity;
@@ -55,7 +72,11 @@ function listRuleStarts(rule: ICAL.Recur, first: FeedTime, { startMs, endMs, def
 
   const starts: FeedTime[] = [];
   const iterator = endlessRule.iterator(first.time);
-  for (let time = iterator.next(); time && starts.length <= MAX_EVENT_COUNT; time = iterator.next()) {
+  for (
+    let time = iterator.next();
+    time && starts.length <= MAX_EVENT_COUNT;
+    time = iterator.next()
+  ) {
     const epochMs = getFeedEpochMs({ ...first, time });
     if (epochMs >= endMs || epochMs > untilMs) break;
     if (epochMs >= startMs) starts.push({ ...first, time: time.clone() });
@@ -63,12 +84,18 @@ function listRuleStarts(rule: ICAL.Recur, first: FeedTime, { startMs, endMs, def
   return starts;
 }
 
-function listSeriesStarts(event: ICAL.Component, first: FeedTime, expansion: Expansion): FeedTime[] {
+function listSeriesStarts(
+  event: ICAL.Component,
+  first: FeedTime,
+  expansion: Expansion,
+): FeedTime[] {
   const { defaultTimeZone, overrides } = expansion;
   const timeZone = first.timeZone ?? defaultTimeZone;
   const exclusions = [
     ...listFeedTimes(event, 'exdate', timeZone),
-    ...(overrides.get(getText(event, 'uid')) ?? []).flatMap((override) => listFeedTimes(override, 'recurrence-id', timeZone)),
+    ...(overrides.get(getText(event, 'uid')) ?? []).flatMap((override) =>
+      listFeedTimes(override, 'recurrence-id', timeZone),
+    ),
   ];
   // Outlook excludes an occurrence of an all-day series by its local midnight.
   const excludedKeys = new Set(exclusions.map(first.time.isDate ? getFeedDate : getOccurrenceKey));
@@ -77,7 +104,9 @@ function listSeriesStarts(event: ICAL.Component, first: FeedTime, expansion: Exp
     first,
     ...listFeedTimes(event, 'rdate', timeZone),
     ...(rule instanceof ICAL.Recur ? listRuleStarts(rule, first, expansion) : []),
-  ].filter((start) => !excludedKeys.has(getOccurrenceKey(start)) && !excludedKeys.has(getFeedDate(start)));
+  ].filter(
+    (start) => !excludedKeys.has(getOccurrenceKey(start)) && !excludedKeys.has(getFeedDate(start)),
+  );
 }
 
 /** Returns a superset of the event's occurrences within the expansion's bounds. */
@@ -94,14 +123,24 @@ function expandEvent(event: ICAL.Component, expansion: Expansion): CalendarEvent
   const title = getText(event, 'summary', LIMITS.titleLength);
   const isAllDay = first.time.isDate || getText(event, 'x-microsoft-cdo-alldayevent') === 'TRUE';
   const isBusy =
-    getText(event, 'transp').toUpperCase() !== 'TRANSPARENT' && getText(event, 'x-microsoft-cdo-busystatus') !== 'FREE';
+    getText(event, 'transp').toUpperCase() !== 'TRANSPARENT' &&
+    getText(event, 'x-microsoft-cdo-busystatus') !== 'FREE';
 
   return starts.flatMap((start): CalendarEvent[] => {
     const epochMs = getFeedEpochMs(start);
     if (epochMs < startMs || epochMs >= endMs) return [];
     const id = deriveId(getText(event, 'uid') || title, getOccurrenceKey(start));
     if (!isAllDay) {
-      return [{ id, title, isBusy, isAllDay, startAt: toInstant(epochMs), endAt: toInstant(epochMs + durationMs) }];
+      return [
+        {
+          id,
+          title,
+          isBusy,
+          isAllDay,
+          startAt: toInstant(epochMs),
+          endAt: toInstant(epochMs + durationMs),
+        },
+      ];
     }
     const startDate = getFeedDate(start);
     const endDate = addDays(startDate, Math.max(1, Math.round(durationMs / DAY_MS)));

@@ -3,7 +3,10 @@ import { queryRows, type Database } from '../database/statement';
 
 export type StoredIntegration = Integration & { encryptedCredential: string };
 
-export function listStoredIntegrations(database: Database, userId: string): Promise<StoredIntegration[]> {
+export function listStoredIntegrations(
+  database: Database,
+  userId: string,
+): Promise<StoredIntegration[]> {
   return queryRows(
     database,
     `SELECT id, user_id AS "userId", provider, status, external_target AS "externalTarget",
@@ -27,7 +30,10 @@ export async function saveIntegration(database: Database, row: StoredIntegration
 }
 
 /** Has no effect if the integration was reconnected or deleted after `row` was read. */
-export async function updateIntegrationState(database: Database, row: StoredIntegration): Promise<void> {
+export async function updateIntegrationState(
+  database: Database,
+  row: StoredIntegration,
+): Promise<void> {
   await queryRows(
     database,
     `UPDATE integrations SET status = $3, external_target = $4, last_sync_at = $5
@@ -37,7 +43,11 @@ export async function updateIntegrationState(database: Database, row: StoredInte
 }
 
 /** Without `integrationId`, deletes all integrations of the user. */
-export async function deleteIntegrations(database: Database, userId: string, integrationId?: string): Promise<void> {
+export async function deleteIntegrations(
+  database: Database,
+  userId: string,
+  integrationId?: string,
+): Promise<void> {
   await queryRows(
     database,
     'DELETE FROM integrations WHERE user_id = $1 AND id = coalesce($2, id)',

@@ -3,7 +3,9 @@ import type { ServerContext } from '../context';
 import { handleGetHealth } from '../controllers/health.controller';
 import { createSessionGuard } from '../middleware/authentication';
 import { createAuthRouter } from './auth.routes';
+import { createCalendarRouter } from './calendar.routes';
 import { createEntitlementRouter } from './entitlement.routes';
+import { createIntegrationRouter } from './integration.routes';
 import { createInviteRouter, createProjectRouter } from './sharing.routes';
 import { createSyncRouter } from './sync.routes';
 import { createWebRouter } from './web.routes';
@@ -20,6 +22,8 @@ export function createRootRouter(context: ServerContext): Router {
   router.use('/sync', requireSession, createSyncRouter(context));
   router.use('/auth', createAuthRouter(context, requireSession));
   router.use('/projects', requireSession, createProjectRouter(context));
+  router.use('/calendar', requireSession, createCalendarRouter(context));
+  router.use('/integrations', requireSession, createIntegrationRouter(context));
   router.use('/invites', requireSession, createInviteRouter(context));
   router.use('/entitlement', requireSession, createEntitlementRouter(context));
   return router;

@@ -17,7 +17,10 @@ import { assertProAccess } from './entitlement.service';
 import { callProvider, listConnections, saveConnection } from './integration.service';
 
 async function getZoneContext({ pool }: ServerContext, userId: string): Promise<ZoneContext> {
-  const [user, settings] = await Promise.all([findRow(pool, 'user', userId), findRow(pool, 'settings', userId)]);
+  const [user, settings] = await Promise.all([
+    findRow(pool, 'user', userId),
+    findRow(pool, 'settings', userId),
+  ]);
   return { timeZone: user?.timezone ?? 'UTC', settings: settings ?? DEFAULT_SETTINGS };
 }
 
@@ -52,7 +55,11 @@ export async function connectCalendar(
 }
 
 /** A calendar that cannot be read reports that in its status and does not fail the others. */
-export async function readCalendars(context: ServerContext, userId: string, range: CalendarRange): Promise<CalendarResult[]> {
+export async function readCalendars(
+  context: ServerContext,
+  userId: string,
+  range: CalendarRange,
+): Promise<CalendarResult[]> {
   await assertProAccess(context, userId, 'integrations');
   const connections = await listConnections(context, userId, 'gcal');
   if (connections.length === 0) return [];
@@ -65,7 +72,10 @@ export async function readCalendars(context: ServerContext, userId: string, rang
       );
       if ('error' in result) return { integration, events: null };
       // An invitation has the same UID in the calendars of all attendees.
-      const events = result.value.events.map((event) => ({ ...event, id: deriveId(integration.id, event.id) }));
+      const events = result.value.events.map((event) => ({
+        ...event,
+        id: deriveId(integration.id, event.id),
+      }));
       return { integration, events };
     }),
   );

@@ -15,7 +15,10 @@ export function encryptCredential(config: Config, credential: string): Promise<s
 }
 
 /** Returns `null` if `ciphertext` was not encrypted with the current `CREDENTIAL_KEY`. */
-export async function decryptCredential(config: Config, ciphertext: string): Promise<string | null> {
+export async function decryptCredential(
+  config: Config,
+  ciphertext: string,
+): Promise<string | null> {
   try {
     return Buffer.from((await compactDecrypt(ciphertext, getKey(config))).plaintext).toString();
   } catch {

@@ -1,13 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { ServiceError, type Integration } from '@nowlane/core';
 import type { ServerContext } from '../context';
-import { deleteIntegrations, listStoredIntegrations, saveIntegration, updateIntegrationState } from '../repositories/integration.repository';
+import {
+  deleteIntegrations,
+  listStoredIntegrations,
+  saveIntegration,
+  updateIntegrationState,
+} from '../repositories/integration.repository';
 import { decryptCredential, encryptCredential } from './credentialCipher';
 
 /** Only `integration` may leave the server. `credential` is `null` if it cannot be decrypted. */
-export type Connection = { integration: Integration; encryptedCredential: string; credential: string | null };
+export type Connection = {
+  integration: Integration;
+  encryptedCredential: string;
+  credential: string | null;
+};
 
-export type ProviderResult<T> = { integration: Integration } & ({ value: T } | { error: ServiceError });
+export type ProviderResult<T> = { integration: Integration } & (
+  { value: T } | { error: ServiceError }
+);
 
 type ConnectionDraft = Pick<Integration, 'userId' | 'provider' | 'externalTarget'> & {
   credential: string;
@@ -32,7 +43,10 @@ export async function listConnections(
   );
 }
 
-export async function listIntegrations(context: ServerContext, userId: string): Promise<Integration[]> {
+export async function listIntegrations(
+  context: ServerContext,
+  userId: string,
+): Promise<Integration[]> {
   return (await listConnections(context, userId)).map(({ integration }) => integration);
 }
 
@@ -57,7 +71,10 @@ export async function callProvider<T>(
   try {
     if (!credential) throw new ServiceError('INTEGRATION_REFUSED', 'CREDENTIAL_KEY has changed');
     const value = await sendRequest(credential);
-    result = { integration: { ...integration, status: 'connected', lastSyncAt: context.getNow() }, value };
+    result = {
+      integration: { ...integration, status: 'connected', lastSyncAt: context.getNow() },
+      value,
+    };
   } catch (error) {
     if (!(error instanceof ServiceError)) throw error;
     const isExpired = error.code === 'INTEGRATION_REFUSED' || integration.status === 'expired';
@@ -68,6 +85,10 @@ export async function callProvider<T>(
 }
 
 /** Erases one integration of the user or, without `integrationId`, all of them. Needs no plan. */
-export async function revokeIntegrations(context: ServerContext, userId: string, integrationId?: string): Promise<void> {
+export async function revokeIntegrations(
+  context: ServerContext,
+  userId: string,
+  integrationId?: string,
+): Promise<void> {
   await deleteIntegrations(context.pool, userId, integrationId);
 }

@@ -30,7 +30,13 @@ type AllDayRowProps = {
 };
 
 /** Shows all-day events and the tasks that have a day but no time. */
-export function AllDayRow({ dates, entries, events, onPress, onPressEvent }: AllDayRowProps): ReactNode {
+export function AllDayRow({
+  dates,
+  entries,
+  events,
+  onPress,
+  onPressEvent,
+}: AllDayRowProps): ReactNode {
   const { colors } = useTheme();
   const { formatShortDate } = useFormatter();
   const { gutterWidth, columnWidth, scale, zone } = useGrid();

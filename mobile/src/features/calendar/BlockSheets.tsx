@@ -30,7 +30,12 @@ type BlockSheetsProps = {
 };
 
 /** The menu of a task on the calendar, with a picker in place of each drag. */
-export function BlockSheets({ visible, taskId, defaultDate, onClose }: BlockSheetsProps): ReactNode {
+export function BlockSheets({
+  visible,
+  taskId,
+  defaultDate,
+  onClose,
+}: BlockSheetsProps): ReactNode {
   const task = useRow('task', taskId);
   const settings = useSettings();
   const nextSlotMs = useAccountQuery(({ now }) => Math.ceil(now.getTime() / STEP_MS) * STEP_MS);
@@ -57,7 +62,11 @@ export function BlockSheets({ visible, taskId, defaultDate, onClose }: BlockShee
     { icon: 'check', label: t('calendar.complete'), onPress: () => completeTask(taskId) },
   ];
   if (task.scheduledStart) {
-    actions.push({ icon: 'corner-left-down', label: t('calendar.unschedule'), onPress: () => removeBlock(taskId) });
+    actions.push({
+      icon: 'corner-left-down',
+      label: t('calendar.unschedule'),
+      onPress: () => removeBlock(taskId),
+    });
   }
 
   return (

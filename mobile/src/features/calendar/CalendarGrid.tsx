@@ -1,4 +1,10 @@
-import { addDays, listDates, type CalendarEvent, type Instant, type LocalDate } from '@nowlane/core';
+import {
+  addDays,
+  listDates,
+  type CalendarEvent,
+  type Instant,
+  type LocalDate,
+} from '@nowlane/core';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useToday } from '../../store/hooks';
 import { SCREEN_PADDING, SPACING, useLayout } from '../../theme';
@@ -29,7 +35,13 @@ type CalendarGridProps = {
 };
 
 /** Connects a `TimeGrid` to the account's tasks and events. */
-export function CalendarGrid({ firstDate, dayCount, onSwipe, onPressDate, ref }: CalendarGridProps): ReactNode {
+export function CalendarGrid({
+  firstDate,
+  dayCount,
+  onSwipe,
+  onPressDate,
+  ref,
+}: CalendarGridProps): ReactNode {
   const dates = listDates(firstDate, dayCount);
   const lastDate = addDays(firstDate, dayCount - 1);
   const entries = useCalendarEntries(firstDate, lastDate);
@@ -80,13 +92,23 @@ export function CalendarGrid({ firstDate, dayCount, onSwipe, onPressDate, ref }:
         header={
           <>
             <DayHeaders dates={dates} onPress={onPressDate} />
-            <AllDayRow dates={dates} entries={entries} events={events} onPress={openEntry} onPressEvent={openEvent} />
+            <AllDayRow
+              dates={dates}
+              entries={entries}
+              events={events}
+              onPress={openEntry}
+              onPressEvent={openEvent}
+            />
           </>
         }
         footer={<UnscheduledTray onPress={(taskId) => openSheet({ taskId })} />}
       />
       {target && 'taskId' in target && (
-        <BlockSheets {...sheetProps} {...target} defaultDate={firstDate > today ? firstDate : today} />
+        <BlockSheets
+          {...sheetProps}
+          {...target}
+          defaultDate={firstDate > today ? firstDate : today}
+        />
       )}
       {target && 'event' in target && <EventSheet {...sheetProps} {...target} />}
       {target && 'startAt' in target && <SlotSheet {...sheetProps} {...target} />}

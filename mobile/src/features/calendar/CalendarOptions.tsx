@@ -21,10 +21,22 @@ export function CalendarOptions({ date, onChangeDate }: CalendarOptionsProps): R
 
   return (
     <>
-      <IconButton icon="sliders" label={t('calendar.options')} onPress={() => setSheet('options')} />
-      <Sheet visible={sheet === 'options'} title={t('calendar.options')} onClose={() => setSheet(null)}>
+      <IconButton
+        icon="sliders"
+        label={t('calendar.options')}
+        onPress={() => setSheet('options')}
+      />
+      <Sheet
+        visible={sheet === 'options'}
+        title={t('calendar.options')}
+        onClose={() => setSheet(null)}
+      >
         <ListCard>
-          <ListRow icon="calendar" title={t('calendar.goToDate')} onPress={() => setSheet('date')} />
+          <ListRow
+            icon="calendar"
+            title={t('calendar.goToDate')}
+            onPress={() => setSheet('date')}
+          />
           <SwitchRow
             icon="check-square"
             title={t('calendar.showCompleted')}

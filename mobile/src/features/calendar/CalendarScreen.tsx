@@ -42,7 +42,9 @@ export function CalendarScreen(): ReactNode {
   const date = selectedDate ?? today;
   const dayCount = PERIOD_DAY_COUNTS[period];
   const firstDate = period === 'week' ? getWeekStart(date, weekStart) : date;
-  useQuickAddDefaults(useMemo(() => (period === 'day' ? { plannedDate: date } : {}), [period, date]));
+  useQuickAddDefaults(
+    useMemo(() => (period === 'day' ? { plannedDate: date } : {}), [period, date]),
+  );
 
   function setPeriod(nextPeriod: Period): void {
     setPreferences({ ...preferences, period: nextPeriod });
@@ -69,19 +71,34 @@ export function CalendarScreen(): ReactNode {
         title={t('navigation.Calendar')}
         actions={
           <>
-            <IconButton icon="zap" label={t('calendar.planDay')} onPress={() => navigation.navigate('PlanDay')} />
+            <IconButton
+              icon="zap"
+              label={t('calendar.planDay')}
+              onPress={() => navigation.navigate('PlanDay')}
+            />
             <CalendarOptions date={date} onChangeDate={setSelectedDate} />
           </>
         }
       />
       <ExpiredCalendarBanner />
-      <PeriodBar period={period} onChangePeriod={setPeriod} onStep={stepPeriod} onToday={showToday} />
+      <PeriodBar
+        period={period}
+        onChangePeriod={setPeriod}
+        onStep={stepPeriod}
+        onToday={showToday}
+      />
     </>
   );
 
   return (
     <Screen header={header} scrollable={false} padded={false} fullWidth>
-      <CalendarGrid ref={gridRef} firstDate={firstDate} dayCount={dayCount} onSwipe={stepPeriod} onPressDate={showDay} />
+      <CalendarGrid
+        ref={gridRef}
+        firstDate={firstDate}
+        dayCount={dayCount}
+        onSwipe={stepPeriod}
+        onPressDate={showDay}
+      />
     </Screen>
   );
 }

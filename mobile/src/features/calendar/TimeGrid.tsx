@@ -145,7 +145,7 @@ export function TimeGrid({
             <View style={{ height: MINUTES_PER_DAY * minuteHeight }}>
               <HourLines />
               <SwipeArea onSwipe={onSwipe}>
-<View style={{ width: gutterWidth }} />
+                <View style={{ width: gutterWidth }} />
                 {isMeasured &&
                   dates.map((date, dateIndex) => (
                     <DayColumn
@@ -158,7 +158,7 @@ export function TimeGrid({
                     />
                   ))}
               </SwipeArea>
-<DropIndicator />
+              <DropIndicator />
             </View>
           </ScrollView>
         </View>

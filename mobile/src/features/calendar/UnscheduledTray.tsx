@@ -61,7 +61,9 @@ export function UnscheduledTray({ onPress }: TrayProps): ReactNode {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const tasks = useAccountQuery((context) => listUnscheduledTasks(context, limit));
   const taskCount = useAccountQuery(countUnscheduledTasks);
-  const acceptsDrop = useDragState((state) => state?.item.mode === 'move' && 'origin' in state.item);
+  const acceptsDrop = useDragState(
+    (state) => state?.item.mode === 'move' && 'origin' in state.item,
+  );
   const isDropTarget = useDragState((state) => acceptsDrop && state?.isOverFooter);
   const idleHint = taskCount > 0 ? t('calendar.trayHint') : undefined;
   const trayStyle = {

@@ -6,7 +6,11 @@ export type Period = (typeof PERIODS)[number];
 
 export const PERIOD_DAY_COUNTS: Record<Period, number> = { day: 1, threeDays: 3, week: 7 };
 
-export type CalendarPreferences = { period: Period; showsCompleted: boolean; showsPreviews: boolean };
+export type CalendarPreferences = {
+  period: Period;
+  showsCompleted: boolean;
+  showsPreviews: boolean;
+};
 
 export const CALENDAR_PREFERENCES: DeviceValue<CalendarPreferences> = {
   key: 'calendarPreferences',

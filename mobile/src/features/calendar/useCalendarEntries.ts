@@ -27,7 +27,8 @@ export function useCalendarEntries(firstDate: LocalDate, lastDate: LocalDate): C
         .filter(({ state }) => isStateShown[state])
         .map((entry) => ({
           ...entry,
-          color: getRow(context.rows, 'project', entry.task.projectId)?.colour ?? PROJECT_COLOURS[0],
+          color:
+            getRow(context.rows, 'project', entry.task.projectId)?.colour ?? PROJECT_COLOURS[0],
         }));
     },
     [firstDate, lastDate, showsCompleted, showsPreviews],

@@ -45,7 +45,10 @@ function getMonthRange(date: LocalDate): CalendarRange {
 }
 
 /** Without Pro no events are read, but the calendars must be listed so they can be disconnected. */
-async function fetchPausedCalendars(http: HttpClient, signal: AbortSignal): Promise<CalendarResult[]> {
+async function fetchPausedCalendars(
+  http: HttpClient,
+  signal: AbortSignal,
+): Promise<CalendarResult[]> {
   return (await fetchIntegrations(http, signal))
     .filter(({ provider }) => provider === 'gcal')
     .map((integration) => ({ integration, events: null }));
@@ -63,7 +66,9 @@ export function useCalendarRefresh(): UseQueryResult<null> {
   return useQuery({
     queryKey: [...CALENDAR_QUERY_KEY, 'cache', today, hasPro],
     async queryFn({ signal }) {
-      const results = hasPro ? await fetchCalendars(account.http, getCachedRange(today), signal) : await fetchPausedCalendars(account.http, signal);
+      const results = hasPro
+        ? await fetchCalendars(account.http, getCachedRange(today), signal)
+        : await fetchPausedCalendars(account.http, signal);
       const cache = account.getDeviceValue(CALENDAR_CACHE);
       const nextCache = replaceEqualDeep(cache, mergeCalendarResults(cache, results));
       account.setDeviceValue(CALENDAR_CACHE, nextCache);

@@ -24,7 +24,11 @@ type CalendarAddressSheetProps = {
   onClose: () => void;
 };
 
-export function CalendarAddressSheet({ visible, integrationId, onClose }: CalendarAddressSheetProps): ReactNode {
+export function CalendarAddressSheet({
+  visible,
+  integrationId,
+  onClose,
+}: CalendarAddressSheetProps): ReactNode {
   const [source, setSource] = useState<(typeof SOURCES)[number]>('google');
   const connection = useConnectCalendar();
   const { control, handleSubmit, setError, reset } = useForm({
@@ -53,19 +57,28 @@ export function CalendarAddressSheet({ visible, integrationId, onClose }: Calend
       onClose={onClose}
       contentStyle={styles.content}
       footer={
-        <Button label={t('integrations.connect')} loading={connection.isPending} onPress={() => void submitForm()} />
+        <Button
+          label={t('integrations.connect')}
+          loading={connection.isPending}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <SegmentedControl
         label={t('integrations.calendar.source')}
-        options={SOURCES.map((value) => ({ value, label: t(`integrations.calendar.sources.${value}.name`) }))}
+        options={SOURCES.map((value) => ({
+          value,
+          label: t(`integrations.calendar.sources.${value}.name`),
+        }))}
         value={source}
         onChange={setSource}
       />
       {STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
           <Badge tone="accent" label={index + 1} style={styles.stepNumber} />
-          <Text style={styles.stepText}>{t(`integrations.calendar.sources.${source}.${step}`)}</Text>
+          <Text style={styles.stepText}>
+            {t(`integrations.calendar.sources.${source}.${step}`)}
+          </Text>
         </View>
       ))}
       <FormTextField

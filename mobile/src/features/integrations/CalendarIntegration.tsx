@@ -34,7 +34,9 @@ export function CalendarIntegration(): ReactNode {
       subtitle={t('integrations.calendar.subtitle')}
       description={t('integrations.calendar.description')}
     >
-      {refresh.error && <Banner tone="warning" icon="cloud-off" message={getErrorMessage(refresh.error)} />}
+      {refresh.error && (
+        <Banner tone="warning" icon="cloud-off" message={getErrorMessage(refresh.error)} />
+      )}
       {calendars.map(({ integration }) => (
         <ConnectionRow
           key={integration.id}

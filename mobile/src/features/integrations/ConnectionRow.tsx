@@ -27,7 +27,13 @@ type ConnectionRowProps = {
   onDisconnect: () => void;
 };
 
-export function ConnectionRow({ integration, name, disconnectMessage, onReconnect, onDisconnect }: ConnectionRowProps): ReactNode {
+export function ConnectionRow({
+  integration,
+  name,
+  disconnectMessage,
+  onReconnect,
+  onDisconnect,
+}: ConnectionRowProps): ReactNode {
   const { formatDateTime } = useFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
   const status = useProGate().hasPro ? integration.status : 'paused';

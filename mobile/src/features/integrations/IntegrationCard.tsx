@@ -19,7 +19,13 @@ type IntegrationCardProps = {
 };
 
 /** The frame of one provider on the Integrations screen. */
-export function IntegrationCard({ icon, title, subtitle, description, children }: IntegrationCardProps): ReactNode {
+export function IntegrationCard({
+  icon,
+  title,
+  subtitle,
+  description,
+  children,
+}: IntegrationCardProps): ReactNode {
   const { hasPro } = useProGate();
   return (
     <Card style={styles.card}>

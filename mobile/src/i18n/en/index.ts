@@ -8,6 +8,7 @@ export { focus } from './focus';
 export { format } from './format';
 export { habits } from './habits';
 export { insights } from './insights';
+export { integrations } from './integrations';
 export { navigation } from './navigation';
 export { paywall } from './paywall';
 export { pickers } from './pickers';
