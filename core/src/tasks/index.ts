@@ -4,6 +4,7 @@ export * from './createTask';
 export * from './dateQueries';
 export * from './editTask';
 export { advanceTask, getOccurrenceFireAt } from './nextInstance';
+export * from './rescheduleTask';
 export * from './subtaskActions';
 export { getOccurrenceDueFields } from './taskFields';
 export * from './taskOccurrences';

@@ -44,6 +44,10 @@ export function setSubtaskDone(
   return updateSubtask(rows, subtaskId, { done });
 }
 
+export function uncheckSubtasks({ rows }: ActionContext, taskId: string): Change[] {
+  return listSubtasks(rows, taskId).flatMap(({ id }) => updateSubtask(rows, id, { done: false }));
+}
+
 export function deleteSubtask({ rows }: ActionContext, subtaskId: string): Change[] {
   return updateSubtask(rows, subtaskId, { deleted: true });
 }
@@ -52,12 +56,12 @@ export function deleteSubtask({ rows }: ActionContext, subtaskId: string): Chang
 function reorderSubtask(
   rows: Rows,
   subtaskId: string,
-  getTargetIndex: (index: number) => number,
+  getTargetIndex: (index: number, subtasks: readonly Subtask[]) => number,
 ): Change[] {
   const subtask = getVisibleSubtask(rows, subtaskId);
   if (!subtask) return [];
   const subtasks = listSubtasks(rows, subtask.taskId);
-  const targetIndex = getTargetIndex(subtasks.indexOf(subtask));
+  const targetIndex = getTargetIndex(subtasks.indexOf(subtask), subtasks);
   if (targetIndex < 0 || targetIndex >= subtasks.length) return [];
 
   const positions = subtasks.map(({ position }) => position);
@@ -69,12 +73,19 @@ function reorderSubtask(
   );
 }
 
+/** @param skipDone Moves past completed neighbours too, for a list that hides them. */
 export function moveSubtask(
   { rows }: ActionContext,
   subtaskId: string,
   direction: 'up' | 'down',
+  skipDone = false,
 ): Change[] {
-  return reorderSubtask(rows, subtaskId, (index) => index + (direction === 'up' ? -1 : 1));
+  const step = direction === 'up' ? -1 : 1;
+  return reorderSubtask(rows, subtaskId, (index, subtasks) => {
+    let targetIndex = index + step;
+    while (skipDone && subtasks[targetIndex]?.done) targetIndex += step;
+    return targetIndex;
+  });
 }
 
 export function moveSubtaskToIndex(

@@ -5,6 +5,7 @@ import { navigationRef, useCurrentRouteName } from '../config/navigationRef';
 import { StartFocusProvider } from '../features/focus/StartFocusProvider';
 import { QuickAddProvider } from '../features/quickAdd/QuickAddProvider';
 import { SyncBannerLayout } from '../features/sync/SyncBannerLayout';
+import { TaskActionsProvider } from '../features/tasks/TaskActionsProvider';
 import { t } from '../i18n';
 import { useTheme } from '../theme';
 import { DeferredScreenPreloader } from './deferScreen';
@@ -35,10 +36,12 @@ export function AppShell(): ReactNode {
         <SnackbarProvider>
           <QuickAddProvider>
             <StartFocusProvider>
-              <SyncBannerLayout>
-                <StackNavigator />
-              </SyncBannerLayout>
-              <FloatingTimerPill />
+              <TaskActionsProvider>
+                <SyncBannerLayout>
+                  <StackNavigator />
+                </SyncBannerLayout>
+                <FloatingTimerPill />
+              </TaskActionsProvider>
               <DeferredScreenPreloader />
             </StartFocusProvider>
           </QuickAddProvider>

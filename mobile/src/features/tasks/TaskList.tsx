@@ -1,5 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/CardSegment';
@@ -7,6 +14,9 @@ import { Text } from '../../components/Text';
 import { useScrollContentStyle } from '../../components/useScrollContentStyle';
 import { t } from '../../i18n';
 import { ROW_PADDING } from '../../theme';
+import { ExitTransition } from './ExitTransition';
+import { SELECTION_BAR_HEIGHT } from './SelectionBar';
+import { TaskSelectionContext } from './taskActionsContext';
 import {
   buildListItems,
   type SectionState,
@@ -16,6 +26,7 @@ import {
 } from './taskListItems';
 import { TaskRow } from './TaskRow';
 import { TaskSectionHeader } from './TaskSectionHeader';
+import { useRetainedItems } from './useRetainedItems';
 
 export type { TaskSection } from './taskListItems';
 
@@ -43,64 +54,72 @@ function getItemType({ type }: TaskListItem): string {
 /** A virtualised list of task sections, for `<Screen scrollable={false} padded={false}>`. */
 export function TaskList({ sections, header, footer, empty, testID }: TaskListProps): ReactNode {
   const contentStyle = useScrollContentStyle();
+  const selectionInset = useContext(TaskSelectionContext).size > 0 ? SELECTION_BAR_HEIGHT : 0;
   const [sectionStates, setSectionStates] = useState<SectionStates>({});
   const [maxItemCount, setMaxItemCount] = useState(INITIAL_ITEM_COUNT);
-  const items = useMemo(
+  const liveItems = useMemo(
     () => buildListItems(sections, sectionStates, maxItemCount),
     [sections, sectionStates, maxItemCount],
   );
+  const { items, retainItems } = useRetainedItems(liveItems);
 
-  const renderItem = useCallback(({ item }: ListRenderItemInfo<TaskListItem>): ReactElement => {
-    const { section } = item;
-    function updateSection(update: SectionState): void {
-      setSectionStates((states) => ({
-        ...states,
-        [section.key]: { ...states[section.key], ...update },
-      }));
-    }
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<TaskListItem>): ReactElement => {
+      const { section } = item;
+      function updateSection(update: SectionState): void {
+        setSectionStates((states) => ({
+          ...states,
+          [section.key]: { ...states[section.key], ...update },
+        }));
+      }
 
-    switch (item.type) {
-      case 'header':
-        return (
-          <TaskSectionHeader
-            section={section}
-            isCollapsed={item.isCollapsed}
-            onToggle={() => updateSection({ isCollapsed: !item.isCollapsed })}
-          />
-        );
-      case 'task':
-        return (
-          <CardSegment position={item.position}>
-            <TaskRow
-              taskId={item.taskId}
-              impliedDate={section.impliedDate}
-              hideProjectName={section.hideProjectName}
+      switch (item.type) {
+        case 'header':
+          return (
+            <TaskSectionHeader
+              section={section}
+              isCollapsed={item.isCollapsed}
+              onToggle={() => updateSection({ isCollapsed: !item.isCollapsed })}
             />
-          </CardSegment>
-        );
-      case 'limit':
-        return (
-          <CardSegment position="last">
-            <Button
-              variant="text"
-              label={
-                item.hiddenCount > 0
-                  ? t('tasks.showMore', { count: item.hiddenCount })
-                  : t('tasks.showFewer')
-              }
-              onPress={() => updateSection({ isUnlimited: item.hiddenCount > 0 })}
-              style={styles.limitButton}
-            />
-          </CardSegment>
-        );
-      case 'empty':
-        return (
-          <CardSegment position="only" style={styles.emptySection}>
-            <Text color="textSecondary">{section.emptyText}</Text>
-          </CardSegment>
-        );
-    }
-  }, []);
+          );
+        case 'task':
+          return (
+            <CardSegment position={item.position}>
+              <ExitTransition isExiting={item.isExiting ?? false}>
+                <TaskRow
+                  onBeforeToggle={retainItems}
+                  taskId={item.taskId}
+                  impliedDate={section.impliedDate}
+                  hideProjectName={section.hideProjectName}
+                />
+              </ExitTransition>
+            </CardSegment>
+          );
+        case 'limit':
+          return (
+            <CardSegment position="last">
+              <Button
+                variant="text"
+                label={
+                  item.hiddenCount > 0
+                    ? t('tasks.showMore', { count: item.hiddenCount })
+                    : t('tasks.showFewer')
+                }
+                onPress={() => updateSection({ isUnlimited: item.hiddenCount > 0 })}
+                style={styles.limitButton}
+              />
+            </CardSegment>
+          );
+        case 'empty':
+          return (
+            <CardSegment position="only" style={styles.emptySection}>
+              <Text color="textSecondary">{section.emptyText}</Text>
+            </CardSegment>
+          );
+      }
+    },
+    [retainItems],
+  );
 
   return (
     <FlashList
@@ -116,7 +135,10 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
       onEndReachedThreshold={3}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={{
+        ...contentStyle,
+        paddingBottom: contentStyle.paddingBottom + selectionInset,
+      }}
     />
   );
 }

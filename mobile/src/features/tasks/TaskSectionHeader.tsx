@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { SectionHeader } from '../../components/SectionHeader';
+import { t } from '../../i18n';
 import { SPACING } from '../../theme';
+import { TaskSelectionContext, useTaskActions } from './taskActionsContext';
 import type { TaskSection } from './taskListItems';
 
 type TaskSectionHeaderProps = { section: TaskSection; isCollapsed: boolean; onToggle: () => void };
@@ -13,14 +15,22 @@ export function TaskSectionHeader({
   onToggle,
 }: TaskSectionHeaderProps): ReactNode {
   const { title = '', tasks, showCount, color, detail, actionLabel, onAction } = section;
+  const { setSelected } = useTaskActions();
+  const canSelectAll = useContext(TaskSelectionContext).size > 0 && tasks.length > 0;
+
+  function selectAllTasks(): void {
+    const taskIds = tasks.map(({ id }) => id);
+    setSelected(taskIds, true);
+  }
+
   return (
     <SectionHeader
       title={title}
       count={showCount ? tasks.length : undefined}
       color={color}
       detail={detail}
-      actionLabel={actionLabel}
-      onAction={onAction}
+      actionLabel={canSelectAll ? t('tasks.selectAll') : actionLabel}
+      onAction={canSelectAll ? selectAllTasks : onAction}
       trailing={
         <>
           {section.trailing}

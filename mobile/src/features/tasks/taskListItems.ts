@@ -27,7 +27,7 @@ export type TaskSection = TaskSummaryOptions & {
 
 export type TaskListItem = { key: string; section: TaskSection } & (
   | { type: 'header'; isCollapsed: boolean }
-  | { type: 'task'; taskId: string; position: SegmentPosition }
+  | { type: 'task'; taskId: string; position: SegmentPosition; isExiting?: boolean }
   | { type: 'limit'; hiddenCount: number }
   | { type: 'empty' }
 );
@@ -71,4 +71,15 @@ export function buildListItems(
     }
   }
   return items;
+}
+
+/** Returns `retainedItems` with `isExiting` set on the tasks that `liveItems` lacks. */
+export function markExitingItems(
+  retainedItems: readonly TaskListItem[],
+  liveItems: readonly TaskListItem[],
+): TaskListItem[] {
+  const liveKeys = new Set(liveItems.map(({ key }) => key));
+  return retainedItems.map((item) =>
+    item.type === 'task' && !liveKeys.has(item.key) ? { ...item, isExiting: true } : item,
+  );
 }
