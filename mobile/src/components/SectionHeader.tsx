@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING, type ColorToken } from '../theme';
+import { Dot } from './Dot';
 import { InlineButton } from './InlineButton';
 import { Text } from './Text';
 
@@ -9,6 +10,7 @@ type SectionHeaderProps = {
   /** Appended to the title, as in "Overdue · 3". */
   count?: number;
   color?: ColorToken;
+  dotColor?: string;
   detail?: string;
   actionLabel?: string;
   onAction?: () => void;
@@ -22,6 +24,7 @@ export function SectionHeader({
   title,
   count,
   color = 'textSecondary',
+  dotColor,
   detail,
   actionLabel,
   onAction,
@@ -30,6 +33,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactNode {
   return (
     <View style={[styles.header, style]}>
+      {dotColor ? <Dot color={dotColor} /> : null}
       <Text role="heading" aria-level={2} variant="overline" color={color} style={styles.title}>
         {count === undefined ? title : `${title} · ${count}`}
       </Text>

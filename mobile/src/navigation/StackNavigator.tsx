@@ -19,6 +19,7 @@ const SCREENS = (
     />
     <Stack.Screen name="Habits" component={deferScreen('HabitsScreen')} />
     <Stack.Screen name="Insights" component={deferScreen('InsightsScreen')} />
+    <Stack.Screen name="TaskDetail" component={deferScreen('TaskDetailScreen')} />
     <Stack.Screen name="Invitation" component={deferScreen('InvitationScreen')} />
     <Stack.Screen name="Search" component={deferScreen('SearchScreen')} />
     <Stack.Screen name="Projects" component={deferScreen('ProjectsScreen')} />

@@ -14,3 +14,4 @@ export { SearchScreen } from '../features/search/SearchScreen';
 export { SettingsPageScreen } from '../features/settings/SettingsPageScreen';
 export { SettingsScreen } from '../features/settings/SettingsScreen';
 export { ViewsScreen } from '../features/views/ViewsScreen';
+export { TaskDetailScreen } from '../features/taskDetail/TaskDetailScreen';

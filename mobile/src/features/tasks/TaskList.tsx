@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/CardSegment';
 import { Text } from '../../components/Text';
+import { PAGED_LIST_PROPS, usePagedList } from '../../components/usePagedList';
 import { useScrollContentStyle } from '../../components/useScrollContentStyle';
 import { t } from '../../i18n';
 import { ROW_PADDING } from '../../theme';
@@ -29,10 +30,6 @@ import { TaskSectionHeader } from './TaskSectionHeader';
 import { useRetainedItems } from './useRetainedItems';
 
 export type { TaskSection } from './taskListItems';
-
-const INITIAL_ITEM_COUNT = 100;
-// Anchoring would hide a task that is inserted above the first visible row.
-const SCROLL_ANCHORING = { disabled: true };
 
 type TaskListProps = {
   sections: readonly TaskSection[];
@@ -56,7 +53,7 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
   const contentStyle = useScrollContentStyle();
   const selectionInset = useContext(TaskSelectionContext).size > 0 ? SELECTION_BAR_HEIGHT : 0;
   const [sectionStates, setSectionStates] = useState<SectionStates>({});
-  const [maxItemCount, setMaxItemCount] = useState(INITIAL_ITEM_COUNT);
+  const { maxItemCount, loadMoreItems } = usePagedList();
   const liveItems = useMemo(
     () => buildListItems(sections, sectionStates, maxItemCount),
     [sections, sectionStates, maxItemCount],
@@ -123,6 +120,7 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
 
   return (
     <FlashList
+      {...PAGED_LIST_PROPS}
       testID={testID}
       data={items}
       renderItem={renderItem}
@@ -131,10 +129,7 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
-      onEndReached={() => setMaxItemCount((count) => (items.length >= count ? count * 2 : count))}
-      onEndReachedThreshold={3}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
+      onEndReached={() => loadMoreItems(items.length)}
       contentContainerStyle={{
         ...contentStyle,
         paddingBottom: contentStyle.paddingBottom + selectionInset,

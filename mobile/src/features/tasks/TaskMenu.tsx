@@ -41,7 +41,7 @@ export function TaskMenu({ task, date, onClose }: TaskMenuProps): ReactNode {
       task.recurrenceId !== null && {
         icon: 'skip-forward',
         label: t('tasks.skip'),
-        onPress: () => commands.skipTask(task.id),
+        onPress: () => commands.skipTask(task),
       },
     {
       icon: 'folder',

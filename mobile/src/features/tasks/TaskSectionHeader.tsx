@@ -28,6 +28,7 @@ export function TaskSectionHeader({
       title={title}
       count={showCount ? tasks.length : undefined}
       color={color}
+      dotColor={section.dotColor}
       detail={detail}
       actionLabel={canSelectAll ? t('tasks.selectAll') : actionLabel}
       onAction={canSelectAll ? selectAllTasks : onAction}

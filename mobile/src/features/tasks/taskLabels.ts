@@ -1,5 +1,6 @@
 import {
   getDueDate,
+  getNextTaskOccurrence,
   getPlannedDate,
   isOpen,
   type AccountContext,
@@ -20,8 +21,34 @@ export function abbreviateTitle(title: string): string {
   return `${characters.slice(0, MESSAGE_TITLE_LENGTH).join('').trimEnd()}…`;
 }
 
+export function quoteTitle(title: string): string {
+  return t('tasks.quotedTitle', { title: abbreviateTitle(title) });
+}
+
 export function formatOccurrence({ date, dueAt }: Occurrence, formatter: Formatter): string {
   return dueAt ? formatter.formatDateTime(dueAt) : formatter.formatRelativeDay(date);
+}
+
+/** Describes completing `task` now. Call it before the commit. */
+export function getCompletionMessage(
+  task: Task,
+  context: AccountContext,
+  formatter: Formatter,
+): string {
+  const title = abbreviateTitle(task.title);
+  const occurrence = getNextTaskOccurrence(task, context);
+  return occurrence
+    ? t('tasks.completedWithNext', { title, date: formatOccurrence(occurrence, formatter) })
+    : t('tasks.completed', { title });
+}
+
+/** Describes skipping `task` now. Call it before the commit. */
+export function getSkipMessage(task: Task, context: AccountContext, formatter: Formatter): string {
+  const subject = quoteTitle(task.title);
+  const occurrence = getNextTaskOccurrence(task, context);
+  return occurrence
+    ? t('tasks.skipped', { subject, date: formatOccurrence(occurrence, formatter) })
+    : t('tasks.skippedLast', { subject });
 }
 
 export type ScheduleLabels = { planLabel: string | null; dueLabel: string | null };

@@ -12,6 +12,7 @@ export type TaskSection = TaskSummaryOptions & {
   /** Appends the number of tasks to the title. */
   showCount?: boolean;
   color?: ColorToken;
+  dotColor?: string;
   detail?: string;
   actionLabel?: string;
   onAction?: () => void;

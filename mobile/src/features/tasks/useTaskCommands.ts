@@ -2,7 +2,6 @@ import {
   completeTask,
   deleteTask,
   duplicateTask,
-  getNextTaskOccurrence,
   getRow,
   getVisibleTask,
   isOpen,
@@ -11,6 +10,7 @@ import {
   rescheduleTask,
   runForEach,
   skipOccurrence,
+  stopRecurrence,
   updateTask,
   type ActionContext,
   type Change,
@@ -23,14 +23,15 @@ import type { Account } from '../../store/account';
 import type { Commit } from '../../store/commitAction';
 import { useAccount } from '../../store/hooks';
 import { useCommit, type CommitFunction } from '../undo/useCommit';
-import { abbreviateTitle, formatOccurrence } from './taskLabels';
+import { getCompletionMessage, getSkipMessage, quoteTitle } from './taskLabels';
 
 type TaskIds = readonly string[];
 
 /** Each command is one mutation, confirmed by a snackbar with Undo. */
 export type TaskCommands = {
   toggleCompletion: (taskId: string) => void;
-  skipTask: (taskId: string) => void;
+  skipTask: (task: Task) => void;
+  stopRepeating: (taskId: string) => void;
   /** Returns the id of the copy. */
   copyTask: (taskId: string) => string | undefined;
   setPriority: (taskId: string, priority: number) => void;
@@ -45,54 +46,47 @@ function createTaskCommands(
   commit: CommitFunction,
   formatter: Formatter,
 ): TaskCommands {
-  function getTask(taskId: string | null): Task | undefined {
-    return getVisibleTask(account.getContext().rows, taskId);
-  }
-
   function isTaskOpen(taskId: string): boolean {
-    const task = getTask(taskId);
+    const task = getVisibleTask(account.getContext().rows, taskId);
     return task !== undefined && isOpen(task);
-  }
-
-  function describeTasks(taskIds: TaskIds): string {
-    const task = taskIds.length === 1 ? getTask(taskIds[0] ?? null) : undefined;
-    return task
-      ? t('tasks.quotedTitle', { title: abbreviateTitle(task.title) })
-      : t('common.taskCount', { count: taskIds.length });
-  }
-
-  function describeNextOccurrence(taskId: string): string | null {
-    const task = getTask(taskId);
-    const occurrence = task && getNextTaskOccurrence(task, account.getContext());
-    return occurrence ? formatOccurrence(occurrence, formatter) : null;
   }
 
   function commitForEach(
     taskIds: TaskIds,
     action: (context: ActionContext, taskId: string) => Change[],
-    getMessage: (subject: string) => string,
+    getMessage: (subject: string, onlyTask?: Task) => string,
   ): Commit | null {
-    const message = getMessage(describeTasks(taskIds));
+    const { rows } = account.getContext();
+    const onlyTask = taskIds.length === 1 ? getVisibleTask(rows, taskIds[0] ?? null) : undefined;
+    const subject = onlyTask
+      ? quoteTitle(onlyTask.title)
+      : t('common.taskCount', { count: taskIds.length });
+    const message = getMessage(subject, onlyTask);
     return commit((context) => runForEach(context, taskIds, action), { message });
   }
 
+  function completeTasks(taskIds: TaskIds): void {
+    commitForEach(taskIds.filter(isTaskOpen), completeTask, (subject, task) =>
+      task
+        ? getCompletionMessage(task, account.getContext(), formatter)
+        : t('tasks.completedSeveral', { subject }),
+    );
+  }
+
   return {
+    completeTasks,
     toggleCompletion(taskId) {
-      if (!isTaskOpen(taskId)) {
-        commitForEach([taskId], reopenTask, (subject) => t('tasks.reopened', { subject }));
-        return;
-      }
-      const date = describeNextOccurrence(taskId);
-      commitForEach([taskId], completeTask, (subject) =>
-        date ? t('tasks.completedWithNext', { subject, date }) : t('tasks.completed', { subject }),
-      );
+      if (isTaskOpen(taskId)) completeTasks([taskId]);
+      else commitForEach([taskId], reopenTask, (subject) => t('tasks.reopened', { subject }));
     },
-    skipTask(taskId) {
-      const date = describeNextOccurrence(taskId);
-      commitForEach([taskId], skipOccurrence, (subject) =>
-        date ? t('tasks.skipped', { subject, date }) : t('tasks.skippedLast', { subject }),
-      );
+    skipTask(task) {
+      const message = getSkipMessage(task, account.getContext(), formatter);
+      commit((context) => skipOccurrence(context, task.id), { message });
     },
+    stopRepeating: (taskId) =>
+      commitForEach([taskId], stopRecurrence, (subject) =>
+        t('tasks.stoppedRepeating', { subject }),
+      ),
     copyTask(taskId) {
       const result = commitForEach([taskId], duplicateTask, (subject) =>
         t('tasks.duplicated', { subject }),
@@ -104,10 +98,6 @@ function createTaskCommands(
         [taskId],
         (context) => updateTask(context, taskId, { priority }),
         (subject) => t('tasks.priorityChanged', { subject }),
-      ),
-    completeTasks: (taskIds) =>
-      commitForEach(taskIds.filter(isTaskOpen), completeTask, (subject) =>
-        t('tasks.completed', { subject }),
       ),
     rescheduleTasks: (taskIds, date) =>
       commitForEach(

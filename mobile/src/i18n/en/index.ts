@@ -23,6 +23,7 @@ export { settings } from './settings';
 export { sharing } from './sharing';
 export { sync } from './sync';
 export { taskFields } from './taskFields';
+export { taskDetail } from './taskDetail';
 export { tasks } from './tasks';
 export { today } from './today';
 export { views } from './views';

@@ -24,14 +24,16 @@ export const tasks = {
   cancelSelection: 'Cancel selection',
 
   quotedTitle: '“{{title}}”',
-  completed: 'Completed {{subject}}',
-  completedWithNext: 'Completed {{subject}}. Next: {{date}}',
+  completed: 'Completed “{{title}}”',
+  completedSeveral: 'Completed {{subject}}',
+  completedWithNext: 'Completed “{{title}}”. Next: {{date}}',
   reopened: 'Reopened {{subject}}',
   rescheduled: 'Moved {{subject}} to {{date}}',
   moved: 'Moved {{subject}} to {{project}}',
   priorityChanged: 'Changed the priority of {{subject}}',
   skipped: 'Skipped {{subject}}. Next: {{date}}',
   skippedLast: 'Skipped {{subject}}. That was the last one.',
+  stoppedRepeating: '{{subject}} no longer repeats',
   duplicated: 'Duplicated {{subject}}',
   deleted: 'Deleted {{subject}}',
 } as const;
