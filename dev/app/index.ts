@@ -5,10 +5,14 @@ import { DemoSignIn } from './DemoSignIn';
 import { DevPanel } from './DevPanel';
 import { createFakeBilling } from './fakeBilling';
 import { SampleCalendarControls } from './SampleCalendarControls';
+import { createFakeSignInSheets } from './fakeSignInSheets';
+
+// Not validated: a development build on a phone reaches the API over plain HTTP.
+const services = createProductionServices(getConfiguredApiUrl());
 
 registerApp({
-  // Not validated: a development build on a phone reaches the API over plain HTTP.
-  ...createProductionServices(getConfiguredApiUrl()),
+  ...services,
+  signInSheets: createFakeSignInSheets(services.apiUrl),
   createBilling: createFakeBilling,
   slots: {
     SignInFooter: DemoSignIn,

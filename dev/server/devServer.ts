@@ -10,6 +10,7 @@ import { createBillingRouter } from './billingRouter';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier';
 import { createFakeCalendar } from '../../test/fakes/fakeCalendar';
 import { createCalendarControlRouter } from './calendarControl';
+import { createIdentityRouter, startIdentityIssuer } from './identityIssuer';
 import { startMailInbox, type MailInbox, type MailListener } from './mailInbox';
 
 function createDevRouter(inbox: MailInbox): Router {
@@ -24,26 +25,34 @@ export async function startDevServer(
   onMail?: MailListener,
 ): Promise<RunningServer> {
   const inbox = await startMailInbox(onMail);
+  const identityIssuer = await startIdentityIssuer();
+  async function closeFakes(): Promise<void> {
+    await Promise.all([inbox.close(), identityIssuer.close()]);
+  }
+
   try {
     const config = parseConfig({
       MAIL_FROM: 'Nowlane <hello@nowlane.test>',
       CREDENTIAL_KEY: 'not secret: for local development only',
       LOG_LEVEL: 'warn',
+      ...identityIssuer.environment,
       ...environment,
       SMTP_URL: inbox.smtpUrl,
     });
     const calendarProvider = createFakeCalendar(createFeedProvider());
     const server = await startServer(config, {
+      identityEndpoints: identityIssuer.endpoints,
       receiptVerifier: fakeReceiptVerifier,
       calendarProvider,
       createExtraRouter: (context) =>
         createDevRouter(inbox)
           .use(createBillingRouter(context))
-          .use(createCalendarControlRouter(calendarProvider)),
+          .use(createCalendarControlRouter(calendarProvider))
+          .use(createIdentityRouter(identityIssuer)),
     });
-    return { ...server, close: () => server.close().then(inbox.close) };
+    return { ...server, close: () => server.close().then(closeFakes) };
   } catch (error) {
-    await inbox.close();
+    await closeFakes();
     throw error;
   }
 }

@@ -67,6 +67,16 @@ CREATE TABLE sign_in_codes (
   expires_at timestamptz NOT NULL
 );
 
+CREATE TABLE identities (
+  provider text NOT NULL CHECK (provider IN ('apple', 'google')),
+  subject text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Apple requires its revocation when the account is deleted.
+  refresh_token text,
+  PRIMARY KEY (provider, subject)
+);
+CREATE INDEX ON identities (user_id);
+
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -100,9 +110,11 @@ CREATE TABLE integrations (
 CREATE INDEX ON integrations (user_id);
 
 CREATE UNLOGGED TABLE rate_limits (
-  key_hash bytea PRIMARY KEY,
+  key_hash bytea NOT NULL,
+  limit_name text NOT NULL,
   hit_count integer NOT NULL,
-  resets_at timestamptz NOT NULL
+  resets_at timestamptz NOT NULL,
+  PRIMARY KEY (key_hash, limit_name)
 );
 
 -- Projects and tasks

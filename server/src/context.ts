@@ -4,6 +4,8 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { CalendarProvider } from './calendar/calendarProvider';
 import type { Config } from './config/environment';
+import type { IdentityEndpoints } from './identity/endpoints';
+import type { IdentityProviders } from './identity/identityProviders';
 import type { LiveRelay } from './live/liveRelay';
 import type { CodeHasher } from './services/codeHasher';
 import type { Mailer } from './services/mailer';
@@ -19,6 +21,7 @@ export type ServerDependencies = {
   calendarProvider?: CalendarProvider;
   logger?: Logger;
   mailer?: Mailer;
+  identityEndpoints?: IdentityEndpoints;
   /** Without it, the server accepts no receipt. */
   receiptVerifier?: ReceiptVerifier;
   getNow?: () => Instant;
@@ -35,6 +38,7 @@ export type ServerContext = ServerDependencies & {
   getNow: () => Instant;
   pool: pg.Pool;
   codeHasher: CodeHasher;
+  identityProviders: IdentityProviders;
   liveRelay: LiveRelay;
   commitListeners: Set<CommitListener>;
 };

@@ -4,6 +4,7 @@ export { createFeedProvider } from './calendar/feedProvider';
 export { parseConfig, type Config, type Environment } from './config/environment';
 export type { ServerContext, ServerDependencies } from './context';
 export { connectClient } from './database/pool';
+export type { IdentityEndpoints } from './identity/endpoints';
 export { purgeExpiredData } from './jobs/purge.job';
 export { createSessionGuard, getSession } from './middleware/authentication';
 export { saveEntitlement } from './repositories/entitlement.repository';

@@ -8,6 +8,7 @@ import { createLogger } from './config/logger';
 import type { ServerContext, ServerDependencies } from './context';
 import { migrateDatabase } from './database/migrate';
 import { createPool } from './database/pool';
+import { createIdentityProviders } from './identity/identityProviders';
 import { JOBS } from './jobs';
 import { startJobs } from './jobs/scheduler';
 import { attachLiveChannel } from './live/liveChannel';
@@ -42,6 +43,7 @@ export function createContext(
     mailer: dependencies.mailer ?? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     getNow: dependencies.getNow ?? (() => new Date().toISOString()),
     codeHasher: createCodeHasher(),
+    identityProviders: createIdentityProviders(config, dependencies.identityEndpoints),
     liveRelay: new LiveRelay(config.DATABASE_URL, pool, logger),
     commitListeners: new Set(),
   };

@@ -16,6 +16,7 @@ import {
   type Environment,
   type MailMessage,
   type RunningServer,
+  type ServerDependencies,
 } from '@nowlane/server';
 import { WebSocket } from 'ws';
 import { FakeApi, type ApiRequest, type ApiResponse, type LiveListener } from '../fakes/fakeApi';
@@ -47,6 +48,11 @@ export type Backend = {
   purgeTombstones: () => Promise<unknown>;
   rotateEpoch: () => Promise<void>;
   close: () => Promise<void>;
+};
+
+export type ServerBackend = Backend & {
+  servers: RunningServer[];
+  getLatestMail: (email: string) => MailMessage | undefined;
 };
 
 export async function startFakeBackend(): Promise<Backend> {
@@ -108,14 +114,15 @@ async function subscribeToServer(
 export async function startServerBackend(
   instanceCount: number,
   environment: Environment = {},
-): Promise<Backend & { servers: RunningServer[] }> {
+  dependencies: ServerDependencies = {},
+): Promise<ServerBackend> {
   const clock = new TestClock();
   const database = await createTestDatabase();
-  const mailTexts = new Map<string, string>();
-  const mailer = { sendMail: async ({ to, text }: MailMessage) => void mailTexts.set(to, text) };
+  const latestMails = new Map<string, MailMessage>();
+  const mailer = { sendMail: async (mail: MailMessage) => void latestMails.set(mail.to, mail) };
   const servers = await Promise.all(
     Array.from({ length: instanceCount }, () =>
-      startTestServer(database.url, environment, { mailer, getNow: clock.getNow }),
+      startTestServer(database.url, environment, { mailer, getNow: clock.getNow, ...dependencies }),
     ),
   );
 
@@ -130,7 +137,8 @@ export async function startServerBackend(
     sendRequest: (request) => sendHttpRequest(getNextServer().url, request),
     subscribe: (token, listener) => subscribeToServer(getNextServer().url, token, listener),
     signIn: (email, timezone) => signInAccount(getNextServer().context, { email, timezone }),
-    getSignInCode: (email) => mailTexts.get(email)?.match(/\d{6}/)?.[0],
+    getLatestMail: (email) => latestMails.get(email),
+    getSignInCode: (email) => latestMails.get(email)?.text.match(/\d{6}/)?.[0],
     editRows: (edit) =>
       runWrite(getNextServer().context, { actorId: null }, ({ editRows }) => editRows(edit)),
     saveEntitlement: (entitlement) => saveEntitlement(getNextServer().context.pool, entitlement),

@@ -1,2 +1,3 @@
+export * from './accountDeletion';
 export * from './invite';
 export * from './membership';

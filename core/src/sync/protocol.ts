@@ -37,5 +37,6 @@ export type LiveClientMessage = { type: 'auth'; token: string };
 export type LiveServerMessage =
   | { type: 'ready' }
   | { type: 'pull' }
+  | { type: 'accountDeleted' }
   /** A resource outside sync has changed. */
   | { type: 'entitlement' | 'invites' };

@@ -19,7 +19,7 @@ function SessionContent({ session }: { session: SessionState }): ReactNode {
   return (
     <ThemeProvider preference="system">
       <QueryProvider>
-        {session.status === 'signedOut' && <SignInScreen isExpired={session.isExpired} />}
+        {session.status === 'signedOut' && <SignInScreen reason={session.reason} />}
         {session.status === 'storageLocked' && <StorageLockedScreen />}
         {session.status === 'storageUnreadable' && <StorageUnreadableScreen />}
       </QueryProvider>

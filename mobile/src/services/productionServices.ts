@@ -3,6 +3,7 @@ import { getConfiguredApiUrl, validateApiUrl } from '../config/apiUrl';
 import { createApiBilling } from './billing';
 import { credentialStore } from './credentialStore';
 import type { Services } from './services';
+import { signInSheets } from './signInSheets';
 import { createSoundPlayer } from './soundPlayer';
 import { storage, storageLock } from './storage';
 import { acquireWakeLock } from './wakeLock';
@@ -16,6 +17,7 @@ export function createProductionServices(apiUrl = validateApiUrl(getConfiguredAp
     environment: { getTimeMs: () => Date.now(), createId: randomUUID },
     soundPlayer: createSoundPlayer(),
     acquireWakeLock,
+    signInSheets,
     createBilling: createApiBilling,
     slots: {},
   };

@@ -2,6 +2,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 import type { Account } from '../store/account';
 import type { AccountManagerOptions } from '../store/accountManager';
 import type { Billing } from './billing';
+import type { SignInSheets } from './socialSignIn';
 import type { SoundPlayer } from './sounds';
 import type { AcquireWakeLock } from './wakeLock';
 
@@ -9,6 +10,7 @@ import type { AcquireWakeLock } from './wakeLock';
 export type Services = AccountManagerOptions & {
   soundPlayer: SoundPlayer;
   acquireWakeLock: AcquireWakeLock;
+  signInSheets: SignInSheets;
   createBilling: (account: Account) => Billing;
   /** Components that the entry point adds to the end of a screen. */
   slots: {

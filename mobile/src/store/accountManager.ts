@@ -1,5 +1,5 @@
 import type { SignInResponse } from '@nowlane/core';
-import { revokeToken } from '../api/auth';
+import { deleteAccount, revokeToken } from '../api/auth';
 import { openAccount, type Account, type AccountOptions, type Credentials } from './account';
 import {
   eraseAccountData,
@@ -23,9 +23,12 @@ export type AccountManagerOptions = Pick<AccountOptions, 'apiUrl' | 'storage' | 
   storageLock: StorageLock | null;
 };
 
+/** Why a session ended, unless the user signed out. */
+export type SignOutReason = 'expired' | 'deleted';
+
 export type SessionState =
   | { status: 'loading' | 'storageLocked' | 'storageUnreadable' }
-  | { status: 'signedOut'; isExpired: boolean }
+  | { status: 'signedOut'; reason?: SignOutReason }
   | { status: 'signedIn'; account: Account };
 
 /** Runs when an account opens. The returned function runs when it closes, such as at sign-out. */
@@ -88,9 +91,21 @@ export class AccountManager {
     return this.enqueueTransition(async () => {
       const account = this.getAccount();
       if (!account) return;
-      await this.endSession(account, false);
+      await this.endSession(account);
       revokeToken(account.http).catch(() => undefined);
       await eraseAccountData(this.options.storage, account.userId, retention);
+    });
+  }
+
+  /** Rejects, and changes nothing on the device, unless the server confirms the deletion. */
+  deleteAccount(): Promise<void> {
+    return this.enqueueTransition(async () => {
+      const account = this.getAccount();
+      if (!account) return;
+      // Queued edits to shared projects outlive the account.
+      await account.requestSync();
+      await deleteAccount(account.http);
+      await this.eraseDeletedAccount(account);
     });
   }
 
@@ -114,7 +129,7 @@ export class AccountManager {
     let account: Account;
     try {
       const credentials = await this.options.credentialStore.readCredentials();
-      if (!credentials) return this.setState({ status: 'signedOut', isExpired: false });
+      if (!credentials) return this.setState({ status: 'signedOut' });
       if (shouldRepair) await repairAccountData(this.options.storage, credentials.userId);
       account = await openAccount({
         ...this.options,
@@ -124,6 +139,10 @@ export class AccountManager {
     } catch {
       return this.setState({ status: 'storageUnreadable' });
     }
+    account.liveChannel.subscribe(({ type }) => {
+      if (type !== 'accountDeleted') return;
+      void this.enqueueTransition(() => this.eraseDeletedAccount(account));
+    });
     this.setState({ status: 'signedIn', account });
     this.cleanups = this.effects.map((runEffect) => runEffect(account));
   }
@@ -131,14 +150,20 @@ export class AccountManager {
   /** Erases nothing: after a database restore, this device may hold the only copy of some rows. */
   private expireSession(account: Account): void {
     void this.enqueueTransition(async () => {
-      if (account === this.getAccount()) await this.endSession(account, true);
+      if (account === this.getAccount()) await this.endSession(account, 'expired');
     });
   }
 
-  private async endSession(account: Account, isExpired: boolean): Promise<void> {
+  private async eraseDeletedAccount(account: Account): Promise<void> {
+    if (account !== this.getAccount()) return;
+    await this.endSession(account, 'deleted');
+    await eraseAccountData(this.options.storage, account.userId, 'nothing');
+  }
+
+  private async endSession(account: Account, reason?: SignOutReason): Promise<void> {
     await account.flushStore();
     await this.options.credentialStore.writeCredentials(null);
-    await this.closeAccount({ status: 'signedOut', isExpired });
+    await this.closeAccount({ status: 'signedOut', reason });
   }
 
   private async closeAccount(nextState: SessionState): Promise<void> {

@@ -27,3 +27,11 @@ test('names an invalid variable without its value', () => {
     new Error('Invalid environment: SMTP_URL is invalid (expected an smtp:// or smtps:// URL)'),
   );
 });
+
+test('requires the Apple variables together', () => {
+  expect(() =>
+    parseConfig({ ...REQUIRED_VARIABLES, APPLE_CLIENT_ID: 'app', APPLE_TEAM_ID: 'team' }),
+  ).toThrow(
+    new Error('Invalid environment: APPLE_KEY_ID is not set; APPLE_PRIVATE_KEY is not set'),
+  );
+});

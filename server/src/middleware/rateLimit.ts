@@ -23,21 +23,21 @@ export function createRateLimit(name: string, options: RateLimitOptions): Reques
   });
 }
 
-function createDatabaseStore(context: ServerContext, prefix: string, windowMs: number): Store {
+function createDatabaseStore(context: ServerContext, limitName: string, windowMs: number): Store {
   async function countHits(key: string, hitCount: number): Promise<ClientRateLimitInfo> {
     const now = context.getNow();
     const resetsAt = toInstant(toEpochMs(now) + windowMs);
-    const window = await addHits(context.pool, prefix + key, now, { hitCount, resetsAt });
+    const window = await addHits(context.pool, { limitName, key }, now, { hitCount, resetsAt });
     return { totalHits: window.hitCount, resetTime: new Date(window.resetsAt) };
   }
 
   return {
-    prefix,
+    prefix: limitName,
     increment: (key) => countHits(key, 1),
     async decrement(key) {
       await countHits(key, -1);
     },
-    resetKey: (key) => deleteWindow(context.pool, prefix + key),
+    resetKey: (key) => deleteWindow(context.pool, { limitName, key }),
   };
 }
 
@@ -47,6 +47,6 @@ export function createSharedRateLimit(
   name: string,
   options: RateLimitOptions,
 ): RequestHandler {
-  const store = createDatabaseStore(context, `${name}:`, options.windowMs);
+  const store = createDatabaseStore(context, name, options.windowMs);
   return createRateLimit(name, { ...options, store });
 }

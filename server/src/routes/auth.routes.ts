@@ -1,7 +1,13 @@
 import { codeRequestSchema, MINUTE_MS, parseInput } from '@nowlane/core';
 import { Router, type RequestHandler } from 'express';
 import type { ServerContext } from '../context';
-import { handleCodeRequest, handleSignOut, handleVerify } from '../controllers/auth.controller';
+import {
+  handleCodeRequest,
+  handleListProviders,
+  handleSignOut,
+  handleSocialSignIn,
+  handleVerify,
+} from '../controllers/auth.controller';
 import { createSharedRateLimit } from '../middleware/rateLimit';
 
 const SIGN_IN_WINDOW_MS = 15 * MINUTE_MS;
@@ -20,5 +26,7 @@ export function createAuthRouter(context: ServerContext, requireSession: Request
   return Router()
     .post('/code', limitByIp, limitByAddress, handleCodeRequest(context))
     .post('/verify', limitByIp, handleVerify(context))
+    .get('/providers', handleListProviders(context))
+    .post('/social', limitByIp, handleSocialSignIn(context))
     .post('/sign-out', requireSession, handleSignOut(context));
 }

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import type { ServerContext } from '../context';
+import { handleDeleteAccount } from '../controllers/account.controller';
 import { handleGetHealth } from '../controllers/health.controller';
 import { createSessionGuard } from '../middleware/authentication';
 import { createAuthRouter } from './auth.routes';
@@ -21,6 +22,7 @@ export function createRootRouter(context: ServerContext): Router {
 
   router.use('/sync', requireSession, createSyncRouter(context));
   router.use('/auth', createAuthRouter(context, requireSession));
+  router.delete('/account', requireSession, handleDeleteAccount(context));
   router.use('/projects', requireSession, createProjectRouter(context));
   router.use('/calendar', requireSession, createCalendarRouter(context));
   router.use('/integrations', requireSession, createIntegrationRouter(context));

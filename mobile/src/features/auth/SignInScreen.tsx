@@ -7,11 +7,13 @@ import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
 import { t } from '../../i18n';
 import { useServices } from '../../services/services';
+import type { SignOutReason } from '../../store/accountManager';
 import { SPACING, useLayout } from '../../theme';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
+import { SocialSignInButtons } from './SocialSignInButtons';
 
-export function SignInScreen({ isExpired }: { isExpired: boolean }): ReactNode {
+export function SignInScreen({ reason }: { reason?: SignOutReason }): ReactNode {
   const { SignInFooter } = useServices().slots;
   const { isWide } = useLayout();
   const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
@@ -25,7 +27,8 @@ export function SignInScreen({ isExpired }: { isExpired: boolean }): ReactNode {
           {t('auth.tagline')}
         </Text>
       </View>
-      {isExpired && (
+      {reason === 'deleted' && <Banner icon="check" message={t('auth.accountDeleted')} />}
+      {reason === 'expired' && (
         <Banner
           tone="accent"
           icon="log-in"
@@ -41,6 +44,7 @@ export function SignInScreen({ isExpired }: { isExpired: boolean }): ReactNode {
           onCodeSent={(sentTo) => setStep({ email: sentTo, isCodeSent: true })}
         />
       )}
+      {!isCodeSent && <SocialSignInButtons />}
       {SignInFooter && !isCodeSent && <SignInFooter />}
       <Text variant="caption" color="textSecondary" align="center" style={styles.trialNote}>
         {t('auth.trialNote')}

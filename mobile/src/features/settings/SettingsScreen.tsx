@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { t } from '../../i18n';
 import { useAccount, useRow } from '../../store/hooks';
+import { DeleteAccountRow } from '../auth/DeleteAccountRow';
 import { SignOutRow } from '../auth/SignOutRow';
 import { AboutSection } from './AboutSection';
 import { GeneralSection } from './GeneralSection';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactNode {
       <ListCard>
         <ListRow icon="mail" title={t('settings.email')} subtitle={user?.email} />
         <SignOutRow />
+        <DeleteAccountRow />
       </ListCard>
       <AboutSection />
     </Screen>

@@ -7,6 +7,10 @@ export const errors = {
   INVALID_CODE: 'That code is not right. Check the latest e-mail.',
   CODE_EXPIRED: 'That code has expired. Send a new one.',
   TOO_MANY_ATTEMPTS: 'Too many tries with this code. Send a new one.',
+  IDENTITY_REFUSED: 'That sign-in could not be confirmed. Please try again.',
+  IDENTITY_UNAVAILABLE:
+    'That sign-in is not available right now. Try again, or use an e-mail code.',
+  EMAIL_UNVERIFIED: 'We could not confirm that address. Sign in with an e-mail code instead.',
   INVITE_CLOSED: 'This invitation is no longer open.',
   ALREADY_MEMBER: 'This person is already in the project.',
   RECEIPT_INVALID: 'The store did not confirm this purchase.',

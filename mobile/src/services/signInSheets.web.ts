@@ -1,0 +1,3 @@
+import type { SignInSheets } from './socialSignIn';
+
+export const signInSheets: SignInSheets = { apple: null, google: null };

@@ -1,0 +1,42 @@
+import { ServiceError, type SignInResponse, type SocialSignInRequest } from '@nowlane/core';
+import type { ServerContext } from '../context';
+import {
+  findLinkedEmail,
+  listRefreshTokens,
+  saveIdentity,
+} from '../repositories/identity.repository';
+import { signInAccount } from './session.service';
+
+/** A new identity joins the account with its address, or creates that account. */
+export async function signInWithIdentity(
+  context: ServerContext,
+  request: SocialSignInRequest,
+): Promise<SignInResponse> {
+  const { provider, timezone } = request;
+  const { apple, google } = context.identityProviders;
+  const verified = await (provider === 'apple'
+    ? apple?.verifyIdentity(request)
+    : google?.verifyIdentity(request));
+  if (!verified) throw new ServiceError('NOT_FOUND', `provider ${provider} is not configured`);
+
+  const identity = { ...verified, provider };
+  const email = (await findLinkedEmail(context.pool, identity)) ?? identity.email;
+  if (!email) {
+    throw new ServiceError('EMAIL_UNVERIFIED', `provider ${provider} does not prove the address`);
+  }
+  const { displayName } = identity;
+  const response = await signInAccount(context, { email, timezone, displayName });
+  await saveIdentity(context.pool, response.user.id, identity);
+  return response;
+}
+
+/** A failure is only logged, so that a provider's outage cannot block an account deletion. */
+export async function revokeIdentities(context: ServerContext, userId: string): Promise<void> {
+  for (const { provider, refreshToken } of await listRefreshTokens(context.pool, userId)) {
+    try {
+      await context.identityProviders[provider]?.revokeToken?.(refreshToken);
+    } catch (error) {
+      context.logger.warn({ err: error, provider }, 'Identity token revocation failed');
+    }
+  }
+}
