@@ -15,5 +15,6 @@ export * from './search';
 export * from './sharing';
 export * from './sync';
 export * from './tasks';
+export * from './templates';
 export * from './time';
 export * from './views';

@@ -12,6 +12,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Templates" component={deferScreen('TemplatesScreen')} />
     <Stack.Screen
       name="Focus"
       component={deferScreen('FocusScreen')}

@@ -15,3 +15,4 @@ export { SettingsPageScreen } from '../features/settings/SettingsPageScreen';
 export { SettingsScreen } from '../features/settings/SettingsScreen';
 export { ViewsScreen } from '../features/views/ViewsScreen';
 export { TaskDetailScreen } from '../features/taskDetail/TaskDetailScreen';
+export { TemplatesScreen } from '../features/templates/TemplatesScreen';

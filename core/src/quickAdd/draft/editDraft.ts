@@ -106,10 +106,12 @@ export function pickDraftValues(
   const sourceTokens = PARSED_FIELDS.filter((field) => field in pickedValues).flatMap((field) =>
     findSourceTokens(valueTokens, field),
   );
-  // A date, a time and a recurrence are resolved together, so they leave the text together.
+  // A date, time, recurrence and reminder are resolved together, so they leave the text together.
   const replacesSchedule = sourceTokens.some(({ type }) => isScheduleType(type));
   const deletedTokens = valueTokens.filter(
-    (token) => sourceTokens.includes(token) || (replacesSchedule && isScheduleType(token.type)),
+    (token) =>
+      sourceTokens.includes(token) ||
+      (replacesSchedule && (isScheduleType(token.type) || token.type === 'reminder')),
   );
   const retainedEntries = PARSED_FIELDS.filter((field) =>
     findSourceTokens(valueTokens, field).some((token) => deletedTokens.includes(token)),

@@ -48,7 +48,7 @@ export function listMarkerSuggestions(
     ({ start, end }) => start <= marker.start && marker.start < end,
   );
   const candidates = listCandidates(context, marker.type, resolvedDraft).filter(
-    ({ name }) => !isParsed || foldText(name) !== query,
+    ({ name }) => !isParsed || name.toLowerCase() !== marker.query.toLowerCase(),
   );
   const prefixMatches = candidates.filter(({ name }) => foldText(name).startsWith(query));
   const otherMatches = candidates.filter(({ name }) => foldText(name).indexOf(query) > 0);

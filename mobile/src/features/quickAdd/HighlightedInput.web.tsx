@@ -12,6 +12,9 @@ import { HighlightedText } from './HighlightedText';
 
 const ZERO_WIDTH_SPACE = '\u200B';
 
+/** Separates adjacent highlights. */
+const WORD_SPACING_STYLE = { wordSpacing: 3 };
+
 /**
  * A textarea cannot style parts of its text, so a transparent one covers a highlighted copy. The
  * copy sets the size of both and they scroll together, which keeps their line breaks identical.
@@ -56,6 +59,11 @@ const styles = StyleSheet.create({
     maxHeight: MAX_INPUT_HEIGHT,
     marginHorizontal: -SPACING.xs,
   },
-  text: { ...INPUT_TEXT_STYLE, paddingHorizontal: SPACING.xs, paddingVertical: INPUT_PADDING },
+  text: {
+    ...INPUT_TEXT_STYLE,
+    ...WORD_SPACING_STYLE,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: INPUT_PADDING,
+  },
   input: { color: 'transparent', overflow: 'hidden' },
 });

@@ -1,5 +1,6 @@
 import type { LocalDate, QuickAddDefaults } from '@nowlane/core';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useSnackbar } from '../../components/SnackbarProvider';
 import { navigationRef } from '../../config/navigationRef';
 import type { StackParamList } from '../../config/routes';
 import { useAccount } from '../../store/hooks';
@@ -24,6 +25,7 @@ function getRouteDefaults(
 
 export function QuickAddProvider({ children }: { children: ReactNode }): ReactNode {
   const account = useAccount();
+  const { hideSnackbar } = useSnackbar();
   // The id restarts a sheet that is already open, so that it takes the new defaults.
   const [request, setRequest] = useState<{ id: number; defaults: QuickAddDefaults } | null>(null);
 
@@ -33,6 +35,8 @@ export function QuickAddProvider({ children }: { children: ReactNode }): ReactNo
       openQuickAdd(callerDefaults) {
         const defaults =
           callerDefaults ?? getRouteDefaults(defaultsByRouteKey, account.getContext().today);
+        // With the keyboard open, a snackbar would cover the field.
+        hideSnackbar();
         setRequest((previous) => ({ id: (previous?.id ?? 0) + 1, defaults }));
       },
       registerRouteDefaults(routeKey, routeDefaults) {
@@ -40,7 +44,7 @@ export function QuickAddProvider({ children }: { children: ReactNode }): ReactNo
         return () => defaultsByRouteKey.delete(routeKey);
       },
     };
-  }, [account]);
+  }, [account, hideSnackbar]);
 
   return (
     <QuickAddContext value={controls}>

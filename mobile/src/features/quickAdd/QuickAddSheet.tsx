@@ -63,6 +63,7 @@ export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps): ReactN
     // After Enter has saved the last task, Save on the empty field only ends the series.
     const isFinished = confirmation && !draft.text.trim();
     if (isFinished || saveDraft('snackbar')) onClose();
+    else inputRef.current?.focus();
   }
 
   return (
@@ -74,7 +75,9 @@ export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps): ReactN
       header={<QuickAddHeader confirmation={confirmation} onUndo={undoSave} />}
       footer={
         <>
-          {suggestions && <SuggestionRow {...suggestions} onSelect={insertSuggestion} />}
+          {suggestions && (
+            <SuggestionRow {...suggestions} markerType={marker.type} onSelect={insertSuggestion} />
+          )}
           <QuickAddToolbar onOpenPicker={setPickerField} onSave={saveAndClose} />
         </>
       }

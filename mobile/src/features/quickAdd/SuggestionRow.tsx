@@ -1,4 +1,4 @@
-import { createProject, type MarkerSuggestions } from '@nowlane/core';
+import { createProject, type CaretMarker, type MarkerSuggestions } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -6,9 +6,15 @@ import { ChipRow } from '../../components/ChipRow';
 import { t } from '../../i18n';
 import { useCommit } from '../undo/useCommit';
 
-type SuggestionRowProps = MarkerSuggestions & { onSelect: (name: string) => void };
+const MARKER_ICONS = { project: undefined, tag: 'tag', assignee: 'user' } as const;
+
+type SuggestionRowProps = MarkerSuggestions & {
+  markerType: CaretMarker['type'];
+  onSelect: (name: string) => void;
+};
 
 export function SuggestionRow({
+  markerType,
   matches,
   defaultMatch,
   newProjectName,
@@ -29,6 +35,7 @@ export function SuggestionRow({
             key={id}
             variant={id === defaultMatch?.id ? 'accent' : 'default'}
             label={name}
+            icon={MARKER_ICONS[markerType]}
             dotColor={colour}
             onPress={() => onSelect(name)}
           />

@@ -25,6 +25,9 @@ import { RecurrenceRangeControls } from './RecurrenceRangeControls';
 
 export const PREVIEW_DATE_COUNT = 3;
 
+/** Fixed, so that the controls do not move when the frequency changes. */
+const SHEET_HEIGHT = 680;
+
 type RecurrenceSheetProps = FieldSheetProps<RecurrenceRule | null, RecurrenceRule> & {
   /** The start date and time of a new rule. The default is today, all day. */
   deadline?: Deadline | null;
@@ -106,7 +109,14 @@ function OpenRecurrenceSheet(props: RecurrenceSheetProps): ReactNode {
   );
 
   return (
-    <Sheet visible title={title} onClose={onClose} contentStyle={styles.content} footer={footer}>
+    <Sheet
+      visible
+      title={title}
+      height={SHEET_HEIGHT}
+      onClose={onClose}
+      contentStyle={styles.content}
+      footer={footer}
+    >
       <TextField
         label={t('recurrence.phrase')}
         labelHidden

@@ -1,9 +1,6 @@
 import { t } from '../../i18n';
-
-const PRIORITY_LEVELS = ['none', 'low', 'medium', 'high'] as const;
-
-export const HIGH_PRIORITY = 3;
+import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 
 export function getPriorityLabel(priority: number): string {
-  return t(`taskFields.priorityLevel.${PRIORITY_LEVELS[priority] ?? 'none'}`);
+  return t(`taskFields.priorityLevel.${PRIORITY_STYLES[priority]?.name ?? 'none'}`);
 }

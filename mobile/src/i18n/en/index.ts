@@ -25,5 +25,6 @@ export { sync } from './sync';
 export { taskFields } from './taskFields';
 export { taskDetail } from './taskDetail';
 export { tasks } from './tasks';
+export { templates } from './templates';
 export { today } from './today';
 export { views } from './views';
