@@ -44,6 +44,21 @@ function suppressTokens(draft: QuickAddDraft, tokens: readonly QuickAddToken[]):
   return { ...draft, suppressedPhrases: [...draft.suppressedPhrases, ...phrases] };
 }
 
+/** Keeps in the title the phrases that are parsed only because a competing one was deleted. */
+function suppressNewTokens(
+  context: AccountContext,
+  draft: QuickAddDraft,
+  knownTokens: readonly QuickAddToken[],
+): QuickAddDraft {
+  const knownTexts = [...knownTokens, ...draft.suppressedPhrases].map(({ text }) => text);
+  const newTokens = resolveDraft(context, draft).valueTokens.filter(
+    ({ text }) => !knownTexts.includes(text),
+  );
+  return newTokens.length > 0
+    ? suppressNewTokens(context, suppressTokens(draft, newTokens), knownTokens)
+    : draft;
+}
+
 /** Also deletes the comma or brackets that introduce or enclose a token. */
 function deleteTokens(draft: QuickAddDraft, tokens: readonly QuickAddToken[]): QuickAddDraft {
   const text = tokens.reduceRight((current, { start, end }) => {
@@ -121,12 +136,13 @@ export function pickDraftValues(
     ...pickedValues,
   });
 
-  // A phrase that had lost to a deleted one would now be parsed, and override the picked value.
-  const remainingTexts = valueTokens
-    .filter((token) => !deletedTokens.includes(token))
-    .map(({ text }) => text);
-  const newTokens = resolveDraft(context, nextDraft).valueTokens.filter(
-    ({ text }) => !remainingTexts.includes(text),
+  if (deletedTokens.length === 0) return nextDraft;
+
+  // A remaining phrase can now supply a picked field: without "for 30m", "2-3pm" sets the estimate.
+  const remainingTokens = valueTokens.filter((token) => !deletedTokens.includes(token));
+  return pickDraftValues(
+    context,
+    suppressNewTokens(context, nextDraft, remainingTokens),
+    pickedValues,
   );
-  return suppressTokens(nextDraft, newTokens);
 }
