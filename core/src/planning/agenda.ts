@@ -1,13 +1,13 @@
 import { listSessionsBetween, sumFocusSec } from '../focus';
 import type { CalendarEvent, Task } from '../model';
-import { compareStrings, isTaskActive, type AccountContext } from '../rows';
+import { isTaskActive, type AccountContext } from '../rows';
 import { countUndatedTasks, isMine } from '../tasks';
 import { MINUTE_MS, toEpochMs, toInstant, type Instant } from '../time';
 import { groupDayTasks, listAssignedTasks, listCompletedToday, type DayTasks } from './dayTasks';
 import {
   getDayInterval,
   getRemainingMin,
-  getRunningInterval,
+  getRunningBlock,
   getRunningWork,
   getIntervalOnDate,
   getTaskRank,
@@ -101,11 +101,14 @@ function projectIntervals(
   const items: ScheduleItem[] = [];
   for (const { task, interval, rank } of entries) {
     if (task.id === work?.task.id) {
-      intervals.set(task.id, getRunningInterval(context, work, estimateDuration(task).durationMin));
+      intervals.set(task.id, {
+        ...getRunningBlock(context, work, estimateDuration),
+        startMs: nowMs,
+      });
     } else if (interval && interval.endMs > nowMs) {
       intervals.set(task.id, { startMs: Math.max(interval.startMs, nowMs), endMs: interval.endMs });
     } else {
-      const durationMin = getRemainingMin(context, task.id, estimateDuration(task).durationMin);
+      const durationMin = getRemainingMin(context, task, estimateDuration);
       items.push({ ...rank, durationMin });
     }
   }
@@ -143,10 +146,6 @@ function getDayProgress(context: AccountContext, tasks: readonly Task[]): DayPro
     focusMin: Math.floor(sumFocusSec(sessions, context.now) / 60),
     focusGoalMin: context.settings.dailyFocusGoalMin,
   };
-}
-
-function compareByDeadline(a: Task, b: Task): number {
-  return compareStrings(a.dueAt ?? a.dueDate ?? '', b.dueAt ?? b.dueDate ?? '');
 }
 
 /** Derives everything that Today and the widgets show. */
@@ -201,7 +200,7 @@ export function getAgenda(
       .filter((entry) => entry !== nowEntry)
       .sort((a, b) => getStartMs(a) - getStartMs(b))
       .map(({ task }) => task),
-    overdue: groups.overdue.filter(isListed).sort(compareByDeadline),
+    overdue: groups.overdue.filter(isListed),
     carriedOver: groups.carriedOver.filter(isListed),
     replanned: groups.replanned.filter(isListed),
     assigned: listAssignedTasks(context).filter(isListed),

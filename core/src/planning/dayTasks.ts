@@ -1,6 +1,12 @@
 // Which open tasks belong to a day.
 import type { Task } from '../model';
-import { compareByOrder, createRowIndex, isTaskActive, type AccountContext } from '../rows';
+import {
+  compareByOrder,
+  compareStrings,
+  createRowIndex,
+  isTaskActive,
+  type AccountContext,
+} from '../rows';
 import {
   getDueDate,
   getOccurrenceDueFields,
@@ -24,6 +30,8 @@ export type DayTasks = {
   replanned: Task[];
 };
 
+const MAX_DATE = '9999-12-31';
+
 const openTasksByAssignee = createRowIndex(
   'task',
   (task) => (isOpen(task) && task.assigneeId ? [task.assigneeId] : []),
@@ -33,7 +41,11 @@ const assignmentsByTask = createRowIndex('notification', ({ kind, taskId }) =>
   kind === 'assignment' && taskId ? [taskId] : [],
 );
 
-/** Groups the user's open tasks that are due or planned by `date`, each group by `order`. */
+export function compareByDeadline(a: Task, b: Task): number {
+  return compareStrings(a.dueAt ?? a.dueDate ?? MAX_DATE, b.dueAt ?? b.dueDate ?? MAX_DATE);
+}
+
+/** Groups the user's open tasks that are due or planned by `date`. `overdue` is oldest first. */
 export function groupDayTasks(context: AccountContext, date: LocalDate): DayTasks {
   const groups: DayTasks = { current: [], overdue: [], carriedOver: [], replanned: [] };
   for (const task of listOpenTasksThrough(context, date)) {
@@ -52,6 +64,7 @@ export function groupDayTasks(context: AccountContext, date: LocalDate): DayTask
       groups[dueDate && dueDate < date ? 'overdue' : 'carriedOver'].push(task);
     }
   }
+  groups.overdue.sort(compareByDeadline);
   return groups;
 }
 

@@ -13,10 +13,18 @@ import {
   MINUTE_MS,
   SECOND_MS,
   toEpochMs,
+  type InstantInput,
   type LocalDate,
 } from '../time';
 import { toInterval, type Interval } from './intervals';
-import { roundUpToStep, SCHEDULE_STEP_MIN, type TaskRank } from './scheduleDay';
+import type { DurationEstimator } from './learnedEstimates';
+import {
+  compareByRank,
+  roundUpToStep,
+  SCHEDULE_STEP_MIN,
+  type ScheduledBlock,
+  type TaskRank,
+} from './scheduleDay';
 
 /** A deadline within this number of days outranks priority. */
 export const DUE_SOON_DAYS = 3;
@@ -29,6 +37,10 @@ const MAX_EVENING_MS = 4 * HOUR_MS;
 
 /** The time reserved for an open task whose focus time has reached its estimate. */
 const MIN_REMAINING_MIN = 10;
+
+function truncateToMinute(instant: InstantInput): number {
+  return Math.floor(toEpochMs(instant) / MINUTE_MS) * MINUTE_MS;
+}
 
 export function getDayInterval({ timeZone, settings }: ZoneContext, date: LocalDate): Interval {
   return toInterval(getLogicalDayRange(date, timeZone, settings.dayStartHour));
@@ -54,7 +66,7 @@ export function isAfterWorkingHours(context: AccountContext): boolean {
 
 /** Returns the rest of the working hours of `date` or, once today's are over, the evening. */
 export function getPlanningWindow(context: AccountContext, date: LocalDate): Interval {
-  const nowMs = roundUpToStep(Math.floor(toEpochMs(context.now) / MINUTE_MS) * MINUTE_MS);
+  const nowMs = roundUpToStep(truncateToMinute(context.now));
   if (date === context.today && isAfterWorkingHours(context)) {
     const endMs = Math.min(nowMs + MAX_EVENING_MS, getDayInterval(context, date).endMs);
     return { startMs: nowMs, endMs };
@@ -75,6 +87,15 @@ export function getIntervalOnDate(
     context,
   );
   return span && getAccountDate(span.startAt, context) === date ? toInterval(span) : null;
+}
+
+/**
+ * Whether the scheduler may move the block at `interval`: its own always, and the user's once missed.
+ * The next instance of a series inherits the time of a manual block, so that block never moves.
+ */
+export function isBlockMovable(task: Task, interval: Interval, { now }: AccountContext): boolean {
+  if (!task.scheduledStart || toEpochMs(task.scheduledStart) !== interval.startMs) return false;
+  return task.autoBlockMin !== null || (!task.recurrenceId && interval.endMs <= toEpochMs(now));
 }
 
 export function listBusyEvents(
@@ -103,13 +124,25 @@ export function getTaskRank(task: Task, context: ZoneContext, date: LocalDate): 
   };
 }
 
-/** Returns `durationMin` less the focus time that the task already has. */
+export function sortTasksByRank(
+  tasks: readonly Task[],
+  context: ZoneContext,
+  date: LocalDate,
+): Task[] {
+  return tasks
+    .map((task) => ({ task, ...getTaskRank(task, context, date) }))
+    .sort(compareByRank)
+    .map(({ task }) => task);
+}
+
+/** Returns the task's learned duration less the focus time that it already has. */
 export function getRemainingMin(
   { rows, now }: AccountContext,
-  taskId: string,
-  durationMin: number,
+  task: Task,
+  estimateDuration: DurationEstimator,
 ): number {
-  const focusMin = sumFocusSec(listTaskSessions(rows, taskId), now) / 60;
+  const { durationMin } = estimateDuration(task);
+  const focusMin = sumFocusSec(listTaskSessions(rows, task.id), now) / 60;
   const spentMin = Math.floor(focusMin / SCHEDULE_STEP_MIN) * SCHEDULE_STEP_MIN;
   return Math.max(Math.min(durationMin, MIN_REMAINING_MIN), durationMin - spentMin);
 }
@@ -128,13 +161,16 @@ export function getRunningWork({ rows, now }: AccountContext): RunningWork | nul
   return { task, startMs, timerEndMs, isOvertime: overtimeSec > 0 };
 }
 
-/** Returns the time from now until the running task is expected to end. */
-export function getRunningInterval(
+/** Returns the block from the start of the running session to the expected end of its task. */
+export function getRunningBlock(
   context: AccountContext,
-  { task, timerEndMs }: RunningWork,
-  durationMin: number,
-): Interval {
-  const startMs = toEpochMs(context.now);
-  const endMs = startMs + getRemainingMin(context, task.id, durationMin) * MINUTE_MS;
-  return { startMs, endMs: roundUpToStep(Math.max(endMs, timerEndMs)) };
+  { task, startMs, timerEndMs }: RunningWork,
+  estimateDuration: DurationEstimator,
+): ScheduledBlock {
+  const remainingMs = getRemainingMin(context, task, estimateDuration) * MINUTE_MS;
+  return {
+    taskId: task.id,
+    startMs: Math.max(truncateToMinute(startMs), getDayInterval(context, context.today).startMs),
+    endMs: roundUpToStep(Math.max(truncateToMinute(context.now) + remainingMs, timerEndMs)),
+  };
 }

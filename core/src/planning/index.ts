@@ -1,5 +1,9 @@
 export * from './agenda';
-export { toInterval, toTimeSpan, type Interval } from './intervals';
+export * from './dayPlan';
+export { isAfterWorkingHours } from './dayTime';
+export { getIntervalMin, toTimeSpan, type Interval } from './intervals';
 export * from './learnedEstimates';
+export * from './leftovers';
 export { applySchedule, computeReplan } from './replan';
 export * from './scheduleDay';
+export * from './suggestions';

@@ -1,18 +1,18 @@
 // "Running late? Replan the rest".
 import type { CalendarEvent, Change, Task } from '../model';
 import type { AccountContext, ActionContext } from '../rows';
-import { getPlannedDate, setTimeBlock } from '../tasks';
-import { MINUTE_MS, toEpochMs, toInstant } from '../time';
+import { setTimeBlock } from '../tasks';
+import { toEpochMs, toInstant } from '../time';
 import { groupDayTasks } from './dayTasks';
 import {
-  getDayInterval,
   getPlanningWindow,
   getRemainingMin,
-  getRunningInterval,
+  getRunningBlock,
   getRunningWork,
   getIntervalOnDate,
   getWorkingInterval,
   isAfterWorkingHours,
+  isBlockMovable,
   listBusyEvents,
 } from './dayTime';
 import { getIntervalMin, type Interval } from './intervals';
@@ -23,14 +23,6 @@ import {
   type ScheduledBlock,
   type ScheduleItem,
 } from './scheduleDay';
-
-/** The next instance of a series inherits a manual block's time, so such a block never moves. */
-function isBlockMovable(task: Task, interval: Interval, context: AccountContext): boolean {
-  if (!task.scheduledStart || getPlannedDate(task, context) !== context.today) return false;
-  return (
-    task.autoBlockMin !== null || (!task.recurrenceId && interval.startMs < toEpochMs(context.now))
-  );
-}
 
 /**
  * Whether a block has ended with its task open, or the timer runs over into another block. After
@@ -59,10 +51,9 @@ export function computeReplan(
   const { today, settings } = context;
   const estimateDuration = createDurationEstimator(context);
   const work = getRunningWork(context);
-  const runningInterval =
-    work && getRunningInterval(context, work, estimateDuration(work.task).durationMin);
+  const runningBlock = work && getRunningBlock(context, work, estimateDuration);
   const busyIntervals: Interval[] = listBusyEvents(context, events, today);
-  if (runningInterval) busyIntervals.push(runningInterval);
+  if (runningBlock) busyIntervals.push(runningBlock);
 
   const runningBlocks: ScheduledBlock[] = [];
   const items: ScheduleItem[] = [];
@@ -71,14 +62,12 @@ export function computeReplan(
     if (!interval) continue;
     if (!isBlockMovable(task, interval, context)) {
       busyIntervals.push(interval);
-    } else if (runningInterval && task.id === work.task.id) {
-      const sessionStartMs = Math.floor(work.startMs / MINUTE_MS) * MINUTE_MS;
-      const startMs = Math.max(sessionStartMs, getDayInterval(context, today).startMs);
-      runningBlocks.push({ taskId: task.id, startMs, endMs: runningInterval.endMs });
+    } else if (task.id === runningBlock?.taskId) {
+      runningBlocks.push(runningBlock);
     } else {
       items.push({
         taskId: task.id,
-        durationMin: getRemainingMin(context, task.id, estimateDuration(task).durationMin),
+        durationMin: getRemainingMin(context, task, estimateDuration),
         deadlineMs: null,
         priority: 0,
         order: interval.startMs,

@@ -28,6 +28,8 @@ const SCREENS = (
     <Stack.Screen name="Integrations" component={deferScreen('IntegrationsScreen')} />
     <Stack.Screen name="RecentlyDeleted" component={deferScreen('RecentlyDeletedScreen')} />
     <Stack.Screen name="Paywall" component={deferScreen('PaywallScreen')} />
+    <Stack.Screen name="PlanDay" component={deferScreen('PlanDayScreen')} />
+    <Stack.Screen name="WrapUp" component={deferScreen('WrapUpScreen')} />
     <Stack.Screen name="Settings" component={deferScreen('SettingsScreen')} />
     <Stack.Screen name="SettingsPage" component={deferScreen('SettingsPageScreen')} />
   </>

@@ -16,3 +16,5 @@ export { SettingsScreen } from '../features/settings/SettingsScreen';
 export { ViewsScreen } from '../features/views/ViewsScreen';
 export { TaskDetailScreen } from '../features/taskDetail/TaskDetailScreen';
 export { TemplatesScreen } from '../features/templates/TemplatesScreen';
+export { PlanDayScreen } from '../features/planning/PlanDayScreen';
+export { WrapUpScreen } from '../features/planning/WrapUpScreen';

@@ -1,11 +1,9 @@
 import type { UnscheduledItem } from '@nowlane/core';
 import type { ReactNode } from 'react';
-import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { t, useFormatter } from '../../i18n';
 import { useRow } from '../../store/hooks';
-
-const MAX_ROW_COUNT = 20;
+import { PagedSection } from './PagedSection';
 
 function UnscheduledRow({ taskId, durationMin, reason }: UnscheduledItem): ReactNode {
   const task = useRow('task', taskId);
@@ -20,22 +18,12 @@ function UnscheduledRow({ taskId, durationMin, reason }: UnscheduledItem): React
   );
 }
 
-type UnscheduledListProps = { items: readonly UnscheduledItem[]; maxRowCount?: number };
-
 /** The tasks that the scheduler could not place, each with the reason. */
-export function UnscheduledList({
-  items,
-  maxRowCount = MAX_ROW_COUNT,
-}: UnscheduledListProps): ReactNode {
-  const hiddenCount = items.length - maxRowCount;
+export function UnscheduledList({ items }: { items: readonly UnscheduledItem[] }): ReactNode {
   return (
-    <ListCard>
-      {items.slice(0, maxRowCount).map((item) => (
-        <UnscheduledRow key={item.taskId} {...item} />
-      ))}
-      {hiddenCount > 0 && (
-        <ListRow color="textSecondary" title={t('tasks.showMore', { count: hiddenCount })} />
-      )}
-    </ListCard>
+    <PagedSection
+      items={items}
+      renderRow={(item) => <UnscheduledRow key={item.taskId} {...item} />}
+    />
   );
 }

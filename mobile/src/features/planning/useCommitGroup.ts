@@ -5,9 +5,11 @@ import { t } from '../../i18n';
 import { useCommit } from '../undo/useCommit';
 
 export type CommitGroup = {
-  /** Saves at once, so that leaving a flow half-way loses nothing. Returns whether anything changed. */
-  commitStep: (action: Action) => boolean;
-  undoLastStep: () => void;
+  /**
+   * Saves at once, so that leaving a flow half-way loses nothing. Returns the function that undoes
+   * this step alone, or `null` if nothing changed.
+   */
+  commitStep: (action: Action) => (() => void) | null;
   /** Ends the group with one snackbar, whose Undo reverts every step. An empty group shows none. */
   confirmSteps: (message: string) => void;
 };
@@ -21,13 +23,13 @@ export function useCommitGroup(): CommitGroup {
   return useMemo(
     () => ({
       commitStep(action) {
-        const result = commit(action);
-        if (result) inverseActions.current.push(result.inverseAction);
-        return result !== null;
-      },
-      undoLastStep() {
-        const inverseAction = inverseActions.current.pop();
-        if (inverseAction) commit(inverseAction);
+        const inverseAction = commit(action)?.inverseAction;
+        if (!inverseAction) return null;
+        inverseActions.current.push(inverseAction);
+        return () => {
+          inverseActions.current = inverseActions.current.filter((item) => item !== inverseAction);
+          commit(inverseAction);
+        };
       },
       confirmSteps(message) {
         const actions = inverseActions.current.splice(0).reverse();

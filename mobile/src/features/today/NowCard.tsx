@@ -85,12 +85,12 @@ export function NowCard({ task, agenda, onSkip }: NowCardProps): ReactNode {
           <Text variant="heading" numberOfLines={3}>
             {title}
           </Text>
-          <TaskSummary
-            taskId={taskId}
-            impliedDate={formatter.today}
-            hideProjectName={nextSubtask !== undefined}
-            suffix={nextSubtask && t('today.now.nextSubtask', { title: nextSubtask.title })}
-          />
+          <TaskSummary taskId={taskId} impliedDate={formatter.today} />
+          {nextSubtask && (
+            <Text variant="caption" numberOfLines={2} style={styles.nextSubtask}>
+              {t('today.now.nextSubtask', { title: nextSubtask.title })}
+            </Text>
+          )}
         </Touchable>
       </EnterTransition>
       {agenda.isNowRunning ? (
@@ -139,6 +139,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
   body: { flex: 1, minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.checkbox },
+  nextSubtask: { marginTop: 2 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

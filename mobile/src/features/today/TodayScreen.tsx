@@ -17,6 +17,7 @@ import { useQuickAddDefaults } from '../quickAdd/useQuickAdd';
 import { ReminderBellButton } from '../reminders/ReminderBellButton';
 import { TimeZoneBanner } from '../settings/TimeZoneBanner';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
+import { PendingInvitations } from '../sharing/PendingInvitations';
 import { TaskList, type TaskSection } from '../tasks/TaskList';
 import { EmptyDay } from './EmptyDay';
 import { NowCard } from './NowCard';
@@ -88,6 +89,7 @@ function TodayList(): ReactNode {
       )}
       <View style={styles.cards}>
         <TimeZoneBanner />
+        <PendingInvitations />
         {hasActivity && !nowOnlyEnabled && <ProgressRings progress={agenda.progress} />}
         <ReplanBanner isRunningLate={agenda.isRunningLate} />
         {isWrapUpDue && (

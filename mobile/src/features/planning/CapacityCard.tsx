@@ -1,0 +1,55 @@
+import { getRow, type DayPlan } from '@nowlane/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { t, useFormatter } from '../../i18n';
+import { useAccountQuery } from '../../store/hooks';
+import { SPACING } from '../../theme';
+
+/** Planned against free time, by project. `children` are notes below the bar. */
+export function CapacityCard({
+  plan,
+  children,
+}: {
+  plan: DayPlan;
+  children?: ReactNode;
+}): ReactNode {
+  const { plannedMin, plannedMinByProject, freeMin, load } = plan;
+  const { formatDuration } = useFormatter();
+  const rows = useAccountQuery((context) => context.rows);
+  const segments = Array.from(plannedMinByProject, ([projectId, projectMin]) => ({
+    progress: projectMin / Math.max(freeMin, plannedMin),
+    color: getRow(rows, 'project', projectId)?.colour,
+  }));
+
+  return (
+    <Card testID="capacity" style={styles.card}>
+      <View role="status" style={styles.summary}>
+        <Text variant="button">
+          {t('planning.capacity.summary', {
+            planned: formatDuration(plannedMin),
+            free: formatDuration(freeMin),
+          })}
+        </Text>
+        <Text variant="caption" color={load === 'light' ? 'success' : 'warning'}>
+          {t(`planning.capacity.loads.${load}`)}
+        </Text>
+      </View>
+      <ProgressBar label={t('planning.capacity.label')} segments={segments} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,120 @@
+import {
+  applyDayPlan,
+  applyPlanSelection,
+  fromLogicalDateTime,
+  getIntervalMin,
+  getRow,
+  PROJECT_DEFAULTS,
+  toInstant,
+  toLocalDateTime,
+  toTimeSpan,
+  updateTask,
+  type PlanBlock,
+  type Rows,
+} from '@nowlane/core';
+import { useState, type ReactNode } from 'react';
+import { TimeSheet } from '../../components/TimeSheet';
+import { t, useFormatter, type Formatter } from '../../i18n';
+import { useAccountQuery, useSettings } from '../../store/hooks';
+import { useLayout } from '../../theme';
+import { TimeGrid, type GridBlock } from '../calendar/TimeGrid';
+import { useCalendarEvents } from '../calendar/useCalendarEvents';
+import { abbreviateTitle } from '../tasks/taskLabels';
+import { CapacityCard } from './CapacityCard';
+import { PlanStepScreen, StepTitle } from './PlanStepScreen';
+import { ScheduleNotes } from './ScheduleNotes';
+import { StepButtons } from './StepButtons';
+import type { PlanDraft } from './usePlanDraft';
+import type { PlanFlow } from './usePlanFlow';
+
+/** In a lower window, measured at the default text size, the timeline takes the title's space. */
+const MIN_TITLE_WINDOW_HEIGHT = 600;
+
+function toGridBlock(block: PlanBlock, rows: Rows, { formatDuration }: Formatter): GridBlock {
+  const { id, title, projectId, estimateMin } = block.task;
+  const extraMin = getIntervalMin(block) - (estimateMin ?? Infinity);
+  return {
+    ...toTimeSpan(block),
+    id,
+    title,
+    color: getRow(rows, 'project', projectId)?.colour ?? PROJECT_DEFAULTS.colour,
+    detail:
+      estimateMin && extraMin > 0
+        ? t('planning.schedule.extraTime', {
+            estimate: formatDuration(estimateMin),
+            extra: formatDuration(extraMin),
+          })
+        : undefined,
+  };
+}
+
+export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft }): ReactNode {
+  const { date, dayName } = flow;
+  const { plan, commitments } = draft;
+  const formatter = useFormatter();
+  const { dayStartHour } = useSettings();
+  const { height, fontScale } = useLayout();
+  const rows = useAccountQuery((context) => context.rows);
+  const events = useCalendarEvents(date);
+  const [editedBlock, setEditedBlock] = useState<PlanBlock>();
+
+  function findBlock(taskId: string): PlanBlock | undefined {
+    return plan.blocks.find((block) => block.taskId === taskId);
+  }
+
+  function resizeBlock(taskId: string, estimateMin: number): void {
+    const block = findBlock(taskId);
+    if (block?.placement === 'scheduled') draft.pinBlock(taskId, toInstant(block.startMs));
+    flow.commitStep((context) => updateTask(context, taskId, { estimateMin }));
+  }
+
+  return (
+    <PlanStepScreen
+      step="schedule"
+      scrollable={false}
+      onSkip={() => flow.finishPlan((context) => applyPlanSelection(context, plan))}
+      footer={
+        <StepButtons
+          label={t(`planning.schedule.accept.${dayName}`)}
+          onPress={() => flow.finishPlan((context) => applyDayPlan(context, plan))}
+          onBack={() => flow.setStep('choose')}
+        />
+      }
+    >
+      {height / fontScale >= MIN_TITLE_WINDOW_HEIGHT && (
+        <StepTitle
+          title={t(`planning.schedule.title.${dayName}`)}
+          subtitle={t('planning.schedule.subtitle')}
+        />
+      )}
+      <CapacityCard plan={plan}>
+        <ScheduleNotes plan={plan} />
+      </CapacityCard>
+      <TimeGrid
+        dates={[date]}
+        blocks={plan.blocks.map((block) => toGridBlock(block, rows, formatter))}
+        events={events}
+        initialScrollAt={toInstant(commitments.window.startMs)}
+        onMove={draft.pinBlock}
+        onResize={resizeBlock}
+        onPress={(taskId) => setEditedBlock(findBlock(taskId))}
+      />
+      {editedBlock && (
+        <TimeSheet
+          visible
+          title={t('planning.schedule.startTime', {
+            title: abbreviateTitle(editedBlock.task.title),
+          })}
+          value={toLocalDateTime(editedBlock.startMs, formatter.timeZone).time}
+          onChange={(time) =>
+            draft.pinBlock(
+              editedBlock.taskId,
+              fromLogicalDateTime(date, time, formatter.timeZone, dayStartHour),
+            )
+          }
+          onClose={() => setEditedBlock(undefined)}
+        />
+      )}
+    </PlanStepScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import {
+  addDays,
+  countWaitingDays,
+  getDueDate,
+  type AccountContext,
+  type LocalDate,
+  type Suggestion,
+  type Task,
+} from '@nowlane/core';
+import { t, type Formatter } from '../../i18n';
+
+function formatDueDay(task: Task, context: AccountContext, formatter: Formatter): string | null {
+  const dueDate = getDueDate(task, context);
+  return (
+    dueDate && formatter.formatRelativeDay(dueDate, dueDate < context.today ? 'past' : 'future')
+  );
+}
+
+/** Says why a task belongs to the day. */
+export function formatCommittedCaption(
+  task: Task,
+  context: AccountContext,
+  formatter: Formatter,
+): string {
+  if (task.isHabit) return t('planning.choose.reasons.habit');
+  const day = formatDueDay(task, context, formatter);
+  return day
+    ? t('planning.choose.reasons.dueLater', { day })
+    : t('planning.choose.reasons.planned');
+}
+
+/** Says what happens to a task of `date` that the user took out of the plan. */
+export function formatDeclinedCaption(task: Task, date: LocalDate, formatter: Formatter): string {
+  return task.isHabit
+    ? t('planning.choose.withoutTime')
+    : t('planning.choose.movesTo', { day: formatter.formatRelativeDay(addDays(date, 1)) });
+}
+
+export function formatSuggestionCaption(
+  { task, reason }: Suggestion,
+  context: AccountContext,
+  formatter: Formatter,
+): string {
+  return t(`planning.choose.reasons.${reason}`, {
+    day: formatDueDay(task, context, formatter) ?? '',
+    count: countWaitingDays(task, context),
+  });
+}

@@ -1,0 +1,82 @@
+import {
+  buildDayPlan,
+  getDayCommitments,
+  listSuggestions,
+  preselectSuggestions,
+  roundUpToStep,
+  toEpochMs,
+  toInstant,
+  type AccountContext,
+  type DayCommitments,
+  type DayPlan,
+  type Instant,
+  type Suggestion,
+} from '@nowlane/core';
+import { useMemo, useState } from 'react';
+import { useAccountQuery } from '../../store/hooks';
+import { useCalendarEvents } from '../calendar/useCalendarEvents';
+import type { PlanFlow } from './usePlanFlow';
+
+export type PlanDraft = {
+  commitments: DayCommitments;
+  suggestions: readonly Suggestion[];
+  selectedTaskIds: ReadonlySet<string>;
+  plan: DayPlan;
+  setSelected: (taskIds: readonly string[], isSelected: boolean) => void;
+  /** A start in the past becomes the next possible start. */
+  pinBlock: (taskId: string, startAt: Instant) => void;
+};
+
+function selectContext(context: AccountContext): AccountContext {
+  return context;
+}
+
+/** The selection and the dragged blocks. Neither is stored until the user accepts the plan. */
+export function usePlanDraft({ date, decisions }: PlanFlow): PlanDraft {
+  const context = useAccountQuery(selectContext);
+  const events = useCalendarEvents(date);
+  const commitments = useMemo(
+    () => getDayCommitments(context, date, events),
+    [context, date, events],
+  );
+  const suggestions = useMemo(
+    // A task that was just put off until someday must not come back as a suggestion.
+    () =>
+      listSuggestions(context, date).filter(
+        ({ task }) => !decisions.some(({ taskId }) => taskId === task.id),
+      ),
+    [context, date, decisions],
+  );
+  const [selection, setSelection] = useState<Record<string, boolean>>(() =>
+    Object.fromEntries(
+      preselectSuggestions(context, commitments, suggestions).map(({ id }) => [id, true]),
+    ),
+  );
+  const [pinnedStarts, setPinnedStarts] = useState<Record<string, Instant>>({});
+
+  const tasks = useMemo(
+    () => [
+      ...commitments.flexibleTasks.filter(({ id }) => selection[id] ?? true),
+      ...suggestions.map(({ task }) => task).filter(({ id }) => selection[id]),
+    ],
+    [commitments, suggestions, selection],
+  );
+  const plan = useMemo(
+    () => buildDayPlan(context, commitments, { tasks, pinnedStarts }),
+    [context, commitments, tasks, pinnedStarts],
+  );
+
+  return {
+    commitments,
+    suggestions,
+    selectedTaskIds: new Set(tasks.map(({ id }) => id)),
+    plan,
+    setSelected(taskIds, isSelected) {
+      setSelection({ ...selection, ...Object.fromEntries(taskIds.map((id) => [id, isSelected])) });
+    },
+    pinBlock(taskId, startAt) {
+      const startMs = Math.max(toEpochMs(startAt), roundUpToStep(toEpochMs(context.now)));
+      setPinnedStarts({ ...pinnedStarts, [taskId]: toInstant(startMs) });
+    },
+  };
+}
