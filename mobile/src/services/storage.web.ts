@@ -20,18 +20,23 @@ export const storage: KeyValueStorage = {
   multiRemove: (removedKeys) => delMany(removedKeys, objectStore),
 };
 
+function requestLock(options: LockOptions, onLost: () => void): Promise<boolean> {
+  return new Promise((resolve) => {
+    let isHeld = false;
+    navigator.locks
+      .request(LOCK_NAME, options, (lock) => {
+        isHeld = lock !== null;
+        resolve(isHeld);
+        // The lock is held until this promise settles, which is never.
+        return isHeld ? new Promise(() => undefined) : undefined;
+      })
+      .catch(() => (isHeld ? onLost() : resolve(false)));
+  });
+}
+
 export const storageLock: StorageLock | null = {
-  acquireLock: ({ steal, onLost }) =>
-    new Promise((resolve) => {
-      let isHeld = false;
-      const options = steal ? { steal } : { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) };
-      navigator.locks
-        .request(LOCK_NAME, options, () => {
-          isHeld = true;
-          resolve(true);
-          // The lock is held until this promise settles, which is never.
-          return new Promise(() => undefined);
-        })
-        .catch(() => (isHeld ? onLost() : resolve(false)));
-    }),
+  // The first request has no timeout, which a slow start could exceed although the lock is free.
+  acquireLock: async ({ steal, onLost }) =>
+    (await requestLock(steal ? { steal } : { ifAvailable: true }, onLost)) ||
+    requestLock({ signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, onLost),
 };
