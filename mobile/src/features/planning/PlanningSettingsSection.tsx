@@ -66,7 +66,7 @@ export function PlanningSettingsSection(): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('planning.settings.title')} />
+      <SectionHeader title={t('planning.title')} />
       <ListCard>
         <TimeRow name="workStartTime" />
         <TimeRow
@@ -86,6 +86,9 @@ export function PlanningSettingsSection(): ReactNode {
           value={settings.defaultEstimateMin}
           onChange={(defaultEstimateMin) => updateSettings({ defaultEstimateMin })}
         />
+      </ListCard>
+      <SectionHeader title={t('navigation.Today')} />
+      <ListCard>
         <OptionRow
           title={t('planning.settings.dayStart')}
           hint={t('planning.settings.dayStartHint')}
@@ -99,6 +102,9 @@ export function PlanningSettingsSection(): ReactNode {
           value={settings.nowOnlyEnabled}
           onChange={(nowOnlyEnabled) => updateSettings({ nowOnlyEnabled })}
         />
+      </ListCard>
+      <SectionHeader title={t('planning.settings.prompts')} />
+      <ListCard>
         <TimeRow name="morningPromptTime" isOptional />
         <TimeRow name="eveningPromptTime" isOptional />
       </ListCard>

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../../components/Icon';
 import type { settings } from '../../i18n/en/settings';
 import { FocusSettingsSection } from '../focus/FocusSettingsSection';
+import { PlanningSettingsSection } from '../planning/PlanningSettingsSection';
 import { DateTimeSection } from './DateTimeSection';
 
 /** `name` is also the last segment of the page's link. */
@@ -9,5 +10,6 @@ type SettingsPage = { name: keyof typeof settings.pages; icon: IconName; Section
 
 export const SETTINGS_PAGES: readonly SettingsPage[] = [
   { name: 'focus', icon: 'target', Section: FocusSettingsSection },
+  { name: 'planning', icon: 'sunrise', Section: PlanningSettingsSection },
   { name: 'time', icon: 'globe', Section: DateTimeSection },
 ];

@@ -121,7 +121,6 @@ export const planning = {
   },
 
   settings: {
-    title: 'Planning',
     workStartTime: 'Working hours start',
     workEndTime: 'Working hours end',
     pastMidnight: 'Past midnight. Plans stop when the new day starts.',
@@ -132,6 +131,7 @@ export const planning = {
     dayStartHint: 'Until then, Today still shows the day before.',
     nowOnly: 'Show only the Now card',
     nowOnlyHint: 'Hides the rest of Today',
+    prompts: 'Daily prompts',
     morningPromptTime: 'Morning prompt to plan',
     eveningPromptTime: 'Evening prompt to wrap up',
   },
