@@ -24,6 +24,12 @@ import {
 
 const MAX_EVENT_COUNT = 2_000;
 
+const USED_LINE_PATTERN =
+  /^(BEGIN|END|UID|SUMMARY|STATUS|TRANSP|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZ\w+|X-WR-\w+|X-MICROSOFT-CDO-\w+)[:;]/i;
+
+// Accepts a date that lacks its VALUE=DATE parameter.
+ICAL.design.strict = false;
+
 export type FeedParseRequest = CalendarQuery & { text: string };
 
 /** A failure is a value because an error loses its class on the way out of a worker thread. */
@@ -157,9 +163,11 @@ function expandEventIfValid(event: ICAL.Component, expansion: Expansion): Calend
   }
 }
 
+/** Drops unused properties first: they are most of a feed, and iCloud writes invalid ones. */
 function parseCalendar(text: string): ICAL.Component | null {
+  const lines = text.trim().split(/\r?\n(?![ \t])/).filter((line) => USED_LINE_PATTERN.test(line));
   try {
-    const calendar = ICAL.Component.fromString(text.trim());
+    const calendar = ICAL.Component.fromString(lines.join('\n'));
     return calendar.name === 'vcalendar' ? calendar : null;
   } catch {
     return null;
