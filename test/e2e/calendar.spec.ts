@@ -36,15 +36,32 @@ for (const [input, drag] of Object.entries({ touch: dragByTouch, mouse: dragByMo
     const taskId = await addTask(user, { title: 'Report' });
     await openApp(page, user, '/calendar');
 
-    await drag(page, await getCenter(getButton(page, 'Schedule Report')), await getGridPoint(page, 'Thursday', 11.1), {
-      beforeRelease: () => expect(page.getByTestId('drag-preview')).toContainText('11:00–12:00'),
-    });
-    await drag(page, await getCenter(getButton(page, 'Report, Thu 15 Jan, 11:00–12:00')), await getGridPoint(page, 'Saturday', 10.8));
+    await drag(
+      page,
+      await getCenter(getButton(page, 'Schedule Report')),
+      await getGridPoint(page, 'Thursday', 11.1),
+      {
+        beforeRelease: () => expect(page.getByTestId('drag-preview')).toContainText('11:00–12:00'),
+      },
+    );
+    await drag(
+      page,
+      await getCenter(getButton(page, 'Report, Thu 15 Jan, 11:00–12:00')),
+      await getGridPoint(page, 'Saturday', 10.8),
+    );
     await expect(getButton(page, 'Report, Sat 17 Jan, 10:15–11:15')).toBeVisible();
 
-    await drag(page, await getCenter(page.getByTestId(`resize-${taskId}`)), await getGridPoint(page, 'Saturday', 11.75));
+    await drag(
+      page,
+      await getCenter(page.getByTestId(`resize-${taskId}`)),
+      await getGridPoint(page, 'Saturday', 11.75),
+    );
     const resizedBlock = getButton(page, 'Report, Sat 17 Jan, 10:15–11:45');
-    await drag(page, await getCenter(resizedBlock), await getCenter(page.getByTestId('unscheduled-tray')));
+    await drag(
+      page,
+      await getCenter(resizedBlock),
+      await getCenter(page.getByTestId('unscheduled-tray')),
+    );
     await expect(getButton(page, 'Schedule Report')).toContainText('1h 30m');
     await expect(resizedBlock).toBeHidden();
     await expect(page.getByRole('dialog')).toBeHidden();
@@ -64,12 +81,21 @@ for (const [input, drag] of Object.entries({ touch: dragByTouch, mouse: dragByMo
     await openApp(page, user, '/calendar');
     const start = await getCenter(getButton(page, 'Report, Wed 14 Jan, 11:00–12:00'));
     const { y } = await page.getByTestId('time-grid').boundingBox();
-    await drag(page, start, { x: start.x, y: y + 4 }, { beforeRelease: () => expect.poll(() => getScrollOffset(page)).toBe(0) });
+    await drag(
+      page,
+      start,
+      { x: start.x, y: y + 4 },
+      { beforeRelease: () => expect.poll(() => getScrollOffset(page)).toBe(0) },
+    );
     await expect(page.getByRole('button', { name: /^Report, Wed 14 Jan, 0?0:00–/ })).toBeVisible();
   });
 }
 
-test('a swipe that starts on a block scrolls or changes the period', async ({ page, user, openApp }) => {
+test('a swipe that starts on a block scrolls or changes the period', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await addTask(user, { title: 'Report', scheduledStart: '2026-01-16T11:00:00.000Z' });
   await openApp(page, user, '/calendar');
   const block = getButton(page, 'Report, Fri 16 Jan, 11:00–12:00');
@@ -103,7 +129,11 @@ test('every drag has an alternative that needs taps only', async ({ page, user, 
 
   await getButton(page, 'Report, Thu 15 Jan, 11:00–11:30').tap();
   await getButton(page, 'Move to another time').tap();
-  await page.getByRole('dialog').getByRole('button', { name: /^Today/ }).first().tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Today/ })
+    .first()
+    .tap();
   await getButton(page, 'Done').tap();
 
   await getButton(page, 'Report, Wed 14 Jan, 11:00–11:30').tap();
@@ -122,9 +152,17 @@ test('adds a task in an empty slot', async ({ page, user, openApp }) => {
   await expect(page.getByLabel('Call the bank, Fri 16 Jan, 11:30–11:55')).toBeVisible();
 });
 
-test('shows the present, overlaps and future repeats, and remembers the period', async ({ page, user, openApp }) => {
+test('shows the present, overlaps and future repeats, and remembers the period', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await addTask(user, { title: 'Report', scheduledStart: '2026-01-14T10:30:00.000Z' });
-  const recurrence = buildRule({ startDate: '2026-01-14', time: '11:00', timeZone: 'Europe/London' });
+  const recurrence = buildRule({
+    startDate: '2026-01-14',
+    time: '11:00',
+    timeZone: 'Europe/London',
+  });
   await addTask(user, { title: 'Stretch', dueDate: '2026-01-14', recurrence });
   await openApp(page, user, '/calendar');
 

@@ -19,7 +19,11 @@ async function connectSampleCalendar(page) {
 
 test.beforeEach(({ page }) => page.clock.setSystemTime('2026-01-14T10:00:00Z'));
 
-test('acceptance 11: events of a connected calendar are greyed and cannot be edited', async ({ page, user, openApp }) => {
+test('acceptance 11: events of a connected calendar are greyed and cannot be edited', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await openApp(page, user, '/calendar');
   await connectSampleCalendar(page);
   await getButton(page, 'Back').click();
@@ -28,9 +32,14 @@ test('acceptance 11: events of a connected calendar are greyed and cannot be edi
   await expect(event).toBeInViewport();
   await expect(event.locator('> div')).toHaveCSS('background-color', 'rgb(237, 241, 245)');
   const start = await getCenter(event);
-  await dragByMouse(page, start, { ...start, y: start.y - 100 }, {
-    beforeRelease: () => expect(page.getByTestId('drag-preview')).toBeHidden(),
-  });
+  await dragByMouse(
+    page,
+    start,
+    { ...start, y: start.y - 100 },
+    {
+      beforeRelease: () => expect(page.getByTestId('drag-preview')).toBeHidden(),
+    },
+  );
   await page.reload();
 
   await event.tap();
@@ -39,7 +48,11 @@ test('acceptance 11: events of a connected calendar are greyed and cannot be edi
   await expect(sheet.getByRole('textbox')).toHaveCount(0);
 });
 
-test('events stay while they cannot be fetched, and disconnecting erases them', async ({ page, user, openApp }) => {
+test('events stay while they cannot be fetched, and disconnecting erases them', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await openApp(page, user, '/calendar');
   await connectSampleCalendar(page);
   await expectAccessible(page);
@@ -66,7 +79,11 @@ test('fetches the events of a week outside the cache', async ({ page, user, open
   await expect(page.getByRole('button', { name: 'Team sync, Mon 22 Dec' })).toBeVisible();
 });
 
-test('a refused token shows Reconnect, which takes a new address', async ({ page, user, openApp }) => {
+test('a refused token shows Reconnect, which takes a new address', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await openApp(page, user, '/calendar');
   await connectSampleCalendar(page);
   await page.getByRole('button', { name: 'Refuse the sample' }).click();

@@ -23,7 +23,10 @@ function startCalendarServer(credentialKey, providerOptions = {}) {
     database.url,
     { CREDENTIAL_KEY: credentialKey },
     {
-      calendarProvider: createFeedProvider({ isAllowedAddress: (ip) => ip === '127.0.0.1', ...providerOptions }),
+      calendarProvider: createFeedProvider({
+        isAllowedAddress: (ip) => ip === '127.0.0.1',
+        ...providerOptions,
+      }),
       logger: pino({ level: 'debug' }, { write: (line) => logLines.push(line) }),
     },
   );
@@ -35,13 +38,16 @@ async function createClient({ url, context } = server, email = createEmail()) {
   return {
     user,
     sendRequest,
-    connectCalendar: (fields) => sendRequest('POST', '/calendar/connections', { address, ...fields }),
+    connectCalendar: (fields) =>
+      sendRequest('POST', '/calendar/connections', { address, ...fields }),
     readCalendars: async () => (await sendRequest('GET', EVENTS_PATH)).body,
   };
 }
 
 async function listStoredRows({ user }) {
-  return (await server.context.pool.query('SELECT * FROM integrations WHERE user_id = $1', [user.id])).rows;
+  return (
+    await server.context.pool.query('SELECT * FROM integrations WHERE user_id = $1', [user.id])
+  ).rows;
 }
 
 beforeAll(async () => {
@@ -64,14 +70,24 @@ afterAll(async () => {
 
 test('connects a feed and returns its events in the account zone', async () => {
   const client = await createClient();
-  expect((await client.connectCalendar()).body).toMatchObject({ provider: 'gcal', status: 'connected', externalTarget: 'Work' });
+  expect((await client.connectCalendar()).body).toMatchObject({
+    provider: 'gcal',
+    status: 'connected',
+    externalTarget: 'Work',
+  });
   const [{ events }] = await client.readCalendars();
-  expect(events.map(({ startAt }) => startAt)).toEqual(['2027-03-08T08:00:00.000Z', '2027-03-09T08:00:00.000Z']);
+  expect(events.map(({ startAt }) => startAt)).toEqual([
+    '2027-03-08T08:00:00.000Z',
+    '2027-03-09T08:00:00.000Z',
+  ]);
 });
 
 test('the address appears in no row, response or log line', async () => {
   const client = await createClient();
-  const responses = [await client.connectCalendar(), await client.sendRequest('GET', '/integrations')];
+  const responses = [
+    await client.connectCalendar(),
+    await client.sendRequest('GET', '/integrations'),
+  ];
   sendFeed = (response) => response.destroy();
   responses.push(await client.readCalendars(), await client.connectCalendar());
   const rows = await listStoredRows(client);
@@ -84,14 +100,20 @@ test('a refusal expires the integration, an outage does not, and reconnecting ke
   const client = await createClient();
   const { id } = (await client.connectCalendar()).body;
   sendFeed = (response) => response.writeHead(503).end();
-  expect(await client.readCalendars()).toMatchObject([{ integration: { status: 'error' }, events: null }]);
+  expect(await client.readCalendars()).toMatchObject([
+    { integration: { status: 'error' }, events: null },
+  ]);
   sendFeed = (response) => response.writeHead(404).end();
-  expect(await client.readCalendars()).toMatchObject([{ integration: { status: 'expired' }, events: null }]);
+  expect(await client.readCalendars()).toMatchObject([
+    { integration: { status: 'expired' }, events: null },
+  ]);
   expect(await listStoredRows(client)).toMatchObject([{ status: 'expired' }]);
 
   sendFeed = (response) => response.end(buildFeed());
   await client.connectCalendar({ address: `${address}?reset`, integrationId: id });
-  expect(await client.readCalendars()).toMatchObject([{ integration: { id, status: 'connected' } }]);
+  expect(await client.readCalendars()).toMatchObject([
+    { integration: { id, status: 'connected' } },
+  ]);
 });
 
 test('an address is stored once, and an account has at most five', async () => {
@@ -100,7 +122,9 @@ test('an address is stored once, and an account has at most five', async () => {
     expect((await client.connectCalendar({ address: `${address}?${index}` })).status).toBe(200);
   }
   expect((await client.connectCalendar()).body.error.code).toBe('LIMIT_EXCEEDED');
-  const eventIds = (await client.readCalendars()).flatMap(({ events }) => events.map(({ id }) => id));
+  const eventIds = (await client.readCalendars()).flatMap(({ events }) =>
+    events.map(({ id }) => id),
+  );
   expect(new Set(eventIds).size).toBe(10);
 });
 
@@ -112,14 +136,23 @@ test('refuses invalid input and stores nothing', async () => {
     await client.connectCalendar({ address: 'my calendar' }),
     await client.sendRequest('GET', '/calendar/events?firstDate=2027-01-01&lastDate=2028-01-01'),
   ];
-  expect(responses.map(({ body }) => body.error.code)).toEqual(['CALENDAR_INVALID', 'VALIDATION_FAILED', 'VALIDATION_FAILED']);
+  expect(responses.map(({ body }) => body.error.code)).toEqual([
+    'CALENDAR_INVALID',
+    'VALIDATION_FAILED',
+    'VALIDATION_FAILED',
+  ]);
   expect(await listStoredRows(client)).toEqual([]);
 });
 
 test('without a plan, a calendar can only be listed and disconnected', async () => {
   const client = await createClient();
   const { id } = (await client.connectCalendar()).body;
-  await saveEntitlement(server.context.pool, { userId: client.user.id, plan: 'none', activeUntil: null, source: 'test' });
+  await saveEntitlement(server.context.pool, {
+    userId: client.user.id,
+    plan: 'none',
+    activeUntil: null,
+    source: 'test',
+  });
   const refusal = { status: 403, body: { error: { code: 'PLAN_REQUIRED' } } };
   expect(await client.connectCalendar()).toMatchObject(refusal);
   expect(await client.sendRequest('GET', EVENTS_PATH)).toMatchObject(refusal);

@@ -4,7 +4,12 @@ import { DEFAULT_SETTINGS } from '../model';
 import { addProjectMember, buildRule, commitTask, TestAccount } from '../testing';
 import { listEventsOnDate, mergeCalendarResults } from './calendarEvents';
 import { calendarConnectionSchema } from './calendarRequests';
-import { countUnscheduledTasks, listCalendarEntries, listUnscheduledTasks, resizeTask } from './calendarTasks';
+import {
+  countUnscheduledTasks,
+  listCalendarEntries,
+  listUnscheduledTasks,
+  resizeTask,
+} from './calendarTasks';
 import { fromGridMinute, layOutDay, snapToGrid, toGridMinute } from './gridLayout';
 import { createSpan, getTaskSpan } from './timeSpan';
 
@@ -18,11 +23,18 @@ function getInstant(time, date = DATE) {
 
 test.each([
   [{ scheduledStart: getInstant('09:00'), autoBlockMin: 65, estimateMin: 50 }, '09:00', '10:05'],
-  [{ scheduledStart: getInstant('09:00'), dueAt: getInstant('17:00'), estimateMin: 50 }, '09:00', '09:50'],
+  [
+    { scheduledStart: getInstant('09:00'), dueAt: getInstant('17:00'), estimateMin: 50 },
+    '09:00',
+    '09:50',
+  ],
   [{ dueAt: getInstant('17:00') }, '17:00', '17:25'],
 ])('the span of %j is %s to %s', (fields, start, end) => {
   const account = new TestAccount();
-  expect(getTaskSpan(account.addTask(fields), account.context)).toEqual({ startAt: getInstant(start), endAt: getInstant(end) });
+  expect(getTaskSpan(account.addTask(fields), account.context)).toEqual({
+    startAt: getInstant(start),
+    endAt: getInstant(end),
+  });
 });
 
 test('events belong to logical days, and their ends are exclusive', () => {
@@ -33,25 +45,36 @@ test('events belong to logical days, and their ends are exclusive', () => {
     { id: 'ended', isAllDay: true, startDate: '2027-01-10', endDate: DATE },
     { id: 'all day', isAllDay: true, startDate: '2027-01-10', endDate: '2027-01-12' },
   ];
-  expect(listEventsOnDate(events, DATE, LATE_ROLLOVER).map(({ id }) => id)).toEqual(['all day', 'zero length', 'after midnight']);
+  expect(listEventsOnDate(events, DATE, LATE_ROLLOVER).map(({ id }) => id)).toEqual([
+    'all day',
+    'zero length',
+    'after midnight',
+  ]);
 });
 
 test('an unreadable calendar keeps its cached events and a disconnected one loses them', () => {
   const cache = ['a', 'b', 'c'].map((id) => ({ integration: { id }, events: [id] }));
-  const results = [{ integration: { id: 'a' }, events: null }, { integration: { id: 'b' }, events: [] }];
+  const results = [
+    { integration: { id: 'a' }, events: null },
+    { integration: { id: 'b' }, events: [] },
+  ];
   expect(mergeCalendarResults(cache, results).map(({ events }) => events)).toEqual([['a'], []]);
 });
 
 test('segments stay within the day and never share both a lane and a minute', () => {
   const spans = fc
     .tuple(fc.integer({ min: -300, max: 1_500 }), fc.nat(400))
-    .map(([offsetMin, durationMin]) => createSpan(createSpan(getInstant('00:00'), offsetMin).endAt, durationMin));
+    .map(([offsetMin, durationMin]) =>
+      createSpan(createSpan(getInstant('00:00'), offsetMin).endAt, durationMin),
+    );
   fc.assert(
     fc.property(fc.array(spans, { maxLength: 15 }), (items) => {
       const segments = layOutDay(items, DATE, UTC);
       return segments.every(
         (a) =>
-          a.startMin >= 0 && a.endMin <= 1_440 && a.laneIndex < a.laneCount &&
+          a.startMin >= 0 &&
+          a.endMin <= 1_440 &&
+          a.laneIndex < a.laneCount &&
           segments
             .filter((b) => a !== b && a.startMin < b.endMin && b.startMin < a.endMin)
             .every((b) => a.laneIndex !== b.laneIndex && a.laneCount === b.laneCount),
@@ -63,8 +86,13 @@ test('segments stay within the day and never share both a lane and a minute', ()
 
 test('consecutive blocks keep the full width, and a block is split at the end of the day', () => {
   const items = [createSpan(getInstant('23:15'), 15), createSpan(getInstant('23:30'), 90)];
-  expect(layOutDay(items, DATE, UTC)).toMatchObject([{ laneCount: 1 }, { laneCount: 1, endMin: 1_440, includesEnd: false }]);
-  expect(layOutDay(items, '2027-01-12', UTC)).toMatchObject([{ startMin: 0, endMin: 60, includesEnd: true }]);
+  expect(layOutDay(items, DATE, UTC)).toMatchObject([
+    { laneCount: 1 },
+    { laneCount: 1, endMin: 1_440, includesEnd: false },
+  ]);
+  expect(layOutDay(items, '2027-01-12', UTC)).toMatchObject([
+    { startMin: 0, endMin: 60, includesEnd: true },
+  ]);
 });
 
 test('grid minutes follow the wall clock and the start of the logical day', () => {
@@ -72,7 +100,9 @@ test('grid minutes follow the wall clock and the start of the logical day', () =
   expect(fromGridMinute('2027-03-28', 540, london)).toBe(getInstant('08:00', '2027-03-28'));
   expect(toGridMinute(getInstant('08:00', '2027-03-28'), london)).toBe(540);
   expect(fromGridMinute(DATE, 21 * 60, LATE_ROLLOVER)).toBe(getInstant('01:00', '2027-01-12'));
-  expect([-20, 547, 548, 1_500].map((minutes) => snapToGrid(minutes))).toEqual([0, 540, 555, 1_425]);
+  expect([-20, 547, 548, 1_500].map((minutes) => snapToGrid(minutes))).toEqual([
+    0, 540, 555, 1_425,
+  ]);
 });
 
 test('entries include future occurrences and omit tasks of other members', () => {
@@ -82,7 +112,9 @@ test('entries include future occurrences and omit tasks of other members', () =>
   commitTask(account, { title: 'Water', recurrence: buildRule({ fromCompletion: true }) });
   account.addTask({ projectId, assigneeId: addProjectMember(account, projectId), dueDate: DATE });
   const entries = listCalendarEntries(account.context, { firstDate: DATE, lastDate: '2027-01-14' });
-  expect(entries.map(({ task, state, span, date }) => [task.title, state, span?.startAt ?? date])).toEqual([
+  expect(
+    entries.map(({ task, state, span, date }) => [task.title, state, span?.startAt ?? date]),
+  ).toEqual([
     ['Stretch', 'open', getInstant('09:00')],
     ['Water', 'open', DATE],
     ['Stretch', 'preview', getInstant('09:00', '2027-01-13')],
@@ -96,18 +128,29 @@ test('unscheduled tasks are ordered by date, then priority, and can be searched'
   account.addTask({ title: 'Due', dueDate: DATE, projectId: account.workProjectId });
   account.addTask({ title: 'Timed', dueAt: getInstant('09:00') });
   expect(countUnscheduledTasks(account.context)).toBe(3);
-  expect(listUnscheduledTasks(account.context, 2)).toMatchObject([{ title: 'Due' }, { title: 'Urgent' }]);
+  expect(listUnscheduledTasks(account.context, 2)).toMatchObject([
+    { title: 'Due' },
+    { title: 'Urgent' },
+  ]);
   expect(listUnscheduledTasks(account.context, 2, 'cafe')).toMatchObject([{ title: 'Café' }]);
 });
 
 test('resizing replaces the length that the scheduler chose', () => {
   const account = new TestAccount();
-  const { id } = account.addTask({ scheduledStart: getInstant('09:00'), plannedDate: DATE, autoBlockMin: 65 });
+  const { id } = account.addTask({
+    scheduledStart: getInstant('09:00'),
+    plannedDate: DATE,
+    autoBlockMin: 65,
+  });
   account.commit((context) => resizeTask(context, id, 30));
   expect(account.getRow('task', id)).toMatchObject({ estimateMin: 30, autoBlockMin: null });
 });
 
 test('a pasted webcal address becomes an HTTPS address', () => {
-  expect(calendarConnectionSchema.parse({ address: ' WEBCAL://example.com/a.ics\n' })).toEqual({ address: 'https://example.com/a.ics' });
-  expect(calendarConnectionSchema.safeParse({ address: 'ftp://example.com/a.ics' }).success).toBe(false);
+  expect(calendarConnectionSchema.parse({ address: ' WEBCAL://example.com/a.ics\n' })).toEqual({
+    address: 'https://example.com/a.ics',
+  });
+  expect(calendarConnectionSchema.safeParse({ address: 'ftp://example.com/a.ics' }).success).toBe(
+    false,
+  );
 });

@@ -17,6 +17,8 @@ import { foldText } from '../search';
 import {
   getAssigneeKey,
   getNextTaskOccurrence,
+  getOccurrenceDate,
+  getShownOccurrenceDate,
   isMine,
   isOpen,
   listOwnAssigneeKeys,
@@ -58,7 +60,7 @@ function compareByUrgency(a: Task, b: Task): number {
 }
 
 const tasksByCalendarDate = createRowIndex('task', (task) => {
-  const position = task.scheduledStart ?? task.dueAt ?? getUntimedDate(task);
+  const position = task.scheduledStart ?? task.dueAt ?? (isOpen(task) && getUntimedDate(task));
   return position && !task.deleted ? [getDateKey(position)] : [];
 });
 const recurringTasksByAssignee = createRowIndex('task', (task) =>
@@ -83,11 +85,17 @@ function createEntry(task: Task, context: AccountContext): CalendarEntry {
 function listPreviews(task: Task, range: CalendarRange, context: AccountContext): CalendarEntry[] {
   const rule = getRow(context.rows, 'recurrence', task.recurrenceId);
   // The dates of a `fromCompletion` rule are unknown until the task is completed.
-  const nextOccurrence = rule && !rule.fromCompletion && getNextTaskOccurrence(task, context);
-  if (!nextOccurrence) return [];
+  if (!rule || rule.fromCompletion) return [];
+  // A missed habit still has its occurrence of today.
+  const shownDate = getShownOccurrenceDate(task, context);
+  const nextDate =
+    shownDate > getOccurrenceDate(task, context)
+      ? shownDate
+      : getNextTaskOccurrence(task, context)?.date;
+  if (!nextDate) return [];
   // The rule's dates can differ from the account's logical dates by one day.
   return listOccurrencesBetween(rule, addDays(range.firstDate, -1), addDays(range.lastDate, 1))
-    .filter((date) => date >= nextOccurrence.date)
+    .filter((date) => date >= nextDate)
     .map((date) => {
       const { dueAt } = getOccurrence(rule, date);
       const durationMin = getTaskDurationMin({ ...task, autoBlockMin: null }, context);
@@ -100,7 +108,10 @@ function listPreviews(task: Task, range: CalendarRange, context: AccountContext)
     });
 }
 
-/** Returns the user's tasks in `range` and the future occurrences of the recurring ones. */
+/**
+ * Returns the user's tasks in `range` and the future occurrences of the recurring ones. A completed
+ * task is included only if it has a time.
+ */
 export function listCalendarEntries(
   context: AccountContext,
   range: CalendarRange,

@@ -18,38 +18,68 @@ async function startFeedServer(handleRequest = (_request, response) => response.
 }
 
 test.each([
-  '0.0.0.0', '10.1.2.3', '100.64.0.1', '127.0.0.1', '169.254.0.1', '172.16.0.1', '192.168.1.1', '224.0.0.1', '255.255.255.255',
-  '::', '::1', '::7f00:1', '::ffff:10.0.0.1', '64:ff9b::a00:1', '2002:a00:1::', 'fd00::1', 'fe80::1',
+  '0.0.0.0',
+  '10.1.2.3',
+  '100.64.0.1',
+  '127.0.0.1',
+  '169.254.0.1',
+  '172.16.0.1',
+  '192.168.1.1',
+  '224.0.0.1',
+  '255.255.255.255',
+  '::',
+  '::1',
+  '::7f00:1',
+  '::ffff:10.0.0.1',
+  '64:ff9b::a00:1',
+  '2002:a00:1::',
+  'fd00::1',
+  'fe80::1',
 ])('%s is not a public address', (address) => {
   expect(isPublicAddress(address)).toBe(false);
 });
 
-test.each(['93.184.216.34', '::ffff:93.184.216.34', '2606:2800:220:1::1'])('%s is a public address', (address) => {
-  expect(isPublicAddress(address)).toBe(true);
-});
+test.each(['93.184.216.34', '::ffff:93.184.216.34', '2606:2800:220:1::1'])(
+  '%s is a public address',
+  (address) => {
+    expect(isPublicAddress(address)).toBe(true);
+  },
+);
 
-test.each(['127.0.0.1', 'localhost', '2130706433', '[::ffff:127.0.0.1]'])('by default, opens no connection to %s', async (host) => {
-  const { port, onConnection } = await startFeedServer();
-  await expect(downloadFeed(`http://${host}:${port}/`)).rejects.toMatchObject({ code: 'CALENDAR_NOT_PUBLIC' });
-  expect(onConnection).not.toHaveBeenCalled();
-});
+test.each(['127.0.0.1', 'localhost', '2130706433', '[::ffff:127.0.0.1]'])(
+  'by default, opens no connection to %s',
+  async (host) => {
+    const { port, onConnection } = await startFeedServer();
+    await expect(downloadFeed(`http://${host}:${port}/`)).rejects.toMatchObject({
+      code: 'CALENDAR_NOT_PUBLIC',
+    });
+    expect(onConnection).not.toHaveBeenCalled();
+  },
+);
 
-test.each(['127.0.0.1', 'localhost'])('checks the address again after a redirect to %s', async (host) => {
-  const target = await startFeedServer();
-  const origin = await startFeedServer((_request, response) =>
-    response.writeHead(302, { Location: `http://${host}:${target.port}/` }).end(),
-  );
-  const options = { isAllowedAddress: () => origin.onConnection.mock.calls.length === 0 };
-  await expect(downloadFeed(origin.url, options)).rejects.toMatchObject({ code: 'CALENDAR_NOT_PUBLIC' });
-  expect(origin.onConnection).toHaveBeenCalledOnce();
-  expect(target.onConnection).not.toHaveBeenCalled();
-});
+test.each(['127.0.0.1', 'localhost'])(
+  'checks the address again after a redirect to %s',
+  async (host) => {
+    const target = await startFeedServer();
+    const origin = await startFeedServer((_request, response) =>
+      response.writeHead(302, { Location: `http://${host}:${target.port}/` }).end(),
+    );
+    const options = { isAllowedAddress: () => origin.onConnection.mock.calls.length === 0 };
+    await expect(downloadFeed(origin.url, options)).rejects.toMatchObject({
+      code: 'CALENDAR_NOT_PUBLIC',
+    });
+    expect(origin.onConnection).toHaveBeenCalledOnce();
+    expect(target.onConnection).not.toHaveBeenCalled();
+  },
+);
 
 test('follows a redirect to an allowed address and decompresses the body', async () => {
   const target = await startFeedServer((_request, response) =>
     response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync('Zoë')),
   );
-  const origin = await startFeedServer((_request, response) => response.writeHead(301, { Location: target.url }).end());
+  const origin = await startFeedServer((_request, response) =>
+    response.writeHead(301, { Location: target.url }).end(),
+  );
   expect(await downloadFeed(origin.url, LOOPBACK_OPTIONS)).toBe('Zoë');
 });
 
@@ -58,12 +88,17 @@ test.each([
   ['status 404', 'INTEGRATION_REFUSED', (response) => response.writeHead(404).end()],
   ['status 429', 'INTEGRATION_UNREACHABLE', (response) => response.writeHead(429).end()],
   ['status 503', 'INTEGRATION_UNREACHABLE', (response) => response.writeHead(503).end()],
-  ['a redirect loop', 'INTEGRATION_UNREACHABLE', (response) => response.writeHead(302, { Location: '/' }).end()],
+  [
+    'a redirect loop',
+    'INTEGRATION_UNREACHABLE',
+    (response) => response.writeHead(302, { Location: '/' }).end(),
+  ],
   ['a body that never ends', 'INTEGRATION_UNREACHABLE', (response) => response.write('BEGIN')],
   [
     'a body that is too large when decompressed',
     'CALENDAR_TOO_LARGE',
-    (response) => response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync('x'.repeat(100_000))),
+    (response) =>
+      response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync('x'.repeat(100_000))),
   ],
 ])('reports %s as %s, without the address', async (_name, code, sendResponse) => {
   const { url } = await startFeedServer((_request, response) => sendResponse(response));

@@ -13,12 +13,23 @@ function parseText(text, timeZone = 'UTC') {
 }
 
 function parseEvent(...lines) {
-  return parseText(['BEGIN:VCALENDAR', 'BEGIN:VEVENT', 'SUMMARY:Event', ...lines, 'END:VEVENT', 'END:VCALENDAR'].join('\r\n'));
+  return parseText(
+    [
+      'BEGIN:VCALENDAR',
+      'BEGIN:VEVENT',
+      'SUMMARY:Event',
+      ...lines,
+      'END:VEVENT',
+      'END:VCALENDAR',
+    ].join('\r\n'),
+  );
 }
 
 function describeEvents({ events }) {
   return events.map(({ title, isBusy, isAllDay, startDate, endDate, startAt, endAt }) => {
-    const time = isAllDay ? `${startDate}/${endDate}` : `${startAt.slice(5, 16)}/${endAt.slice(11, 16)}`;
+    const time = isAllDay
+      ? `${startDate}/${endDate}`
+      : `${startAt.slice(5, 16)}/${endAt.slice(11, 16)}`;
     return `${time} ${title}${isBusy ? '' : ' (free)'}`;
   });
 }
@@ -78,12 +89,16 @@ test('an UNTIL date includes the occurrence on that date', () => {
 });
 
 test('refuses a rule with too many occurrences', () => {
-  expect(parseEvent('DTSTART:20270309T090000Z', 'RRULE:FREQ=SECONDLY')).toEqual({ errorCode: 'CALENDAR_TOO_LARGE' });
+  expect(parseEvent('DTSTART:20270309T090000Z', 'RRULE:FREQ=SECONDLY')).toEqual({
+    errorCode: 'CALENDAR_TOO_LARGE',
+  });
 });
 
-test.each(['', '<!doctype html><title>Sign in</title>', 'BEGIN:VCARD\nEND:VCARD', 'BEGIN:VCALENDAR\nBEGIN:VEVENT'])(
-  'refuses %j',
-  (text) => {
-    expect(parseText(text)).toEqual({ errorCode: 'CALENDAR_INVALID' });
-  },
-);
+test.each([
+  '',
+  '<!doctype html><title>Sign in</title>',
+  'BEGIN:VCARD\nEND:VCARD',
+  'BEGIN:VCALENDAR\nBEGIN:VEVENT',
+])('refuses %j', (text) => {
+  expect(parseText(text)).toEqual({ errorCode: 'CALENDAR_INVALID' });
+});

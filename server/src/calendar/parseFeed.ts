@@ -165,7 +165,10 @@ function expandEventIfValid(event: ICAL.Component, expansion: Expansion): Calend
 
 /** Drops unused properties first: they are most of a feed, and iCloud writes invalid ones. */
 function parseCalendar(text: string): ICAL.Component | null {
-  const lines = text.trim().split(/\r?\n(?![ \t])/).filter((line) => USED_LINE_PATTERN.test(line));
+  const lines = text
+    .trim()
+    .split(/\r?\n(?![ \t])/)
+    .filter((line) => USED_LINE_PATTERN.test(line));
   try {
     const calendar = ICAL.Component.fromString(lines.join('\n'));
     return calendar.name === 'vcalendar' ? calendar : null;

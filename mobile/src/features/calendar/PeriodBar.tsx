@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { t } from '../../i18n';
-import { SPACING } from '../../theme';
+import { SPACING, useLayout } from '../../theme';
 import { PERIODS, type Period } from './calendarPreferences';
+
+const MIN_WIDTH_WITH_TODAY_LABEL = 350;
 
 type PeriodBarProps = {
   period: Period;
@@ -14,6 +16,7 @@ type PeriodBarProps = {
 };
 
 export function PeriodBar({ period, onChangePeriod, onStep, onToday }: PeriodBarProps): ReactNode {
+  const hasTodayLabel = useLayout().width >= MIN_WIDTH_WITH_TODAY_LABEL;
   return (
     <View style={styles.bar}>
       <View style={styles.periods}>
@@ -31,13 +34,24 @@ export function PeriodBar({ period, onChangePeriod, onStep, onToday }: PeriodBar
           variant="plain"
           icon="chevron-left"
           label={t(`calendar.previous.${period}`)}
+          style={styles.stepButton}
           onPress={() => onStep(-1)}
         />
-        <Chip label={t('format.today')} aria-label={t('calendar.goToToday')} onPress={onToday} />
+        {hasTodayLabel ? (
+          <Chip label={t('format.today')} aria-label={t('calendar.goToToday')} onPress={onToday} />
+        ) : (
+          <IconButton
+            variant="plain"
+            icon="crosshair"
+            label={t('calendar.goToToday')}
+            onPress={onToday}
+          />
+        )}
         <IconButton
           variant="plain"
           icon="chevron-right"
           label={t(`calendar.next.${period}`)}
+          style={styles.stepButton}
           onPress={() => onStep(1)}
         />
       </View>
@@ -48,6 +62,7 @@ export function PeriodBar({ period, onChangePeriod, onStep, onToday }: PeriodBar
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   periods: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  // Aligns the chevrons, and not their touch targets, with the screen's padding.
-  steps: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.lg },
+  steps: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
+  // The touch targets extend into the surrounding space, so that the bar fits on one line.
+  stepButton: { marginHorizontal: -SPACING.sm },
 });

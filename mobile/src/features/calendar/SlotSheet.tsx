@@ -6,12 +6,14 @@ import {
   type Instant,
 } from '@nowlane/core';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
 import { t, useFormatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
+import { SPACING } from '../../theme';
 import { useQuickAdd } from '../quickAdd/useQuickAdd';
 import { useBlockActions } from './useBlockActions';
 
@@ -30,7 +32,12 @@ function TaskPicker({ onPick }: { onPick: (taskId: string) => void }): ReactNode
     <>
       <SectionHeader title={t('calendar.tray')} count={taskCount} />
       {taskCount >= MIN_SEARCHABLE_COUNT && (
-        <SearchField label={t('calendar.findTask')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('calendar.findTask')}
+          value={query}
+          onChangeText={setQuery}
+          containerStyle={styles.search}
+        />
       )}
       {tasks.map((task) => (
         <SheetRow
@@ -74,3 +81,7 @@ export function SlotSheet({ visible, startAt, onClose }: SlotSheetProps): ReactN
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { marginBottom: SPACING.sm },
+});

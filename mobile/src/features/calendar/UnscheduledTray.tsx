@@ -4,22 +4,23 @@ import {
   listUnscheduledTasks,
   type Task,
 } from '@nowlane/core';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../components/BottomInsetContext';
 import { Dot } from '../../components/Dot';
+import { IconButton } from '../../components/IconButton';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Touchable } from '../../components/Touchable';
 import { t, useFormatter } from '../../i18n';
-import { useAccountQuery, useRow } from '../../store/hooks';
-import { BORDER_WIDTH, RADII, SCREEN_PADDING, SPACING, useTheme } from '../../theme';
+import { useAccountQuery, useDeviceValue, useRow } from '../../store/hooks';
+import { BORDER_WIDTH, RADII, SCREEN_PADDING, SPACING, useLayout, useTheme } from '../../theme';
+import { IS_TRAY_COLLAPSED } from './calendarPreferences';
 import { useDragState, useGrid } from './grid/gridContext';
 import { GridDraggable } from './grid/GridDraggable';
 import { GridText } from './grid/GridText';
 
 const PAGE_SIZE = 30;
-const CARD_HEIGHT = 54;
 const MAX_CARD_WIDTH = 190;
 
 type TrayProps = { onPress: (taskId: string) => void };
@@ -57,7 +58,7 @@ const TrayCard = memo(function TrayCard({ task, onPress }: TrayProps & { task: T
 /** The tasks that need a time, and the target on which a block is dropped to unschedule it. */
 export function UnscheduledTray({ onPress }: TrayProps): ReactNode {
   const { colors } = useTheme();
-  const { scale } = useGrid();
+  const { isWide } = useLayout();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const tasks = useAccountQuery((context) => listUnscheduledTasks(context, limit));
   const taskCount = useAccountQuery(countUnscheduledTasks);
@@ -65,39 +66,50 @@ export function UnscheduledTray({ onPress }: TrayProps): ReactNode {
     (state) => state?.item.mode === 'move' && 'origin' in state.item,
   );
   const isDropTarget = useDragState((state) => acceptsDrop && state?.isOverFooter);
-  const idleHint = taskCount > 0 ? t('calendar.trayHint') : undefined;
+  const [isCollapsed, setIsCollapsed] = useDeviceValue(IS_TRAY_COLLAPSED);
+  const idleHint = taskCount > 0 && !isCollapsed ? t('calendar.trayHint') : undefined;
   const trayStyle = {
-    paddingBottom: useBottomInset() + SPACING.lg,
+    paddingBottom: useBottomInset(),
     backgroundColor: isDropTarget ? colors.accentBackground : colors.surface,
     borderColor: acceptsDrop ? colors.accentBorder : colors.border,
   };
+  const content =
+    taskCount === 0 ? (
+      <GridText variant="caption" color="textSecondary" numberOfLines={2} style={styles.padded}>
+        {t('calendar.trayEmpty')}
+      </GridText>
+    ) : (
+      // Recycled cells would leave the keyboard order different from the visual order.
+      <FlatList
+        horizontal
+        data={tasks}
+        renderItem={({ item }) => <TrayCard task={item} onPress={onPress} />}
+        showsHorizontalScrollIndicator={isWide}
+        windowSize={5}
+        contentContainerStyle={styles.padded}
+        onEndReached={() => setLimit(tasks.length + PAGE_SIZE)}
+      />
+    );
 
   return (
     <View testID="unscheduled-tray" style={[styles.tray, trayStyle]}>
-      <SectionHeader
-        title={t('calendar.tray')}
-        count={taskCount || undefined}
-        detail={acceptsDrop ? t('calendar.dropToUnschedule') : idleHint}
-        style={styles.padded}
-      />
-      <View style={{ height: CARD_HEIGHT * scale }}>
-        {taskCount === 0 ? (
-          <GridText variant="caption" color="textSecondary" numberOfLines={2} style={styles.padded}>
-            {t('calendar.trayEmpty')}
-          </GridText>
-        ) : (
-          <FlashList
-            horizontal
-            data={tasks}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <TrayCard task={item} onPress={onPress} />}
-            showsHorizontalScrollIndicator={false}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.padded}
-            onEndReached={() => setLimit(tasks.length + PAGE_SIZE)}
-          />
-        )}
-      </View>
+      <ScreenFooter style={[styles.content, isCollapsed && styles.collapsedContent]}>
+        <SectionHeader
+          title={t(acceptsDrop ? 'calendar.dropToUnschedule' : 'calendar.tray')}
+          color={acceptsDrop ? 'accent' : undefined}
+          {...(!acceptsDrop && { count: taskCount || undefined, detail: idleHint })}
+          trailing={
+            <IconButton
+              variant="plain"
+              icon={isCollapsed ? 'chevron-up' : 'chevron-down'}
+              label={t(isCollapsed ? 'calendar.expandTray' : 'calendar.collapseTray')}
+              onPress={() => setIsCollapsed(!isCollapsed)}
+            />
+          }
+          style={styles.header}
+        />
+        {!isCollapsed && content}
+      </ScreenFooter>
     </View>
   );
 }
@@ -109,6 +121,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  collapsedContent: { paddingBottom: SPACING.sm },
+  header: { marginTop: 0, marginLeft: SCREEN_PADDING },
   padded: { paddingHorizontal: SCREEN_PADDING },
   cardSpacing: { marginRight: SPACING.sm },
   card: {

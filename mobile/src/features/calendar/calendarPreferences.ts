@@ -16,3 +16,8 @@ export const CALENDAR_PREFERENCES: DeviceValue<CalendarPreferences> = {
   key: 'calendarPreferences',
   defaultValue: { period: 'week', showsCompleted: true, showsPreviews: true },
 };
+
+export const IS_TRAY_COLLAPSED: DeviceValue<boolean> = {
+  key: 'calendarTrayCollapsed',
+  defaultValue: false,
+};

@@ -30,6 +30,8 @@ export const calendar = {
   freeEvent: 'It is marked as free, so tasks can be planned over it.',
 
   tray: 'To schedule',
+  collapseTray: 'Hide tasks to schedule',
+  expandTray: 'Show tasks to schedule',
   trayHint: 'Drag onto a time',
   scheduleTask: 'Schedule {{title}}',
   trayEmpty: 'Nothing is waiting. Tap a free time to add a task.',
@@ -46,7 +48,7 @@ export const calendar = {
   changeLength: 'Change length',
   unschedule: 'Unschedule',
 
-  scheduled: 'Scheduled for {{time}}',
+  scheduled: 'Scheduled: {{time}}',
   afterDeadline: 'That is after its deadline.',
   resized: 'Estimate is now {{duration}}',
   unscheduled: 'Unscheduled',

@@ -7,7 +7,7 @@ export const integrations = {
   disconnected: 'Disconnected {{name}}',
   connected: 'Connected {{name}}',
   statuses: {
-    connected: 'Updated {{time}}',
+    connected: 'Updated: {{time}}',
     expired: 'Access was refused, so it has stopped updating.',
     error: 'It could not be read just now. We will keep trying.',
     paused: 'Paused. It updates again with Nowlane Pro.',

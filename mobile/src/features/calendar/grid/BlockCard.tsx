@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, overflow: 'hidden' },
   // The maximum width exceeds the card's, so the browser clips the word and adds no ellipsis.
   word: {
+    flexShrink: 0,
     fontSize: 10,
     lineHeight: NARROW_LINE_HEIGHT,
     letterSpacing: -0.2,
