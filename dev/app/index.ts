@@ -5,6 +5,7 @@ import { DemoSignIn } from './DemoSignIn';
 import { DevPanel } from './DevPanel';
 import { createFakeBilling } from './fakeBilling';
 import { SampleCalendarControls } from './SampleCalendarControls';
+import { createFakePush } from './fakePush';
 import { createFakeSignInSheets } from './fakeSignInSheets';
 
 // Not validated: a development build on a phone reaches the API over plain HTTP.
@@ -14,6 +15,7 @@ registerApp({
   ...services,
   signInSheets: createFakeSignInSheets(services.apiUrl),
   createBilling: createFakeBilling,
+  createPush: createFakePush,
   slots: {
     SignInFooter: DemoSignIn,
     MoreFooter: DevPanel,

@@ -42,3 +42,15 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => undefined),
   selectionAsync: jest.fn(async () => undefined),
 }));
+
+jest.mock('expo-notifications', () => require('./mocks/expoNotifications').expoNotifications);
+jest.mock('expo-location', () => require('./mocks/expoLocation').expoLocation);
+jest.mock('expo-task-manager', () => require('./mocks/expoTaskManager').expoTaskManager);
+jest.mock('expo-background-task', () => require('./mocks/expoTaskManager').expoBackgroundTask);
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Circle: 'MapCircle',
+  Marker: 'MapMarker',
+}));

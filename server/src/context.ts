@@ -10,11 +10,20 @@ import type { LiveRelay } from './live/liveRelay';
 import type { CodeHasher } from './services/codeHasher';
 import type { Mailer } from './services/mailer';
 import type { ReceiptVerifier } from './services/receiptVerifier';
+import type { PushSender } from './services/pushSender';
 
 export type CommitEvent = { writes: RowWrite[]; newNotifications: Notification[] };
 
 /** Runs after a write has committed, on the instance that made it. A failure is only logged. */
 export type CommitListener = (event: CommitEvent) => void | Promise<void>;
+
+/** Every instance runs every job, so `run` must be safe to run concurrently. */
+export type Job = {
+  name: string;
+  intervalMs: number;
+  /** `signal` is aborted at shutdown. */
+  run: (context: ServerContext, signal: AbortSignal) => Promise<void>;
+};
 
 /** What an entry point may pass to `startServer`. External providers belong here. */
 export type ServerDependencies = {
@@ -24,7 +33,10 @@ export type ServerDependencies = {
   identityEndpoints?: IdentityEndpoints;
   /** Without it, the server accepts no receipt. */
   receiptVerifier?: ReceiptVerifier;
+  pushSender?: PushSender;
   getNow?: () => Instant;
+  /** The periodic jobs of this instance; all of them by default. */
+  jobs?: readonly Job[];
   /** Mounted at the root, after the JSON body parser and before the API. */
   createExtraRouter?: (context: ServerContext) => Router;
 };
@@ -35,6 +47,7 @@ export type ServerContext = ServerDependencies & {
   calendarProvider: CalendarProvider;
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
   getNow: () => Instant;
   pool: pg.Pool;
   codeHasher: CodeHasher;

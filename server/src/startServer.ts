@@ -15,6 +15,8 @@ import { attachLiveChannel } from './live/liveChannel';
 import { LiveRelay } from './live/liveRelay';
 import { createCodeHasher } from './services/codeHasher';
 import { createSmtpMailer } from './services/mailer';
+import { pushNotifications } from './services/push.service';
+import { createLivePushSender } from './services/pushSender';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -34,6 +36,7 @@ export function createContext(
 ): ServerContext {
   const logger = dependencies.logger ?? createLogger(config.LOG_LEVEL);
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const liveRelay = new LiveRelay(config.DATABASE_URL, pool, logger);
   return {
     ...dependencies,
     config,
@@ -43,8 +46,9 @@ export function createContext(
     mailer: dependencies.mailer ?? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     getNow: dependencies.getNow ?? (() => new Date().toISOString()),
     codeHasher: createCodeHasher(),
+    liveRelay,
+    pushSender: dependencies.pushSender ?? createLivePushSender(liveRelay),
     identityProviders: createIdentityProviders(config, dependencies.identityEndpoints),
-    liveRelay: new LiveRelay(config.DATABASE_URL, pool, logger),
     commitListeners: new Set(),
   };
 }
@@ -69,10 +73,13 @@ async function drainRequests(server: Server): Promise<void> {
 async function serveContext(context: ServerContext): Promise<RunningServer> {
   const { HOST, PORT } = context.config;
   await context.liveRelay.connect();
+  context.commitListeners.add(({ newNotifications }) =>
+    pushNotifications(context, newNotifications),
+  );
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
   const closeLiveChannel = attachLiveChannel(context, server);
   await once(server.listen(PORT, HOST), 'listening');
-  const stopJobs = startJobs(context, JOBS);
+  const stopJobs = startJobs(context, context.jobs ?? JOBS);
 
   async function shutDown(): Promise<void> {
     closeLiveChannel();

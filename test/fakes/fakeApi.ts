@@ -4,6 +4,7 @@ import {
   codeRequestSchema,
   createLimitError,
   deriveId,
+  deviceRegistrationSchema,
   getMutationInstant,
   hasProAccess,
   LIMITS,
@@ -117,6 +118,9 @@ export class FakeApi {
         return this.verifyCode(body);
       case 'POST /auth/sign-out':
         return this.revokeSession(this.requireSession(token));
+      case 'POST /devices':
+        this.requireSession(token);
+        return void parseInput(deviceRegistrationSchema, body);
       case 'GET /entitlement':
         return this.getEntitlement(this.requireSession(token));
       case 'GET /sync':

@@ -110,7 +110,7 @@ async function subscribeToServer(
   await once(socket, 'message');
 }
 
-/** Starts instances on one new database. Consecutive calls go to different instances. */
+/** Starts instances, without jobs, on one new database. Consecutive calls go to different instances. */
 export async function startServerBackend(
   instanceCount: number,
   environment: Environment = {},
@@ -122,7 +122,12 @@ export async function startServerBackend(
   const mailer = { sendMail: async (mail: MailMessage) => void latestMails.set(mail.to, mail) };
   const servers = await Promise.all(
     Array.from({ length: instanceCount }, () =>
-      startTestServer(database.url, environment, { mailer, getNow: clock.getNow, ...dependencies }),
+      startTestServer(database.url, environment, {
+        mailer,
+        getNow: clock.getNow,
+        jobs: [],
+        ...dependencies,
+      }),
     ),
   );
 

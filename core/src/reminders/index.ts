@@ -1,4 +1,6 @@
+export * from './coordinates';
 export * from './inbox';
+export * from './locationReminders';
 export * from './relativeFireAt';
 export * from './reminderActions';
 export * from './reminderChanges';

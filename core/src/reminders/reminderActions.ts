@@ -1,12 +1,5 @@
 import { buildCreate, buildDelete, LIMITS, type Change } from '../model';
-import {
-  buildDiff,
-  getRow,
-  getVisibleTask,
-  listReminders,
-  type ActionContext,
-  type Rows,
-} from '../rows';
+import { buildDiff, getRow, getVisibleTask, listReminders, type ActionContext } from '../rows';
 import { toInstant, type Instant } from '../time';
 
 /** Refuses a `fireAt` that has passed or that the task already has, and a task at the limit. */
@@ -23,11 +16,6 @@ export function addAbsoluteReminder(
 
 export function deleteReminder({ rows }: ActionContext, reminderId: string): Change[] {
   return getRow(rows, 'reminder', reminderId) ? [buildDelete('reminder', reminderId)] : [];
-}
-
-/** "Keep reminding me" is a property of the task: it covers reminders that are added later. */
-export function hasFollowUps(rows: Rows, taskId: string): boolean {
-  return listReminders(rows, taskId).some(({ followUpEnabled }) => followUpEnabled);
 }
 
 export function setFollowUpEnabled(

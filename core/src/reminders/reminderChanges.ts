@@ -6,12 +6,13 @@ import { getRelativeFireAt } from './relativeFireAt';
 /** Delivery state belongs to one `fireAt`. */
 export const INITIAL_DELIVERY_STATE = { sent: false, snoozedUntil: null, handledAt: null } as const;
 
-/** A reminder that is created after its `fireAt` counts as sent, so it raises no late alert. */
+/** A reminder that is created after its `fireAt` raises no late alert and is not listed as missed. */
 export function getNewReminderTiming(
   fireAt: Instant | null,
   now: Date,
-): Pick<Reminder, 'fireAt' | 'sent'> {
-  return { fireAt, sent: fireAt !== null && fireAt < toInstant(now) };
+): Pick<Reminder, 'fireAt' | 'sent' | 'handledAt'> {
+  const hasPassed = fireAt !== null && fireAt < toInstant(now);
+  return { fireAt, sent: hasPassed, handledAt: hasPassed ? toInstant(now) : null };
 }
 
 /**

@@ -5,6 +5,7 @@ export * from './parsePush';
 export * from './planWrite';
 export * from './protocol';
 export * from './pullPage';
+export * from './reminderDispatch';
 export * from './serverWrites';
 export * from './serviceError';
 export * from './snapshot';

@@ -1,3 +1,4 @@
+import type { PushMessage } from '../alerts';
 import type { Mutation } from '../model';
 import type { RowKey, RowLists } from '../rows';
 import type { Instant } from '../time';
@@ -37,6 +38,7 @@ export type LiveClientMessage = { type: 'auth'; token: string };
 export type LiveServerMessage =
   | { type: 'ready' }
   | { type: 'pull' }
+  | { type: 'push'; message: PushMessage }
   | { type: 'accountDeleted' }
   /** A resource outside sync has changed. */
   | { type: 'entitlement' | 'invites' };

@@ -4,6 +4,7 @@ import { SnackbarProvider } from '../components/SnackbarProvider';
 import { navigationRef, useCurrentRouteName } from '../config/navigationRef';
 import { StartFocusProvider } from '../features/focus/StartFocusProvider';
 import { QuickAddProvider } from '../features/quickAdd/QuickAddProvider';
+import { AlertHost } from '../features/reminders/AlertHost';
 import { SyncBannerLayout } from '../features/sync/SyncBannerLayout';
 import { TaskActionsProvider } from '../features/tasks/TaskActionsProvider';
 import { t } from '../i18n';
@@ -37,6 +38,7 @@ export function AppShell(): ReactNode {
           <QuickAddProvider>
             <StartFocusProvider>
               <TaskActionsProvider>
+                <AlertHost />
                 <SyncBannerLayout>
                   <StackNavigator />
                 </SyncBannerLayout>

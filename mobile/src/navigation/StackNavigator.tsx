@@ -28,6 +28,7 @@ const SCREENS = (
     <Stack.Screen name="Integrations" component={deferScreen('IntegrationsScreen')} />
     <Stack.Screen name="RecentlyDeleted" component={deferScreen('RecentlyDeletedScreen')} />
     <Stack.Screen name="Paywall" component={deferScreen('PaywallScreen')} />
+    <Stack.Screen name="Reminders" component={deferScreen('RemindersScreen')} />
     <Stack.Screen name="PlanDay" component={deferScreen('PlanDayScreen')} />
     <Stack.Screen name="WrapUp" component={deferScreen('WrapUpScreen')} />
     <Stack.Screen name="Settings" component={deferScreen('SettingsScreen')} />

@@ -12,6 +12,7 @@ export { ProjectsScreen } from '../features/projects/ProjectsScreen';
 export { RecentlyDeletedScreen } from '../features/recentlyDeleted/RecentlyDeletedScreen';
 export { SearchScreen } from '../features/search/SearchScreen';
 export { SettingsPageScreen } from '../features/settings/SettingsPageScreen';
+export { RemindersScreen } from '../features/reminders/RemindersScreen';
 export { SettingsScreen } from '../features/settings/SettingsScreen';
 export { ViewsScreen } from '../features/views/ViewsScreen';
 export { TaskDetailScreen } from '../features/taskDetail/TaskDetailScreen';

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { startTimerMonitor } from '../features/focus/timerMonitor';
 import { startEntitlementCache } from '../features/entitlement/entitlementCache';
+import { startAlerts } from '../features/reminders/startAlerts';
 import { startConnectionMonitor } from '../features/sync/connectionMonitor';
 import type { Services } from '../services/services';
 import { AccountManager } from '../store/accountManager';
@@ -19,6 +20,7 @@ export function startRuntime(services: Services): AccountManager {
   accountManager.addAccountEffect((account) => startTimerMonitor(account, services.soundPlayer));
   accountManager.addAccountEffect(startConnectionMonitor);
   accountManager.addAccountEffect((account) => startEntitlementCache(account, services));
+  startAlerts(accountManager, services);
 
   void accountManager.restoreSession();
   return accountManager;

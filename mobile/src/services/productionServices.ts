@@ -1,7 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { getConfiguredApiUrl, validateApiUrl } from '../config/apiUrl';
 import { createApiBilling } from './billing';
+import { backgroundSync } from './backgroundSync';
 import { credentialStore } from './credentialStore';
+import { geofencing } from './location/geofencing';
+import { locator } from './location/locator';
+import { bundledPlaces } from './location/places';
+import { createNotifier } from './notifications/notifier';
+import { createLivePush } from './push';
 import type { Services } from './services';
 import { signInSheets } from './signInSheets';
 import { createSoundPlayer } from './soundPlayer';
@@ -19,6 +25,12 @@ export function createProductionServices(apiUrl = validateApiUrl(getConfiguredAp
     acquireWakeLock,
     signInSheets,
     createBilling: createApiBilling,
+    notifier: createNotifier(),
+    createPush: createLivePush,
+    backgroundSync,
+    places: bundledPlaces,
+    locator,
+    geofencing,
     slots: {},
   };
 }

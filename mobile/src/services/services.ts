@@ -1,7 +1,14 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { LiveChannel } from '../api/liveChannel';
 import type { Account } from '../store/account';
 import type { AccountManagerOptions } from '../store/accountManager';
+import type { BackgroundSync } from './backgroundSync';
 import type { Billing } from './billing';
+import type { Geofencing } from './location/geofencing';
+import type { Locator } from './location/locator';
+import type { Places } from './location/places';
+import type { Notifier } from './notifications/types';
+import type { Push } from './push';
 import type { SignInSheets } from './socialSignIn';
 import type { SoundPlayer } from './sounds';
 import type { AcquireWakeLock } from './wakeLock';
@@ -12,6 +19,12 @@ export type Services = AccountManagerOptions & {
   acquireWakeLock: AcquireWakeLock;
   signInSheets: SignInSheets;
   createBilling: (account: Account) => Billing;
+  notifier: Notifier;
+  createPush: (liveChannel: LiveChannel) => Push;
+  backgroundSync: BackgroundSync | null;
+  places: Places;
+  locator: Locator;
+  geofencing: Geofencing | null;
   /** Components that the entry point adds to the end of a screen. */
   slots: {
     SignInFooter?: ComponentType;

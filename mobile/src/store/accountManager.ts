@@ -58,8 +58,10 @@ export class AccountManager {
 
   /** Waits for transitions in progress. Background tasks start with this. */
   async waitForAccount(): Promise<Account | null> {
-    await this.lastTransition;
-    return this.getAccount();
+    // The event that launched the app can arrive just before `restoreSession` is called.
+    const transition = this.lastTransition;
+    await transition;
+    return transition === this.lastTransition ? this.getAccount() : this.waitForAccount();
   }
 
   restoreSession({ stealLock = false } = {}): Promise<void> {

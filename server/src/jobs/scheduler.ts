@@ -1,13 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { ServerContext } from '../context';
-
-/** Every instance runs every job, so `run` must be safe to run concurrently. */
-export type Job = {
-  name: string;
-  intervalMs: number;
-  /** `signal` is aborted at shutdown. */
-  run: (context: ServerContext, signal: AbortSignal) => Promise<void>;
-};
+import type { Job, ServerContext } from '../context';
 
 async function repeatJob(context: ServerContext, job: Job, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {

@@ -5,6 +5,7 @@ import { handleGetHealth } from '../controllers/health.controller';
 import { createSessionGuard } from '../middleware/authentication';
 import { createAuthRouter } from './auth.routes';
 import { createCalendarRouter } from './calendar.routes';
+import { createDeviceRouter } from './device.routes';
 import { createEntitlementRouter } from './entitlement.routes';
 import { createIntegrationRouter } from './integration.routes';
 import { createInviteRouter, createProjectRouter } from './sharing.routes';
@@ -27,6 +28,7 @@ export function createRootRouter(context: ServerContext): Router {
   router.use('/calendar', requireSession, createCalendarRouter(context));
   router.use('/integrations', requireSession, createIntegrationRouter(context));
   router.use('/invites', requireSession, createInviteRouter(context));
+  router.use('/devices', requireSession, createDeviceRouter(context));
   router.use('/entitlement', requireSession, createEntitlementRouter(context));
   return router;
 }

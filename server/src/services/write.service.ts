@@ -24,6 +24,11 @@ export type WriteOptions = {
    * locked. An incomplete list costs a retry and never affects the result.
    */
   keys?: readonly RowKey[];
+  /**
+   * Selects further `keys` as the first statement of the transaction. It may lock projects, and only
+   * with SKIP LOCKED: a lock that never waits cannot break the lock order.
+   */
+  claimKeys?: (database: Transaction) => Promise<RowKey[]>;
   /** The id of the client's mutation. */
   writeId?: string;
   /** A session that needs no live hint, because it pulls after its own push. */
@@ -34,6 +39,8 @@ export type WriteTransaction = {
   /** For tables that are not synced. */
   database: Transaction;
   origin: WriteOrigin;
+  /** The rows that were locked and loaded, including the result of `claimKeys`. */
+  keys: readonly RowKey[];
   /** Runs the pure function `edit` and the rules that span rows, and saves the result. */
   editRows: (edit: (draft: WriteDraft) => void) => Promise<void>;
 };
@@ -78,7 +85,7 @@ async function attemptWrite<T>(
     snapshot = new RowSnapshot(source);
   }
 
-  const [, result] = await Promise.all([preparation, work({ database, origin, editRows })]);
+  const [, result] = await Promise.all([preparation, work({ database, origin, keys, editRows })]);
   saveIndexUpdates(
     database,
     plans.flatMap((plan) => plan.indexUpdates),
@@ -110,16 +117,17 @@ function publishCommit(context: ServerContext, plans: WritePlan[], exceptSession
  */
 export async function runWrite<T>(
   context: ServerContext,
-  { actorId, keys = [], writeId = randomUUID(), sourceSessionId }: WriteOptions,
+  { actorId, keys = [], claimKeys, writeId = randomUUID(), sourceSessionId }: WriteOptions,
   work: (transaction: WriteTransaction) => Promise<T>,
 ): Promise<T> {
   let lockKeys = keys;
   for (let attemptCount = 1; ; attemptCount++) {
     const origin = { id: writeId, actorId, now: context.getNow() };
     try {
-      const { result, plans } = await runTransaction(context.pool, 'write', (database) =>
-        attemptWrite(database, origin, lockKeys, work),
-      );
+      const { result, plans } = await runTransaction(context.pool, 'write', async (database) => {
+        const claimedKeys = claimKeys ? await claimKeys(database) : [];
+        return attemptWrite(database, origin, [...lockKeys, ...claimedKeys], work);
+      });
       publishCommit(context, plans, sourceSessionId);
       return result;
     } catch (error) {

@@ -9,15 +9,19 @@ import {
   type Task,
 } from '@nowlane/core';
 import { useCallback, useState, type ReactNode } from 'react';
+import { Badge } from '../../components/Badge';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
 import { SheetRow } from '../../components/SheetRow';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { t, useFormatter } from '../../i18n';
 import { useAccount, useAccountQuery } from '../../store/hooks';
+import { useProGate } from '../entitlement/useProGate';
 import { useCommit } from '../undo/useCommit';
 import { formatReminderOffset } from './reminderLabels';
 
-export function AddReminderOptions({ task }: { task: Task }): ReactNode {
+type AddReminderOptionsProps = { task: Task; onAddLocation: () => void };
+
+export function AddReminderOptions({ task, onAddLocation }: AddReminderOptionsProps): ReactNode {
   const account = useAccount();
   const commit = useCommit();
   const formatter = useFormatter();
@@ -25,7 +29,8 @@ export function AddReminderOptions({ task }: { task: Task }): ReactNode {
   const presets = useAccountQuery<ReminderPreset[]>(
     useCallback((context) => listReminderPresets(context, task), [task]),
   );
-  const [picker, setPicker] = useState<'time' | null>(null);
+  const { hasPro } = useProGate();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function addReminderAt(fireAt: Instant): void {
     if (commit((context) => addAbsoluteReminder(context, task.id, fireAt))) return;
@@ -59,10 +64,18 @@ export function AddReminderOptions({ task }: { task: Task }): ReactNode {
         icon="calendar"
         title={t('reminders.pickTime')}
         chevron
-        onPress={() => setPicker('time')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <SheetRow
+        icon="map-pin"
+        title={t('locationReminders.add')}
+        subtitle={t('locationReminders.addDetail')}
+        trailing={!hasPro && <Badge tone="accent" label={t('entitlement.pro')} />}
+        chevron
+        onPress={onAddLocation}
       />
       <DateTimeSheet
-        visible={picker === 'time'}
+        visible={isPickerOpen}
         title={t('reminders.pickTimeTitle')}
         value={null}
         minDate={formatter.today}
@@ -70,7 +83,7 @@ export function AddReminderOptions({ task }: { task: Task }): ReactNode {
         onChange={({ date, time }) => {
           if (time) addReminderAt(fromLocalDateTime(date, time, formatter.timeZone));
         }}
-        onClose={() => setPicker(null)}
+        onClose={() => setIsPickerOpen(false)}
       />
     </>
   );

@@ -3,6 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
 import { t, useFormatter } from '../../i18n';
 import { useAccountQuery, useRow } from '../../store/hooks';
+import { useProGate } from '../entitlement/useProGate';
+import { LocationReminderSheet } from '../locationReminders/LocationReminderSheet';
 import { formatReminder } from './reminderLabels';
 import { ReminderSheet } from './ReminderSheet';
 
@@ -11,8 +13,18 @@ export function ReminderChip({ taskId }: { taskId: string }): ReactNode {
   const formatter = useFormatter();
   const task = useRow('task', taskId);
   const reminders = useAccountQuery(({ rows }) => listReminders(rows, taskId));
-  const [isOpen, setIsOpen] = useState(false);
+  const { requirePro } = useProGate();
+  const [openSheet, setOpenSheet] = useState<'list' | 'location' | null>(null);
   if (!task) return null;
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
+  function openLocationSheet(): void {
+    closeSheet();
+    requirePro('locationReminders', () => setOpenSheet('location'));
+  }
 
   const onlyReminder = reminders.length === 1 ? reminders[0] : undefined;
   const summary = onlyReminder
@@ -26,10 +38,22 @@ export function ReminderChip({ taskId }: { taskId: string }): ReactNode {
         variant={isSet ? 'accent' : 'muted'}
         label={isSet ? summary : t('reminders.chipEmpty')}
         aria-label={isSet ? t('reminders.chipLabel', { summary }) : undefined}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenSheet('list')}
       />
-      {isOpen && (
-        <ReminderSheet task={task} reminders={reminders} onClose={() => setIsOpen(false)} />
+      {openSheet === 'list' && (
+        <ReminderSheet
+          task={task}
+          reminders={reminders}
+          onAddLocation={openLocationSheet}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'location' && (
+        <LocationReminderSheet
+          taskId={taskId}
+          onUseTime={() => setOpenSheet('list')}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -16,11 +16,18 @@ import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { t, useFormatter, type Formatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
+import { LocationPermissionBanner } from '../locationReminders/LocationPermissionBanner';
 import { useCommit } from '../undo/useCommit';
 import { AddReminderOptions } from './AddReminderOptions';
+import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 import { formatReminder } from './reminderLabels';
 
-type ReminderSheetProps = { task: Task; reminders: readonly Reminder[]; onClose: () => void };
+type ReminderSheetProps = {
+  task: Task;
+  reminders: readonly Reminder[];
+  onAddLocation: () => void;
+  onClose: () => void;
+};
 
 function formatStatus(reminder: Reminder, { formatDateTime }: Formatter): string | undefined {
   const { snoozedUntil, offsetMin, fireAt } = reminder;
@@ -29,7 +36,12 @@ function formatStatus(reminder: Reminder, { formatDateTime }: Formatter): string
   return fireAt ? formatDateTime(fireAt) : t('reminders.needsDeadline');
 }
 
-export function ReminderSheet({ task, reminders, onClose }: ReminderSheetProps): ReactNode {
+export function ReminderSheet({
+  task,
+  reminders,
+  onAddLocation,
+  onClose,
+}: ReminderSheetProps): ReactNode {
   const commit = useCommit();
   const formatter = useFormatter();
   const isFollowUpEnabled = useAccountQuery(({ rows }) => hasFollowUps(rows, task.id));
@@ -62,6 +74,8 @@ export function ReminderSheet({ task, reminders, onClose }: ReminderSheetProps):
     <Sheet visible title={t('reminders.title')} onClose={onClose}>
       {reminders.length > 0 && (
         <>
+          <NotificationPermissionBanner />
+          {reminders.some(({ type }) => type === 'location') && <LocationPermissionBanner />}
           <ListCard>
             {reminders.map(renderReminder)}
             {reminders.some(({ type }) => type === 'time') && (
@@ -80,7 +94,7 @@ export function ReminderSheet({ task, reminders, onClose }: ReminderSheetProps):
         </>
       )}
       {reminders.length < LIMITS.remindersPerTask ? (
-        <AddReminderOptions task={task} />
+        <AddReminderOptions task={task} onAddLocation={onAddLocation} />
       ) : (
         <Banner message={t('reminders.limitReached', { count: LIMITS.remindersPerTask })} />
       )}

@@ -1,18 +1,20 @@
 import { MINUTES_PER_DAY, type Reminder, type Task } from '@nowlane/core';
 import { t, type Formatter } from '../../i18n';
 
+export function formatReminderDuration(durationMin: number, formatter: Formatter): string {
+  return durationMin % MINUTES_PER_DAY === 0
+    ? t('common.dayCount', { count: durationMin / MINUTES_PER_DAY })
+    : formatter.formatLongDuration(durationMin);
+}
+
 /** Returns "At due time", "On the day", "10 min before" or "2 days before". */
 export function formatReminderOffset(
   offsetMin: number,
   isAllDay: boolean,
-  { formatLongDuration }: Formatter,
+  formatter: Formatter,
 ): string {
   if (offsetMin === 0) return t(isAllDay ? 'reminders.onTheDay' : 'reminders.atDueTime');
-  const duration =
-    offsetMin % MINUTES_PER_DAY === 0
-      ? t('common.dayCount', { count: offsetMin / MINUTES_PER_DAY })
-      : formatLongDuration(offsetMin);
-  return t('reminders.before', { duration });
+  return t('reminders.before', { duration: formatReminderDuration(offsetMin, formatter) });
 }
 
 export function formatPlaceTrigger({ trigger, placeName }: Reminder): string {

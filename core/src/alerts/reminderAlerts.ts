@@ -1,0 +1,184 @@
+import { getRunningSession, listTaskSessions } from '../focus';
+import type { Reminder, Task } from '../model';
+import { getOccurrence, listOccurrencesBetween } from '../recurrence';
+import { getAlertableTask, hasFollowUps } from '../reminders';
+import {
+  createRowIndex,
+  getAccountDate,
+  getDateKey,
+  getRow,
+  listDateCandidates,
+  listReminders,
+  type AccountContext,
+  type Rows,
+} from '../rows';
+import { getDueDate, getOccurrenceDate, getOccurrenceFireAt, isOpen } from '../tasks';
+import { addDays, countDaysBetween, MINUTE_MS, toEpochMs, toInstant, type Instant } from '../time';
+import {
+  compareByFireAt,
+  getTaskAlertId,
+  isInAlertRange,
+  type Alert,
+  type AlertRange,
+} from './alert';
+
+export const FOLLOW_UP_DELAYS_MIN = [5, 15, 45];
+
+/** Counts the follow-ups of all tasks that still await a response. */
+export const MAX_FOLLOW_UPS_PER_DAY = 12;
+
+/** The largest difference between a UTC date and a date in the zone of a rule or an account. */
+const DATE_MARGIN_DAYS = 2;
+const ALL_KEY = 'all';
+
+type Firing = Pick<Alert, 'fireAt' | 'occurrenceDate'>;
+
+const remindersByDate = createRowIndex('reminder', ({ deleted, snoozedUntil, fireAt }) => {
+  const instant = snoozedUntil ?? fireAt;
+  return deleted || !instant ? [] : [getDateKey(instant)];
+});
+const triggeredRemindersByDate = createRowIndex(
+  'reminder',
+  ({ deleted, type, sent, handledAt, updatedAt }) =>
+    type === 'location' && sent && !handledAt && !deleted ? [getDateKey(updatedAt)] : [],
+);
+const openRecurringTasks = createRowIndex('task', (task) =>
+  task.recurrenceId && isOpen(task) ? [ALL_KEY] : [],
+);
+
+export function isTimerRunning(rows: Rows, taskId: string): boolean {
+  const session = getRunningSession(rows);
+  return session?.kind === 'work' && session.taskId === taskId;
+}
+
+/** Starting the timer of a task is a response to all of its earlier alerts. */
+export function hasStartedSince(rows: Rows, taskId: string, instant: Instant): boolean {
+  return listTaskSessions(rows, taskId).some(
+    ({ kind, startedAt }) => kind === 'work' && startedAt >= instant,
+  );
+}
+
+export function getOwnOccurrence(
+  context: AccountContext,
+  task: Task,
+): Pick<Alert, 'occurrenceDate'> {
+  return task.recurrenceId ? { occurrenceDate: getOccurrenceDate(task, context) } : {};
+}
+
+/** Projects `reminder` onto the later occurrences of `task`, which have no rows yet. */
+function listLaterFirings(
+  context: AccountContext,
+  task: Task,
+  reminder: Reminder,
+  { startAt, endAt }: AlertRange,
+): Firing[] {
+  const rule = getRow(context.rows, 'recurrence', task.recurrenceId);
+  const ownFireAt = reminder.fireAt;
+  if (!rule || rule.fromCompletion || !ownFireAt || ownFireAt > endAt) return [];
+
+  const ownDate = getOccurrenceDate(task, context);
+  const leadDayCount = Math.max(
+    0,
+    countDaysBetween(getAccountDate(ownFireAt, context), getDueDate(task, context) ?? ownDate),
+  );
+  return listOccurrencesBetween(
+    rule,
+    addDays(getDateKey(startAt), leadDayCount - DATE_MARGIN_DAYS),
+    addDays(getDateKey(endAt), leadDayCount + DATE_MARGIN_DAYS),
+  ).flatMap((occurrenceDate) => {
+    if (occurrenceDate <= ownDate) return [];
+    const occurrence = getOccurrence(rule, occurrenceDate);
+    const fireAt = getOccurrenceFireAt(context, task, occurrence, reminder);
+    return fireAt && fireAt > ownFireAt ? [{ fireAt, occurrenceDate }] : [];
+  });
+}
+
+/** A snooze repeats the latest firing before it, so it is about the same occurrence. */
+function listFirings(
+  context: AccountContext,
+  task: Task,
+  reminder: Reminder,
+  range: AlertRange,
+): Firing[] {
+  const { fireAt, snoozedUntil } = reminder;
+  const ownOccurrence = getOwnOccurrence(context, task);
+  const firings = [
+    ...(fireAt ? [{ ...ownOccurrence, fireAt }] : []),
+    ...listLaterFirings(context, task, reminder, range),
+  ];
+  if (!snoozedUntil) return firings;
+  const snoozedFiring = firings.findLast((firing) => firing.fireAt <= snoozedUntil);
+  return [...firings, { ...ownOccurrence, ...snoozedFiring, fireAt: snoozedUntil }];
+}
+
+/** Returns the firings, snoozes and later occurrences in `range` that await a response. */
+export function listReminderAlerts(context: AccountContext, range: AlertRange): Alert[] {
+  const { rows } = context;
+  const reminders = new Set([
+    ...listDateCandidates(
+      remindersByDate,
+      rows,
+      getDateKey(range.startAt),
+      getDateKey(range.endAt),
+    ),
+    ...openRecurringTasks.getRows(rows, ALL_KEY).flatMap(({ id }) => listReminders(rows, id)),
+  ]);
+  return Array.from(reminders).flatMap((reminder) => {
+    const task = getAlertableTask(rows, reminder.taskId);
+    if (!task) return [];
+    return listFirings(context, task, reminder, range)
+      .filter(
+        ({ fireAt }) =>
+          isInAlertRange(fireAt, range) &&
+          fireAt > (reminder.handledAt ?? '') &&
+          !hasStartedSince(rows, task.id, fireAt),
+      )
+      .map((firing): Alert => ({
+        id: getTaskAlertId(task, firing.fireAt),
+        kind: 'reminder',
+        taskId: task.id,
+        reminderId: reminder.id,
+        ...firing,
+      }));
+  });
+}
+
+export function listFollowUpAlerts(context: AccountContext, reminderAlerts: Alert[]): Alert[] {
+  const { rows } = context;
+  const countsByDate = new Map<string, number>();
+  return reminderAlerts
+    .flatMap((alert) => {
+      const task = getRow(rows, 'task', alert.taskId ?? null);
+      if (!task || !hasFollowUps(rows, task.id) || isTimerRunning(rows, task.id)) return [];
+      return FOLLOW_UP_DELAYS_MIN.map((delayMin): Alert => {
+        const fireAt = toInstant(toEpochMs(alert.fireAt) + delayMin * MINUTE_MS);
+        return { ...alert, id: getTaskAlertId(task, fireAt), kind: 'followUp', fireAt };
+      });
+    })
+    .sort(compareByFireAt)
+    .filter(({ fireAt }) => {
+      const date = getAccountDate(fireAt, context);
+      const followUpCount = (countsByDate.get(date) ?? 0) + 1;
+      countsByDate.set(date, followUpCount);
+      return followUpCount <= MAX_FOLLOW_UPS_PER_DAY;
+    });
+}
+
+/** Returns the location reminders that were triggered since `startAt` and await a response. */
+export function listLocationAlerts({ rows }: AccountContext, startAt: Instant): Alert[] {
+  return triggeredRemindersByDate
+    .getKeys(rows)
+    .filter((dateKey) => dateKey >= getDateKey(startAt))
+    .flatMap((dateKey) => triggeredRemindersByDate.getRows(rows, dateKey))
+    .filter(
+      ({ taskId, updatedAt }) =>
+        getAlertableTask(rows, taskId) && !hasStartedSince(rows, taskId, updatedAt),
+    )
+    .map(({ id, taskId, updatedAt }) => ({
+      id: `location/${id}`,
+      kind: 'location',
+      fireAt: updatedAt,
+      taskId,
+      reminderId: id,
+    }));
+}

@@ -1,0 +1,1 @@
+export { RadiusDiagram as RegionMap } from './RadiusDiagram';

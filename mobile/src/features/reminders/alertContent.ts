@@ -1,0 +1,109 @@
+import {
+  getAccountDate,
+  getOccurrence,
+  getOccurrenceDate,
+  getRow,
+  getRunningSession,
+  type AccountContext,
+  type Alert,
+  type Notification,
+  type PushMessage,
+  type Rows,
+  type Task,
+} from '@nowlane/core';
+import { createDeviceFormatter, t } from '../../i18n';
+import type { LocalNotification } from '../../services/notifications/types';
+
+type Content = Omit<LocalNotification, 'alert'>;
+
+/** "Today" and "Tomorrow" are relative to the time of the alert, not to the time of scheduling. */
+function describeDeadline(context: AccountContext, task: Task, alert: Alert): string {
+  const { rows, timeZone, settings } = context;
+  const { occurrenceDate, fireAt } = alert;
+  const rule = getRow(rows, 'recurrence', task.recurrenceId);
+  const { date, dueAt } =
+    rule && occurrenceDate && occurrenceDate > getOccurrenceDate(task, context)
+      ? getOccurrence(rule, occurrenceDate)
+      : { date: task.dueDate, dueAt: task.dueAt };
+  if (dueAt === fireAt) return t('notifications.dueNow');
+
+  const { clockFormat, weekStart } = settings;
+  const today = getAccountDate(fireAt, context);
+  const formatter = createDeviceFormatter({ timeZone, clockFormat, weekStart, today });
+  const deadline = dueAt
+    ? formatter.formatDateTime(dueAt)
+    : date && formatter.formatRelativeDay(date);
+  return deadline ? t('notifications.due', { deadline }) : t('notifications.reminder');
+}
+
+export function describeInboxEntry(rows: Rows, { kind, taskId, actorId }: Notification): string {
+  const project = getRow(rows, 'project', getRow(rows, 'task', taskId)?.projectId ?? null);
+  const actor = project?.members.find(({ id }) => id === actorId);
+  return kind === 'assignment' && actor
+    ? t('notifications.assignedBy', { name: actor.displayName })
+    : t(`notifications.topics.${kind}`);
+}
+
+function getTimerContent({ rows, settings }: AccountContext): Content {
+  const session = getRunningSession(rows);
+  const phase = session?.kind === 'work' ? 'work' : 'break';
+  const task = session?.kind === 'work' ? getRow(rows, 'task', session.taskId) : undefined;
+  return {
+    category: 'timer',
+    title: t(`notifications.${phase}EndTitle`),
+    body: task?.title ?? t(`notifications.${phase}EndBody`),
+    isSilent: !settings.soundEnabled,
+  };
+}
+
+function getTaskContent(context: AccountContext, task: Task, alert: Alert): Content {
+  const { title } = task;
+  const reminder = getRow(context.rows, 'reminder', alert.reminderId ?? null);
+  if (!reminder) return { category: 'timeBlock', title, body: t('notifications.blockStart') };
+  const detail =
+    alert.kind === 'location'
+      ? t(`notifications.${reminder.trigger ?? 'arrive'}`, { place: reminder.placeName ?? '' })
+      : describeDeadline(context, task, alert);
+  const body = alert.kind === 'followUp' ? t('notifications.followUp', { detail }) : detail;
+  return { category: 'reminder', title, body };
+}
+
+function getContent(context: AccountContext, alert: Alert): Content | undefined {
+  const { rows } = context;
+  const { kind } = alert;
+  switch (kind) {
+    case 'timer':
+      return getTimerContent(context);
+    case 'morningPrompt':
+    case 'eveningPrompt':
+    case 'test':
+      return {
+        category: kind === 'test' ? 'test' : 'update',
+        title: t(`notifications.${kind}Title`),
+        body: t(`notifications.${kind}Body`),
+      };
+    case 'inbox': {
+      const entry = getRow(rows, 'notification', alert.id);
+      return (
+        entry && { category: 'update', title: entry.title, body: describeInboxEntry(rows, entry) }
+      );
+    }
+    default: {
+      const task = getRow(rows, 'task', alert.taskId ?? null);
+      return task && getTaskContent(context, task, alert);
+    }
+  }
+}
+
+/** Words each alert. An alert whose row does not exist is left out. */
+export function buildNotifications(context: AccountContext, alerts: Alert[]): LocalNotification[] {
+  return alerts.flatMap((alert) => {
+    const content = getContent(context, alert);
+    return content ? [{ alert, ...content }] : [];
+  });
+}
+
+/** Has no buttons, because they act on rows that the device lacks. */
+export function buildPushNotification({ alert, title, topic }: PushMessage): LocalNotification {
+  return { alert, category: 'update', title, body: t(`notifications.topics.${topic}`) };
+}

@@ -1,0 +1,2 @@
+/** A page cannot run after it is closed. */
+export const backgroundSync = null;

@@ -1,0 +1,2 @@
+/** Browsers have no geofencing API. */
+export const geofencing = null;

@@ -1,0 +1,43 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { t } from '../../i18n';
+import { CATEGORY_ACTIONS, type LocalNotification } from './types';
+
+const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+
+/** Android fixes a channel's sound at creation, so another sound needs another channel id. */
+export const CHANNELS = {
+  reminders: { importance: HIGH, sound: 'reminder.wav' },
+  timer: { importance: HIGH, sound: 'timer_end.wav' },
+  silentTimer: { importance: HIGH, sound: null },
+  updates: { importance: DEFAULT, sound: undefined },
+};
+
+export function getChannelId({ category, isSilent }: LocalNotification): keyof typeof CHANNELS {
+  if (category === 'timer') return isSilent ? 'silentTimer' : 'timer';
+  return category === 'update' ? 'updates' : 'reminders';
+}
+
+export async function registerChannelsAndCategories(): Promise<void> {
+  if (Platform.OS === 'android') {
+    for (const id of Object.keys(CHANNELS) as (keyof typeof CHANNELS)[]) {
+      await Notifications.setNotificationChannelAsync(id, {
+        ...CHANNELS[id],
+        name: t(`notifications.channels.${id}`),
+        enableVibrate: true,
+      });
+    }
+  }
+  for (const [category, actions] of Object.entries(CATEGORY_ACTIONS)) {
+    if (actions.length === 0) continue;
+    await Notifications.setNotificationCategoryAsync(
+      category,
+      actions.map((action) => ({
+        identifier: action,
+        buttonTitle: t(`notifications.actions.${action}`),
+        // iOS can lose a background action when the app is not running.
+        options: { opensAppToForeground: Platform.OS === 'ios' || action === 'startFocus' },
+      })),
+    );
+  }
+}
