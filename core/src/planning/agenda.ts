@@ -11,12 +11,12 @@ import {
   getRunningWork,
   getIntervalOnDate,
   getTaskRank,
-  isAfterWorkingHours,
   listBusyEvents,
   type RunningWork,
 } from './dayTime';
 import { getIntervalMin, type Interval } from './intervals';
 import { createDurationEstimator } from './learnedEstimates';
+import { isWrapUpDue } from './leftovers';
 import { isRunningLate } from './replan';
 import { compareByRank, scheduleDay, type ScheduleItem, type TaskRank } from './scheduleDay';
 
@@ -58,7 +58,7 @@ export type Agenda = Omit<DayTasks, 'current'> & {
   /** `null` if nothing is left, or if the work does not end within the day. */
   projectedFinishAt: Instant | null;
   isRunningLate: boolean;
-  isAfterWorkingHours: boolean;
+  isWrapUpDue: boolean;
 };
 
 type AgendaEntry = { task: Task; interval: Interval | null; rank: TaskRank };
@@ -66,12 +66,23 @@ type AgendaEntry = { task: Task; interval: Interval | null; rank: TaskRank };
 /** A task that starts within this time takes precedence over tasks without a time. */
 const LEAD_TIME_MS = 15 * MINUTE_MS;
 
-/** A lower tier is offered first. */
+/** The order in which tasks are offered as the Now task. */
+const NOW_TIERS = {
+  inProgress: 0,
+  missedBlock: 1,
+  startingSoon: 2,
+  startedOrPastDue: 3,
+  anyTime: 4,
+  later: 5,
+};
+
 function getNowTier({ task, interval }: AgendaEntry, nowMs: number): number {
-  if (!interval) return task.status === 'doing' ? 3 : 4;
-  if (interval.startMs > nowMs) return interval.startMs - nowMs <= LEAD_TIME_MS ? 2 : 5;
-  if (nowMs < interval.endMs) return 0;
-  return task.isHabit ? 4 : 1;
+  if (!interval) return task.status === 'doing' ? NOW_TIERS.startedOrPastDue : NOW_TIERS.anyTime;
+  if (interval.startMs > nowMs + LEAD_TIME_MS) return NOW_TIERS.later;
+  if (interval.startMs > nowMs) return NOW_TIERS.startingSoon;
+  if (interval.endMs > nowMs) return NOW_TIERS.inProgress;
+  if (task.isHabit) return NOW_TIERS.anyTime;
+  return task.scheduledStart ? NOW_TIERS.missedBlock : NOW_TIERS.startedOrPastDue;
 }
 
 function selectNowEntry(
@@ -214,6 +225,6 @@ export function getAgenda(
     projectedFinishAt:
       finishMs > 0 && finishMs <= getDayInterval(context, today).endMs ? toInstant(finishMs) : null,
     isRunningLate: isRunningLate(context, groups.current),
-    isAfterWorkingHours: isAfterWorkingHours(context),
+    isWrapUpDue: isWrapUpDue(context, groups.current),
   };
 }

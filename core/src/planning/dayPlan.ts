@@ -14,7 +14,7 @@ import {
   getTaskRank,
   isAfterWorkingHours,
   isBlockMovable,
-  listBusyEvents,
+  listReservedIntervals,
   sortTasksByRank,
 } from './dayTime';
 import { getIntervalMin, sumFreeMin, toInterval, type Interval } from './intervals';
@@ -26,12 +26,12 @@ import { scheduleDay, type ScheduledBlock, type UnscheduledItem } from './schedu
 export type DayCommitments = {
   date: LocalDate;
   window: Interval;
-  eventIntervals: Interval[];
+  reservedIntervals: Interval[];
   /** Timed tasks and blocks that the user positioned. */
   fixedBlocks: PlanBlock[];
   /** The day's other tasks, in the order in which they are scheduled. */
   flexibleTasks: Task[];
-  /** The time in `window` that events and `fixedBlocks` leave. */
+  /** The time in `window` that `reservedIntervals` and `fixedBlocks` leave. */
   freeMin: number;
 };
 
@@ -83,7 +83,8 @@ export function getDayCommitments(
 ): DayCommitments {
   const fixedBlocks: PlanBlock[] = [];
   const flexibleTasks: Task[] = [];
-  for (const task of groupDayTasks(context, date).current) {
+  const { current, replanned } = groupDayTasks(context, date);
+  for (const task of current) {
     const interval = getIntervalOnDate(task, context, date);
     const isFixed =
       interval &&
@@ -93,14 +94,14 @@ export function getDayCommitments(
     else flexibleTasks.push(task);
   }
   const window = getPlanningWindow(context, date);
-  const eventIntervals = listBusyEvents(context, events, date);
+  const reservedIntervals = listReservedIntervals(context, events, date, replanned);
   return {
     date,
     window,
-    eventIntervals,
+    reservedIntervals,
     fixedBlocks,
     flexibleTasks: sortTasksByRank(flexibleTasks, context, date),
-    freeMin: sumFreeMin(window, [...eventIntervals, ...fixedBlocks]),
+    freeMin: sumFreeMin(window, [...reservedIntervals, ...fixedBlocks]),
   };
 }
 
@@ -112,7 +113,7 @@ function getLoad(plannedMin: number, freeMin: number, unscheduledCount: number):
 /** Schedules the selection around the day's commitments, the pinned blocks and the running task. */
 export function buildDayPlan(
   context: AccountContext,
-  { date, window, eventIntervals, fixedBlocks, flexibleTasks, freeMin }: DayCommitments,
+  { date, window, reservedIntervals, fixedBlocks, flexibleTasks, freeMin }: DayCommitments,
   { tasks, pinnedStarts = {} }: PlanSelection,
 ): DayPlan {
   const estimateDuration = createDurationEstimator(context);
@@ -144,7 +145,7 @@ export function buildDayPlan(
   const { blocks, unscheduled } = scheduleDay({
     items,
     window,
-    busyIntervals: [...eventIntervals, ...blocksByTaskId.values()],
+    busyIntervals: [...reservedIntervals, ...blocksByTaskId.values()],
     nowMs: window.startMs,
     bufferMin: context.settings.bufferMin,
   });

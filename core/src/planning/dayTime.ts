@@ -108,6 +108,19 @@ export function listBusyEvents(
     .map((event) => ({ ...toInterval(event), title: event.title }));
 }
 
+/** Returns the busy events of `date` and the due times of its tasks that are planned for later. */
+export function listReservedIntervals(
+  context: ZoneContext,
+  events: readonly CalendarEvent[],
+  date: LocalDate,
+  replannedTasks: readonly Task[],
+): Interval[] {
+  return [
+    ...listBusyEvents(context, events, date),
+    ...replannedTasks.flatMap((task) => getIntervalOnDate(task, context, date) ?? []),
+  ];
+}
+
 /** Deadlines before `date` rank as the end of `date`, so that priority decides among them. */
 export function getTaskRank(task: Task, context: ZoneContext, date: LocalDate): TaskRank {
   const dueDate = getDueDate(task, context);

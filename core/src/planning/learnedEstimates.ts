@@ -7,9 +7,7 @@ import { SCHEDULE_STEP_MIN } from './scheduleDay';
 export type EstimateFactor = { scope: 'series' | 'project'; scopeId: string; value: number };
 
 export type DurationEstimate = {
-  /** The task's own estimate, or the default from the settings. */
-  estimateMin: number;
-  /** The time to reserve: `estimateMin` corrected by `factor`. */
+  /** The task's estimate corrected by `factor`, or the default estimate from the settings. */
   durationMin: number;
   factor: EstimateFactor | null;
 };
@@ -81,7 +79,6 @@ export function createDurationEstimator(context: AccountContext): DurationEstima
       Math.round((estimateMin * ((factor?.value ?? 1) - 1)) / SCHEDULE_STEP_MIN) *
       SCHEDULE_STEP_MIN;
     return {
-      estimateMin,
       durationMin: estimateMin + correctionMin,
       factor: correctionMin === 0 ? null : factor,
     };

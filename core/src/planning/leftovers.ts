@@ -5,7 +5,13 @@ import { completeTask, getDueDate, setDeadline, setPlannedDate, skipOccurrence }
 import { getWeekday, listDates, toEpochMs, type LocalDate } from '../time';
 import { getDayCommitments, MAX_LIGHT_LOAD_RATIO } from './dayPlan';
 import { groupDayTasks } from './dayTasks';
-import { getIntervalOnDate, getRemainingMin, sortTasksByRank } from './dayTime';
+import {
+  getIntervalOnDate,
+  getRemainingMin,
+  getWorkingInterval,
+  isAfterWorkingHours,
+  sortTasksByRank,
+} from './dayTime';
 import { createDurationEstimator } from './learnedEstimates';
 
 /** `skip` applies to a recurring task and `someday` to any other. */
@@ -34,10 +40,26 @@ export function listLeftovers(context: AccountContext, date: LocalDate): Task[] 
   return [...overdue, ...carriedOver].filter((task) => !isStillAhead(task, context));
 }
 
+function isUnfinished(task: Task, context: AccountContext): boolean {
+  return !task.isHabit && !isStillAhead(task, context);
+}
+
+/** Whether working hours are over with a task open. Tasks of the evening do not count. */
+export function isWrapUpDue(context: AccountContext, todayTasks: readonly Task[]): boolean {
+  const { endMs } = getWorkingInterval(context, context.today);
+  return (
+    isAfterWorkingHours(context) &&
+    todayTasks.some((task) => {
+      const startMs = toEpochMs(task.scheduledStart ?? task.createdAt);
+      return startMs < endMs && isUnfinished(task, context);
+    })
+  );
+}
+
 export function getWrapUpTasks(context: AccountContext): WrapUpTasks {
   const tasks: WrapUpTasks = { unfinished: [], remaining: [] };
   for (const task of groupDayTasks(context, context.today).current) {
-    tasks[task.isHabit || isStillAhead(task, context) ? 'remaining' : 'unfinished'].push(task);
+    tasks[isUnfinished(task, context) ? 'unfinished' : 'remaining'].push(task);
   }
   return tasks;
 }

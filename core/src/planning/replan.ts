@@ -13,9 +13,9 @@ import {
   getWorkingInterval,
   isAfterWorkingHours,
   isBlockMovable,
-  listBusyEvents,
+  listReservedIntervals,
 } from './dayTime';
-import { getIntervalMin, type Interval } from './intervals';
+import { getIntervalMin } from './intervals';
 import { createDurationEstimator } from './learnedEstimates';
 import {
   scheduleDay,
@@ -24,16 +24,16 @@ import {
   type ScheduleItem,
 } from './scheduleDay';
 
-/**
- * Whether a block has ended with its task open, or the timer runs over into another block. After
- * working hours, only evening blocks count: the others are left to Wrap up.
- */
+/** After working hours, only evening blocks are replanned: the others are left to Wrap up. */
+function getCutoffMs(context: AccountContext): number {
+  return isAfterWorkingHours(context) ? getWorkingInterval(context, context.today).endMs : 0;
+}
+
+/** Whether a block has ended with its task open, or the timer runs over into another block. */
 export function isRunningLate(context: AccountContext, todayTasks: readonly Task[]): boolean {
   const nowMs = toEpochMs(context.now);
   const work = getRunningWork(context);
-  const cutoffMs = isAfterWorkingHours(context)
-    ? getWorkingInterval(context, context.today).endMs
-    : 0;
+  const cutoffMs = getCutoffMs(context);
   return todayTasks.some((task) => {
     const interval = getIntervalOnDate(task, context, context.today);
     if (!interval || interval.endMs <= cutoffMs || !isBlockMovable(task, interval, context))
@@ -52,15 +52,17 @@ export function computeReplan(
   const estimateDuration = createDurationEstimator(context);
   const work = getRunningWork(context);
   const runningBlock = work && getRunningBlock(context, work, estimateDuration);
-  const busyIntervals: Interval[] = listBusyEvents(context, events, today);
+  const { current, replanned } = groupDayTasks(context, today);
+  const busyIntervals = listReservedIntervals(context, events, today, replanned);
   if (runningBlock) busyIntervals.push(runningBlock);
 
+  const cutoffMs = getCutoffMs(context);
   const runningBlocks: ScheduledBlock[] = [];
   const items: ScheduleItem[] = [];
-  for (const task of groupDayTasks(context, today).current) {
+  for (const task of current) {
     const interval = getIntervalOnDate(task, context, today);
     if (!interval) continue;
-    if (!isBlockMovable(task, interval, context)) {
+    if (interval.endMs <= cutoffMs || !isBlockMovable(task, interval, context)) {
       busyIntervals.push(interval);
     } else if (task.id === runningBlock?.taskId) {
       runningBlocks.push(runningBlock);

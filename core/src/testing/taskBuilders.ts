@@ -1,6 +1,7 @@
-import { RECURRENCE_DEFAULTS, type RecurrenceRule } from '../model';
+import { RECURRENCE_DEFAULTS, type CalendarEvent, type RecurrenceRule } from '../model';
 import { putRows } from '../rows';
 import { createTask, type TaskDraft } from '../tasks';
+import type { Instant, LocalTime } from '../time';
 import type { TestAccount } from './testAccount';
 
 /** Returns an all-day daily rule in UTC from 2027-01-11, with `fields` applied. */
@@ -29,4 +30,15 @@ export function addProjectMember(account: TestAccount, projectId: string): strin
     project: [{ ...project, memberIds: [...project.memberIds, memberId] }],
   });
   return memberId;
+}
+
+/** Returns the instant of a UTC `time` on the default date of a `TestAccount`. */
+export function getTestInstant(time: LocalTime): Instant {
+  return `2027-01-11T${time}:00.000Z`;
+}
+
+/** Returns a busy calendar event on the default date of a `TestAccount`. */
+export function buildEvent(title: string, startTime: LocalTime, endTime: LocalTime): CalendarEvent {
+  const span = { startAt: getTestInstant(startTime), endAt: getTestInstant(endTime) };
+  return { ...span, id: title, title, isBusy: true, isAllDay: false };
 }

@@ -13,10 +13,11 @@ import {
   type Rows,
 } from '@nowlane/core';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TimeSheet } from '../../components/TimeSheet';
 import { t, useFormatter, type Formatter } from '../../i18n';
 import { useAccountQuery, useSettings } from '../../store/hooks';
-import { useLayout } from '../../theme';
+import { SPACING, useLayout } from '../../theme';
 import { TimeGrid, type GridBlock } from '../calendar/TimeGrid';
 import { useCalendarEvents } from '../calendar/useCalendarEvents';
 import { abbreviateTitle } from '../tasks/taskLabels';
@@ -87,9 +88,11 @@ export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft
           subtitle={t('planning.schedule.subtitle')}
         />
       )}
-      <CapacityCard plan={plan}>
-        <ScheduleNotes plan={plan} />
-      </CapacityCard>
+      <View style={styles.capacity}>
+        <CapacityCard plan={plan}>
+          <ScheduleNotes plan={plan} />
+        </CapacityCard>
+      </View>
       <TimeGrid
         dates={[date]}
         blocks={plan.blocks.map((block) => toGridBlock(block, rows, formatter))}
@@ -118,3 +121,7 @@ export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft
     </PlanStepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  capacity: { marginBottom: SPACING.sm },
+});

@@ -2,6 +2,7 @@ import {
   addDays,
   countWaitingDays,
   getDueDate,
+  isOverdue,
   type AccountContext,
   type LocalDate,
   type Suggestion,
@@ -24,9 +25,8 @@ export function formatCommittedCaption(
 ): string {
   if (task.isHabit) return t('planning.choose.reasons.habit');
   const day = formatDueDay(task, context, formatter);
-  return day
-    ? t('planning.choose.reasons.dueLater', { day })
-    : t('planning.choose.reasons.planned');
+  if (!day) return t('planning.choose.reasons.planned');
+  return t(`planning.choose.reasons.${isOverdue(task, context) ? 'wasDue' : 'dueLater'}`, { day });
 }
 
 /** Says what happens to a task of `date` that the user took out of the plan. */

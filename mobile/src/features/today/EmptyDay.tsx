@@ -18,6 +18,7 @@ type EmptyDayProps = { agenda: Agenda; projectId: string | null };
 export function EmptyDay({ agenda, projectId }: EmptyDayProps): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const { height } = useLayout();
 
   function openPlanDay(): void {
     navigation.navigate('PlanDay');
@@ -50,34 +51,25 @@ export function EmptyDay({ agenda, projectId }: EmptyDayProps): ReactNode {
     );
   }
 
-  return (
-    <NothingPlanned
-      projectId={projectId}
-      onPlan={agenda.undatedCount > 0 ? openPlanDay : undefined}
-    />
-  );
-}
-
-type NothingPlannedProps = { projectId: string | null; onPlan?: () => void };
-
-function NothingPlanned({ projectId, onPlan }: NothingPlannedProps): ReactNode {
-  const navigation = useNavigation();
-  const { height } = useLayout();
+  const isOnlyContent = agenda.undatedCount + agenda.replanned.length === 0;
   return (
     <EmptyState
       illustration="sunrise"
       title={t('today.empty.title')}
       message={t('today.empty.message')}
-      style={{ minHeight: height * CONTENT_HEIGHT_RATIO }}
+      style={isOnlyContent && { minHeight: height * CONTENT_HEIGHT_RATIO }}
     >
       <QuickAddExamples projectId={projectId} />
-      {onPlan && <Button icon="sun" label={t('planning.title')} onPress={onPlan} />}
-      <Button
-        variant="secondary"
-        icon="copy"
-        label={t('today.empty.checklist')}
-        onPress={() => navigation.navigate('Templates')}
-      />
+      {agenda.undatedCount > 0 ? (
+        <Button icon="sun" label={t('planning.title')} onPress={openPlanDay} />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="copy"
+          label={t('today.empty.checklist')}
+          onPress={() => navigation.navigate('Templates')}
+        />
+      )}
     </EmptyState>
   );
 }

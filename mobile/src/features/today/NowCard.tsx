@@ -1,5 +1,4 @@
 import {
-  listSubtasks,
   MINUTE_MS,
   SHORT_START_MIN,
   toEpochMs,
@@ -8,25 +7,26 @@ import {
   type Task,
 } from '@nowlane/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Checkbox } from '../../components/Checkbox';
-import { EnterTransition } from '../../components/EnterTransition';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { t, useFormatter, type Formatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { useStartFocus } from '../focus/useStartFocus';
-import { PRIORITY_STYLES } from '../tasks/priorityStyles';
-import { TaskSummary } from '../tasks/TaskSummary';
-import { useCompleteTask } from '../tasks/useCompleteTask';
-import { useOpenTask } from '../tasks/useOpenTask';
+import { TaskSelectionContext } from '../tasks/taskActionsContext';
+import { TaskRow } from '../tasks/TaskRow';
+import { NowTask } from './NowTask';
 
-type NowCardProps = { task: Task; agenda: Agenda; onSkip: () => void };
+type NowCardProps = {
+  task: Task;
+  agenda: Agenda;
+  onSkip: () => void;
+  onBeforeComplete: () => void;
+};
 
 function getCountdownText(
   { nowStartAt, nextFixedItem }: Agenda,
@@ -46,17 +46,21 @@ function getCountdownText(
   return nowStartAt && t('today.now.startsIn', { duration: formatTimeUntil(nowStartAt) });
 }
 
-export function NowCard({ task, agenda, onSkip }: NowCardProps): ReactNode {
+export function NowCard({ task, agenda, onSkip, onBeforeComplete }: NowCardProps): ReactNode {
   const { id: taskId, title } = task;
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const openTask = useOpenTask();
-  const completeTask = useCompleteTask();
   const startFocus = useStartFocus();
   const countdownText = useAccountQuery(({ now }) => getCountdownText(agenda, now, formatter));
-  const nextSubtask = useAccountQuery(({ rows }) =>
-    listSubtasks(rows, taskId).find(({ done }) => !done),
-  );
+  const isSelecting = useContext(TaskSelectionContext).size > 0;
+
+  if (isSelecting) {
+    return (
+      <Card variant="accent" padded={false}>
+        <TaskRow taskId={taskId} impliedDate={formatter.today} />
+      </Card>
+    );
+  }
 
   return (
     <Card variant="accent" testID="now-card" style={styles.card}>
@@ -74,25 +78,7 @@ export function NowCard({ task, agenda, onSkip }: NowCardProps): ReactNode {
           {countdownText}
         </Text>
       </View>
-      <EnterTransition key={taskId} offsetY={SPACING.sm} style={styles.row}>
-        <Checkbox
-          label={t('tasks.completeTask', { title })}
-          checked={false}
-          color={PRIORITY_STYLES[task.priority]?.color}
-          onChange={() => completeTask(taskId)}
-        />
-        <Touchable onPress={() => openTask(taskId)} style={styles.body}>
-          <Text variant="heading" numberOfLines={3}>
-            {title}
-          </Text>
-          <TaskSummary taskId={taskId} impliedDate={formatter.today} />
-          {nextSubtask && (
-            <Text variant="caption" numberOfLines={2} style={styles.nextSubtask}>
-              {t('today.now.nextSubtask', { title: nextSubtask.title })}
-            </Text>
-          )}
-        </Touchable>
-      </EnterTransition>
+      <NowTask key={taskId} task={task} onBeforeComplete={onBeforeComplete} />
       {agenda.isNowRunning ? (
         <Button
           icon="clock"
@@ -138,8 +124,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
-  body: { flex: 1, minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.checkbox },
-  nextSubtask: { marginTop: 2 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

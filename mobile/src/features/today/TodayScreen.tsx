@@ -53,7 +53,7 @@ function TodayList(): ReactNode {
   const { today } = useFormatter();
   const { nowOnlyEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
-  const { agenda, projectId, setProjectId, skipTask } = useAgenda();
+  const { agenda, projectId, setProjectId, skipTask, retainAgenda } = useAgenda();
   const { nowTask, undatedCount } = agenda;
   useQuickAddDefaults(useMemo(() => ({ plannedDate: today, projectId }), [today, projectId]));
 
@@ -76,7 +76,7 @@ function TodayList(): ReactNode {
   };
   const sections = useTodaySections(agenda);
   const hasActivity = nowTask !== null || agenda.completed.length > 0;
-  const isWrapUpDue = agenda.isAfterWorkingHours && nowTask !== null && !agenda.isRunningLate;
+  const isWrapUpDue = agenda.isWrapUpDue && !agenda.isRunningLate;
 
   function openWrapUp(): void {
     navigation.navigate('WrapUp');
@@ -101,7 +101,12 @@ function TodayList(): ReactNode {
           />
         )}
         {nowTask ? (
-          <NowCard task={nowTask} agenda={agenda} onSkip={() => skipTask(nowTask.id)} />
+          <NowCard
+            task={nowTask}
+            agenda={agenda}
+            onSkip={() => skipTask(nowTask.id)}
+            onBeforeComplete={retainAgenda}
+          />
         ) : (
           <EmptyDay agenda={agenda} projectId={projectId} />
         )}

@@ -5,9 +5,10 @@ import {
   type Agenda,
   type LocalDate,
 } from '@nowlane/core';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAccountQuery, useDeviceValue, useToday } from '../../store/hooks';
 import type { DeviceValue } from '../../store/deviceValues';
+import { DURATIONS_MS } from '../../theme';
 import { useCalendarEvents } from '../calendar/useCalendarEvents';
 
 /** The tasks that the user declined with "Not now" on `date`, oldest first. */
@@ -21,6 +22,8 @@ type AgendaState = {
   projectId: string | null;
   setProjectId: (projectId: string | null) => void;
   skipTask: (taskId: string) => void;
+  /** Keeps the current agenda briefly, so that the Now card can show its task as completed. */
+  retainAgenda: () => void;
 };
 
 export function useAgenda(): AgendaState {
@@ -42,10 +45,23 @@ export function useAgenda(): AgendaState {
     ),
   );
 
+  const [retainedAgenda, setRetainedAgenda] = useState<Agenda | null>(null);
+  useEffect(() => {
+    if (!retainedAgenda) return;
+    const timeout = setTimeout(() => setRetainedAgenda(null), DURATIONS_MS.long);
+    return () => clearTimeout(timeout);
+  }, [retainedAgenda]);
+
   function skipTask(taskId: string): void {
     const otherTaskIds = (skippedTaskIds ?? []).filter((id) => id !== taskId);
     setSkippedTasks({ date: today, taskIds: [...otherTaskIds, taskId] });
   }
 
-  return { agenda, projectId, setProjectId, skipTask };
+  return {
+    agenda: retainedAgenda ?? agenda,
+    projectId,
+    setProjectId,
+    skipTask,
+    retainAgenda: () => setRetainedAgenda(agenda),
+  };
 }

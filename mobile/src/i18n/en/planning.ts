@@ -65,6 +65,7 @@ export const planning = {
       planned: 'Planned',
       habit: 'Habit',
       dueLater: 'Due {{day}}',
+      wasDue: 'Was due {{day}}',
       dueSoon: 'Due soon: {{day}}',
       leftOver: 'Left over',
       started: 'Already started',
