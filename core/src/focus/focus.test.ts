@@ -109,6 +109,18 @@ describe('timer', () => {
     expect(sumFocusSec(listSessions(account), '2027-01-12T08:00Z')).toBe(1500);
   });
 
+  it('does not count a break as work when another device left the work session running', () => {
+    const account = new TestAccount();
+    commitAt(account, '11T10:00', startSession);
+    account.addRow('focusSession', {
+      kind: 'short',
+      plannedSec: 300,
+      startedAt: '2027-01-11T10:20:00.000Z',
+    });
+    commitAt(account, '11T10:25', stopSession);
+    expect(listSessions(account)).toMatchObject([{ actualSec: 1200 }, { actualSec: 300 }]);
+  });
+
   it('ends the running session when another task starts, and ignores a repeated start', () => {
     const account = new TestAccount();
     const [first, second] = [account.addTask(), account.addTask()];

@@ -36,10 +36,14 @@ export function getContinuationMin(
   return isShortStart && workMin > SHORT_START_MIN ? workMin - SHORT_START_MIN : null;
 }
 
-/** Ends the running session at `endedAt`, which defaults to `getDefaultEndAt`. */
+/**
+ * Ends the running session at `endedAt`, which defaults to `getDefaultEndAt`. An older session that
+ * is still running ends no later than the start of the next one.
+ */
 export function stopSession({ rows, now }: ActionContext, endedAt?: InstantInput): Change[] {
-  return listRunningSessions(rows).map((session) => {
-    const endMs = Math.min(toEpochMs(endedAt ?? getDefaultEndAt(session, now)), toEpochMs(now));
+  return listRunningSessions(rows).map((session, index, sessions) => {
+    const maxEndMs = toEpochMs(sessions[index + 1]?.startedAt ?? now);
+    const endMs = Math.min(toEpochMs(endedAt ?? getDefaultEndAt(session, now)), maxEndMs);
     return buildUpdate('focusSession', session.id, endSessionAt(session, endMs));
   });
 }

@@ -32,8 +32,8 @@ export function BreakView({ session, nextTask }: BreakViewProps): ReactNode {
     >
       <FocusHeading title={t(`focus.kinds.${session.kind}`)} caption={t('focus.breakHint')} />
       <SessionRing session={session} />
-      <CaptureField />
       {nextTask && <NextTaskCard task={nextTask} />}
+      <CaptureField />
     </FocusLayout>
   );
 }

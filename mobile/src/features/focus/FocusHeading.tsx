@@ -15,7 +15,7 @@ type FocusHeadingProps = { title: string; caption: string; dotColor?: string };
 export function FocusHeading({ title, caption, dotColor }: FocusHeadingProps): ReactNode {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="heading" align="center" numberOfLines={3}>
+      <Text role="heading" variant="heading" align="center" numberOfLines={2}>
         {title}
       </Text>
       <View style={styles.captionRow}>
@@ -24,7 +24,7 @@ export function FocusHeading({ title, caption, dotColor }: FocusHeadingProps): R
           variant="caption"
           color="textSecondary"
           align="center"
-          numberOfLines={3}
+          numberOfLines={2}
           style={styles.caption}
         >
           {caption}

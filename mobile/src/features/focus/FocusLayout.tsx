@@ -1,7 +1,7 @@
 import { getFocusCycle } from '@nowlane/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -25,9 +25,19 @@ export function FocusLayout({ overline, footer, children }: FocusLayoutProps): R
   const { soundEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
   const { sessionNumber, sessionCount } = useAccountQuery(getFocusCycle);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The only text field is the last element, which the keyboard and the footer would cover.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <ScreenHeader
           backIcon="chevron-down"

@@ -4,10 +4,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { navigationRef } from '../../config/navigationRef';
 import { t } from '../../i18n';
 import { useAccount } from '../../store/hooks';
-import { playHaptic } from '../../theme';
-import { isLocalSession, startLocalSession } from './localSession';
-import { usePlaySound } from './usePlaySound';
+import { isLocalSession } from './localSession';
 import { StartFocusContext, type FocusRequest, type StartFocus } from './useStartFocus';
+import { useStartSession } from './useStartSession';
 
 type Conflict = { request: FocusRequest; isLocal: boolean; taskTitle: string | undefined };
 
@@ -17,18 +16,15 @@ function openFocus({ taskId }: FocusRequest): void {
 
 export function StartFocusProvider({ children }: { children: ReactNode }): ReactNode {
   const account = useAccount();
-  const playSound = usePlaySound();
+  const startSession = useStartSession();
   const [conflict, setConflict] = useState<Conflict | null>(null);
 
   const startAndOpenFocus = useCallback(
     (request: FocusRequest) => {
-      if (startLocalSession(account, request)) {
-        playHaptic('medium');
-        playSound('start');
-      }
+      startSession(request);
       openFocus(request);
     },
-    [account, playSound],
+    [startSession],
   );
 
   const startFocus = useCallback<StartFocus>(

@@ -1,7 +1,7 @@
 import { getFocusCycle, getSessionLengthMin } from '@nowlane/core';
 import { t } from '../../i18n';
-import { useAccount, useAccountQuery } from '../../store/hooks';
-import { startLocalSession } from './localSession';
+import { useAccountQuery } from '../../store/hooks';
+import { useStartSession } from './useStartSession';
 
 /**
  * Returns the break that is due in the cycle.
@@ -9,13 +9,13 @@ import { startLocalSession } from './localSession';
  * @param taskId The task that is offered when the break ends.
  */
 export function useBreak(taskId: string | undefined): { label: string; startBreak: () => void } {
-  const account = useAccount();
+  const startSession = useStartSession();
   const { kind, minutes } = useAccountQuery((context) => {
     const { nextBreakKind } = getFocusCycle(context);
     return { kind: nextBreakKind, minutes: getSessionLengthMin(context.settings, nextBreakKind) };
   });
   return {
     label: t('focus.actions.takeBreak', { minutes }),
-    startBreak: () => startLocalSession(account, { kind, taskId }),
+    startBreak: () => startSession({ kind, taskId }),
   };
 }

@@ -22,7 +22,7 @@ export const habits = {
   streak: '{{count}} in a row',
   noStreak: 'A good day to start',
   history: 'History',
-  statistics: { currentStreak: 'Streak', bestStreak: 'Best', completionRate: 'Completion' },
+  statistics: { currentStreak: 'Streak', bestStreak: 'Best', completionRate: 'Rate' },
   markAs: 'Tap a day to mark it',
   day: '{{date}}: {{state}}',
   states: {
