@@ -39,7 +39,6 @@ test('creates a habit, checks it in and clears the check-in', async ({ page, use
 test('corrects past days, and a skip keeps the streak', async ({ page, user, openApp }) => {
   await addHabit(user);
   await openApp(page, user, '/more/habits');
-  await page.getByRole('button', { name: 'Skip Stretch today' }).click();
   await getDay(page, '8 March: Not done').click();
   await getDay(page, '10 March: Not done').click();
   await expect(page.getByTestId('currentStreak')).toHaveText('Streak1');
@@ -47,6 +46,7 @@ test('corrects past days, and a skip keeps the streak', async ({ page, user, ope
 
   await page.getByRole('button', { name: 'Skipped', exact: true }).click();
   await getDay(page, '9 March: Not done').click();
+  await page.getByRole('button', { name: 'Skip Stretch today' }).click();
   await expect(page.getByTestId('currentStreak')).toHaveText('Streak2');
   await page.getByRole('checkbox', { name: 'Complete Stretch' }).click();
   await expect(page.getByTestId('bestStreak')).toHaveText('Best3');
