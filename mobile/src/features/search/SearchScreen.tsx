@@ -30,7 +30,7 @@ const MAX_RECENT_QUERY_COUNT = 5;
 /** Keeps the first tasks above the keyboard. */
 const MAX_PROJECT_COUNT = 2;
 
-/** Lets the screen paint first, and ends before the first keystroke. */
+/** Lets the screen paint before the text is folded. */
 const PREPARATION_DELAY_MS = 50;
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {

@@ -38,6 +38,7 @@ export function GeneralSection(): ReactNode {
       </ListCard>
       <SectionHeader title={t('settings.appearance')} />
       <SegmentedControl
+        role="radio"
         label={t('settings.theme')}
         options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
         value={theme}

@@ -29,6 +29,7 @@ export function ProjectListView({ filter }: { filter: TaskFilter }): ReactNode {
       {
         key: projectId,
         title: name,
+        dotColor: project.colour,
         tasks: openTasks,
         showCount: openTasks.length > 0,
         limit: OPEN_ROW_LIMIT,
