@@ -53,3 +53,20 @@ test('lets one tab at a time own the storage', async ({ page, context, user, ope
   await expect(secondTab.getByRole('button', { name: 'More', exact: true })).toBeVisible();
   await expect(page.getByText('Open in another tab')).toBeVisible();
 });
+
+for (const [provider, name] of [
+  ['Apple', 'Jordan Lee'],
+  ['Google', 'Casey Kim'],
+]) {
+  test(`signs in with ${provider}`, async ({ page }) => {
+    await page.goto('/more');
+    await page.getByRole('button', { name: `Continue with ${provider}` }).click();
+    await expect(page.getByText(name)).toBeVisible();
+  });
+}
+
+test('shows no button for a provider that the server lacks', async ({ page }) => {
+  await page.route('/auth/providers', (route) => route.fulfill({ json: ['google'] }));
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Continue with' })).toHaveText(['Continue with Google']);
+});
