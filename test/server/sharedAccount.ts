@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { EntityName } from '@nowlane/core';
 import { createFeedProvider } from '@nowlane/server';
 import { afterAll } from 'vitest';
@@ -13,7 +14,7 @@ import { inviteToWork, setUpServerBackend } from './fixtures';
 export async function setUpBackendWithProviders() {
   const issuer = await startIdentityIssuer();
   afterAll(issuer.close);
-  const getBackend = setUpServerBackend(issuer.environment, {
+  const getBackend = setUpServerBackend({ ...issuer.environment, CREDENTIAL_KEY: randomUUID() }, {
     identityEndpoints: issuer.endpoints,
     receiptVerifier: fakeReceiptVerifier,
     calendarProvider: createFakeCalendar(createFeedProvider()),

@@ -5,7 +5,8 @@ const INVITE_COLUMNS = 'invites.id, project_id AS "projectId", invites.email, st
 
 const CONDITIONS = {
   projectId: 'project_id = $2',
-  recipientId: 'invites.email = (SELECT email FROM users WHERE id = $2)',
+  recipientId: `invites.email = (SELECT email FROM users WHERE id = $2)
+    AND project_id NOT IN (SELECT project_id FROM project_members WHERE user_id = $2)`,
   tokenHash: 'token_hash = $2',
 };
 

@@ -6,14 +6,12 @@ import {
   type PaidPlan,
   type Plan,
   type PlanOffer,
-  type ProFeature,
 } from '@nowlane/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessage';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -26,18 +24,13 @@ import { playHaptic, SCREEN_PADDING, SPACING } from '../../theme';
 import { takePendingCallback } from '../entitlement/useProGate';
 import { CheckoutBanner } from './CheckoutBanner';
 import { formatPrice } from './formatPrice';
+import { PaywallHeadline } from './PaywallHeadline';
 import { PlanPicker } from './PlanPicker';
 import { ProFeatureList } from './ProFeatureList';
 import { useCheckout } from './useCheckout';
 import { usePlanStatus } from './usePlanStatus';
 
 const COLUMN_WIDTH = 480;
-
-function getHeadline(plan: Plan, feature: ProFeature | undefined): string {
-  if (isPaidPlan(plan)) return t('paywall.paidHeadline');
-  if (plan === 'trial') return t('paywall.headline');
-  return t(feature ? `entitlement.features.${feature}.locked` : 'paywall.endedHeadline');
-}
 
 function listUpgrades(offers: readonly PlanOffer[], plan: Plan): PlanOffer[] {
   const currentIndex = PAID_PLANS.findIndex((paidPlan) => paidPlan === plan);
@@ -49,8 +42,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const feature = PRO_FEATURES.find((name) => name === route.params?.feature);
   const { locale } = useFormatter();
   const { showSnackbar } = useSnackbar();
-  const { plan, label } = usePlanStatus();
+  const { plan } = usePlanStatus();
   const [selectedPlan, setSelectedPlan] = useState<PaidPlan>('yearly');
+  // A subscriber sees offers only on request, so a second tap on Purchase cannot buy another plan.
+  const [planToUpgrade, setPlanToUpgrade] = useState<Plan>();
 
   function returnToFeature(): void {
     const onGranted = takePendingCallback();
@@ -68,15 +63,17 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const { offers, pendingRequest, submitRequest } = checkout;
   const isPaid = isPaidPlan(plan);
   const isPurchasing = pendingRequest !== null && pendingRequest !== 'restore';
-  // A plan that arrives from another device unlocks the feature while this screen is open.
-  const canContinue = feature !== undefined && isPaid;
-  const upgrades = canContinue ? [] : listUpgrades(offers.data ?? [], plan);
-  const offer = upgrades.find(({ id }) => id === selectedPlan) ?? upgrades[0];
+  const upgrades = listUpgrades(offers.data ?? [], plan);
+  const offer =
+    !isPaid || planToUpgrade === plan
+      ? (upgrades.find(({ id }) => id === selectedPlan) ?? upgrades[0])
+      : undefined;
 
   return (
     <Screen
       contentStyle={styles.content}
       header={
+<View style={styles.column}>
         <ScreenHeader
           title={t('paywall.title')}
           backIcon="x"
@@ -92,12 +89,17 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
               onPress={() => submitRequest('restore')}
             />
           }
-        />
+        /></View>
       }
       footer={
-        <View style={styles.footer}>
+        <View style={styles.column}>
           <CheckoutBanner checkout={checkout} />
-          {canContinue && <Button label={t('common.continue')} onPress={returnToFeature} />}
+          {isPaid && !offer && (
+<>
+{upgrades.length > 0 && <Button variant="text" label={t('paywall.changePlan')} onPress={() => setPlanToUpgrade(plan)} />}
+<Button label={t('common.done')} onPress={returnToFeature} />
+</>
+)}
           {offer && (
             <>
               <Button
@@ -114,21 +116,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         </View>
       }
     >
-      <View style={styles.headline}>
-        <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5}>
-          {getHeadline(plan, feature)}
-        </Text>
-        <View style={styles.status}>
-          <Icon
-            name={isPaid ? 'check-circle' : 'clock'}
-            size={16}
-            color={isPaid ? 'success' : 'accent'}
-          />
-          <Text variant="row" color={isPaid ? 'success' : 'accent'} style={styles.statusLabel}>
-            {label}
-          </Text>
-        </View>
-      </View>
+      <PaywallHeadline feature={feature} />
       {offer && (
         <PlanPicker
           offers={upgrades}
@@ -151,7 +139,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       <SectionHeader title={t(isPaid ? 'paywall.proIncludes' : 'paywall.proAdds')} />
       <ProFeatureList firstFeature={feature} />
       <Text variant="caption" color="textSecondary" style={styles.note}>
-        {t('paywall.alwaysFree')}
+        {t(isPaid && plan !== 'lifetime' ? 'paywall.manageSubscription' : 'paywall.alwaysFree')}
       </Text>
     </Screen>
   );
@@ -159,10 +147,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
 const styles = StyleSheet.create({
   content: { maxWidth: COLUMN_WIDTH + 2 * SCREEN_PADDING },
-  headline: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.xxl },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  statusLabel: { flex: 1 },
   loading: { flexGrow: 0, minHeight: 94 },
   note: { marginTop: SPACING.md, paddingHorizontal: 2 },
-  footer: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', gap: SPACING.sm },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', gap: SPACING.sm },
 });

@@ -48,7 +48,7 @@ export function PlanPicker({
             onPress={() => onChange(offer.id)}
             style={[
               styles.option,
-              isRow && styles.rowOption,
+              isRow ? styles.rowOption : styles.stackedOption,
               isSelected
                 ? { backgroundColor: colors.accentBackground, borderColor: colors.accent }
                 : { backgroundColor: colors.surface, borderColor: colors.border },
@@ -57,12 +57,14 @@ export function PlanPicker({
             <Text variant="label" color={isSelected ? 'accent' : 'textSecondary'}>
               {t(`paywall.plans.${offer.id}`)}
             </Text>
+<View style={isRow ? styles.rowPrices : styles.stackedPrices}>
             <Text variant="heading" align="center" style={styles.price}>
               {formatPrice(offer, locale)}
             </Text>
             <Text variant="small" color="textSecondary" align="center">
               {t(`paywall.periods.${offer.id}`, { price: monthlyPrice })}
             </Text>
+</View>
             {offer.id === 'yearly' && yearlySavingPercent > 0 && (
               <View style={[styles.saving, { backgroundColor: colors.accent }]}>
                 <Text variant="small" weight="bold" color="onAccent" maxFontSizeMultiplier={1.4}>
@@ -78,18 +80,18 @@ export function PlanPicker({
 }
 
 const styles = StyleSheet.create({
-  group: { columnGap: SPACING.sm, rowGap: SPACING.lg },
+  group: { columnGap: SPACING.sm, rowGap: SPACING.md },
   row: { flexDirection: 'row' },
   option: {
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: SPACING.xs,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.md,
     borderWidth: 1.5,
     borderRadius: RADII.card,
   },
-  rowOption: { flex: 1 },
+  rowOption: { flex: 1, paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  stackedOption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  rowPrices: { gap: 2 },
+  stackedPrices: { flexGrow: 1, alignItems: 'flex-end' },
   price: { fontSize: 18 },
   saving: {
     position: 'absolute',

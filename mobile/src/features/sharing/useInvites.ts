@@ -1,4 +1,4 @@
-import type { Invitation, Invite, InviteReference } from '@nowlane/core';
+import { LIMITS, type Invitation, type Invite, type InviteReference } from '@nowlane/core';
 import {
   useMutation,
   useQuery,
@@ -42,9 +42,10 @@ function useInvalidateInvites(): () => void {
 }
 
 export function getInviteErrorMessage(error: unknown): string {
-  return error instanceof ApiError && error.code === 'RATE_LIMITED'
-    ? t('sharing.inviteLimitReached')
-    : getErrorMessage(error);
+  const code = error instanceof ApiError && error.code;
+  if (code === 'RATE_LIMITED') return t('sharing.inviteLimitReached');
+  if (code === 'LIMIT_EXCEEDED') return t('sharing.projectFull', { max: LIMITS.membersPerProject });
+  return getErrorMessage(error);
 }
 
 export function useReceivedInvitations(): Invitation[] {

@@ -10,7 +10,7 @@ export const entitlement = {
     integrations: {
       name: 'Integrations',
       locked: 'Integrations are part of Pro',
-      description: 'Plan around Google Calendar and import from Notion.',
+      description: 'Connect Google Calendar and Notion.',
     },
     locationReminders: {
       name: 'Place reminders',
@@ -19,7 +19,7 @@ export const entitlement = {
     },
     collaboration: {
       name: 'Shared projects',
-      locked: 'Inviting people is part of Pro',
+      locked: 'Sharing is part of Pro',
       description: 'Share a project and assign its tasks.',
     },
     insightsHistory: {

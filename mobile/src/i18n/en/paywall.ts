@@ -1,7 +1,6 @@
 export const paywall = {
   title: 'Nowlane Pro',
-  headline: 'Keep everything with Pro',
-  endedHeadline: 'Do more with Pro',
+  headline: 'Do more with Pro',
   paidHeadline: 'You have Nowlane Pro',
   daysLeft_one: '{{count}} day left in your trial',
   daysLeft_other: '{{count}} days left in your trial',
@@ -15,8 +14,10 @@ export const paywall = {
   proAdds: 'What Pro adds',
   proIncludes: 'In your plan',
   alwaysFree:
-    'Tasks, time reminders, the focus timer and sync are always free, and everything you made stays yours to view and edit.',
+    'Tasks, time reminders, focus and sync are always free. Everything you made stays yours to edit.',
 
+  manageSubscription: 'You can cancel a subscription where you bought it. Buying Lifetime does not cancel it for you.',
+  changePlan: 'See other plans',
   choosePlan: 'Choose a plan',
   plans: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },
   periods: { monthly: 'a month', yearly: '{{price}} a month', lifetime: 'paid once' },

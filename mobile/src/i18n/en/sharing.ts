@@ -10,6 +10,7 @@ export const sharing = {
   sendInvite: 'Send invitation',
   inviteSent: 'Invitation sent to {{email}}',
   inviteLimitReached: 'You have sent a lot of invitations today. Please try again tomorrow.',
+  projectFull: 'A project can have up to {{max}} members.',
   invited: 'Invited, no answer yet',
   resendInvite: 'Send again',
   revokeInvite: 'Revoke invitation',
