@@ -53,7 +53,10 @@ test('acceptance 12: a lifetime purchase on one device is restored on another', 
   await page.getByRole('radio', { name: 'Lifetime' }).click();
   await page.getByRole('button', { name: 'Purchase' }).click();
   await expect(page.getByText('Lifetime plan')).toBeVisible();
-  expect((await user.http.get('/entitlement')).data).toMatchObject({ plan: 'lifetime', activeUntil: null });
+  expect((await user.http.get('/entitlement')).data).toMatchObject({
+    plan: 'lifetime',
+    activeUntil: null,
+  });
 
   await expect(tablet.getByText('7 days left in your trial')).toBeVisible();
   await tablet.getByRole('button', { name: 'Restore' }).click();
@@ -61,7 +64,11 @@ test('acceptance 12: a lifetime purchase on one device is restored on another', 
   await expect(tablet.getByRole('button', { name: 'Purchase' })).toBeHidden();
 });
 
-test('the paywall stays and explains a failed or cancelled purchase', async ({ page, user, openApp }) => {
+test('the paywall stays and explains a failed or cancelled purchase', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await openApp(page, user, '/more');
   for (const [command, message] of [
     ['Fail', 'The payment did not go through'],

@@ -31,7 +31,9 @@ test('acceptance 10: an assigned member receives a push and sees the task on Tod
   await page.getByRole('button', { name: 'Assign', exact: true }).click();
   await page.getByRole('dialog').getByText(member.email).click();
 
-  await expect.poll(() => JSON.stringify(liveMessages.filter(({ type }) => type === 'push'))).toContain(taskId);
+  await expect
+    .poll(() => JSON.stringify(liveMessages.filter(({ type }) => type === 'push')))
+    .toContain(taskId);
   await memberPage.getByRole('checkbox', { name: 'Complete Order seeds' }).click();
   await expect(page.getByTestId('task-detail').getByRole('checkbox').first()).toBeChecked();
 });

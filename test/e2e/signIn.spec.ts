@@ -68,5 +68,7 @@ for (const [provider, name] of [
 test('shows no button for a provider that the server lacks', async ({ page }) => {
   await page.route('/auth/providers', (route) => route.fulfill({ json: ['google'] }));
   await page.goto('/');
-  await expect(page.getByRole('button', { name: 'Continue with' })).toHaveText(['Continue with Google']);
+  await expect(page.getByRole('button', { name: 'Continue with' })).toHaveText([
+    'Continue with Google',
+  ]);
 });

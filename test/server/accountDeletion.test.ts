@@ -19,14 +19,19 @@ async function dumpTables(): Promise<Map<string, string[]>> {
   const dump = new Map();
   for (const { tablename } of tables) {
     const { rows } = await pool.query(`SELECT record::text FROM "${tablename}" AS record`);
-    dump.set(tablename, rows.map(({ record }) => record));
+    dump.set(
+      tablename,
+      rows.map(({ record }) => record),
+    );
   }
   return dump;
 }
 
 async function listRowsContaining(values: string[]): Promise<string[]> {
   return [...(await dumpTables())].flatMap(([table, rows]) =>
-    rows.filter((row) => values.some((value) => row.includes(value))).map((row) => `${table} ${row}`),
+    rows
+      .filter((row) => values.some((value) => row.includes(value)))
+      .map((row) => `${table} ${row}`),
   );
 }
 
@@ -37,13 +42,21 @@ async function deleteAccount(client: ProtocolClient): Promise<void> {
 // This test comes first, because it expects the database to hold only its own accounts.
 test('no table keeps a trace of a deleted account', async () => {
   const backend = getBackend();
-  const { owner, member, removedMember, stranger, invitee, rowIds } = await createSharedAccount(backend);
-  const credential = await issuer.issueCredential('apple', { sub: randomUUID(), email: owner.email });
+  const { owner, member, removedMember, stranger, invitee, rowIds } =
+    await createSharedAccount(backend);
+  const credential = await issuer.issueCredential('apple', {
+    sub: randomUUID(),
+    email: owner.email,
+  });
   await owner.sendRequest('POST', '/auth/social', credential);
   await owner.sendRequest('POST', '/auth/code', { email: owner.email });
   await owner.sendRequest('POST', '/entitlement/receipts', { receipt: 'fake:lifetime:0:buyer' });
   await owner.sendRequest('POST', '/devices', { token: randomUUID(), platform: 'ios' });
-  await owner.updateRow('task', rowIds.task, { notes: 'Notes', status: 'done', completedAt: backend.clock.getNow() });
+  await owner.updateRow('task', rowIds.task, {
+    notes: 'Notes',
+    status: 'done',
+    completedAt: backend.clock.getNow(),
+  });
   await owner.createTask({ assigneeId: member.userId });
   await inviteToWork(stranger, owner.email);
   const secondEmail = createEmail();
@@ -59,7 +72,9 @@ test('no table keeps a trace of a deleted account', async () => {
     await deleteAccount(client);
     expect(await listRowsContaining([client.userId, client.email, secondEmail])).toEqual([]);
   }
-  expect(await listRowsContaining([''])).toEqual([expect.stringMatching(/^rate_limits .*signInPerIp/)]);
+  expect(await listRowsContaining([''])).toEqual([
+    expect.stringMatching(/^rate_limits .*signInPerIp/),
+  ]);
   expect(issuer.refreshTokens.size).toBe(0);
 });
 

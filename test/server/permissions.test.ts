@@ -59,8 +59,14 @@ const ROUTE_PERMISSIONS = {
     statuses: allowSignedIn(404),
     buildBody: ({ invite }) => ({ token: invite.id }),
   },
-  'POST /invites/accept': { statuses: allowSignedIn(404), buildBody: ({ invite }) => ({ id: invite.id }) },
-  'POST /invites/decline': { statuses: allowSignedIn(404), buildBody: ({ invite }) => ({ id: invite.id }) },
+  'POST /invites/accept': {
+    statuses: allowSignedIn(404),
+    buildBody: ({ invite }) => ({ id: invite.id }),
+  },
+  'POST /invites/decline': {
+    statuses: allowSignedIn(404),
+    buildBody: ({ invite }) => ({ id: invite.id }),
+  },
   'GET /integrations': { statuses: allowSignedIn(200) },
   'DELETE /integrations/:integrationId': { statuses: allowSignedIn(204) },
   'POST /calendar/connections': {
@@ -96,30 +102,45 @@ test('the tables cover every registered route and every entity', () => {
   expect(Object.keys(ENTITY_PERMISSIONS)).toEqual(ENTITY_NAMES);
 });
 
-test.for(Object.entries(ROUTE_PERMISSIONS))('%s', async ([route, { statuses, buildBody, query = '' }]) => {
-  const backend = getBackend();
-  const scenario = await createSharedAccount(backend);
-  const { owner, member, invite, integrationId } = scenario;
-  const parameters = { projectId: owner.workId, memberId: member.userId, inviteId: invite.id, integrationId };
-  const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_match, name) => parameters[name]) + query;
-  const privateIds = [owner.personalId, integrationId, invite.id];
+test.for(Object.entries(ROUTE_PERMISSIONS))(
+  '%s',
+  async ([route, { statuses, buildBody, query = '' }]) => {
+    const backend = getBackend();
+    const scenario = await createSharedAccount(backend);
+    const { owner, member, invite, integrationId } = scenario;
+    const parameters = {
+      projectId: owner.workId,
+      memberId: member.userId,
+      inviteId: invite.id,
+      integrationId,
+    };
+    const [method, pattern] = route.split(' ');
+    const path = pattern.replace(/:(\w+)/g, (_match, name) => parameters[name]) + query;
+    const privateIds = [owner.personalId, integrationId, invite.id];
 
-  for (const [index, role] of ROLES.entries()) {
-    if (role === 'owner') {
-      // No other role has changed what only the owner may change.
-      const ownPaths = ['/sync', '/integrations', `/projects/${owner.workId}/invites`];
-      const responses = await Promise.all(ownPaths.map((ownPath) => owner.sendRequest('GET', ownPath)));
-      for (const id of privateIds) expect(JSON.stringify(responses)).toContain(id);
+    for (const [index, role] of ROLES.entries()) {
+      if (role === 'owner') {
+        // No other role has changed what only the owner may change.
+        const ownPaths = ['/sync', '/integrations', `/projects/${owner.workId}/invites`];
+        const responses = await Promise.all(
+          ownPaths.map((ownPath) => owner.sendRequest('GET', ownPath)),
+        );
+        for (const id of privateIds) expect(JSON.stringify(responses)).toContain(id);
+      }
+      const body = await buildBody?.(scenario);
+      const response = await backend.sendRequest({
+        method,
+        path,
+        body,
+        token: scenario[role]?.token,
+      });
+      expect(response.status, role).toBe(statuses[index]);
+      if (role === 'owner') continue;
+      const hiddenValues = role === 'member' ? privateIds : [...privateIds, owner.email];
+      for (const value of hiddenValues) expect(JSON.stringify(response), role).not.toContain(value);
     }
-    const body = await buildBody?.(scenario);
-    const response = await backend.sendRequest({ method, path, body, token: scenario[role]?.token });
-    expect(response.status, role).toBe(statuses[index]);
-    if (role === 'owner') continue;
-    const hiddenValues = role === 'member' ? privateIds : [...privateIds, owner.email];
-    for (const value of hiddenValues) expect(JSON.stringify(response), role).not.toContain(value);
-  }
-});
+  },
+);
 
 test.for(Object.entries(ENTITY_PERMISSIONS))('%s rows', async ([entity, permissions]) => {
   const { readers, writers, fields, refusalStatus = 403 } = permissions;
@@ -136,11 +157,15 @@ test.for(Object.entries(ENTITY_PERMISSIONS))('%s rows', async ([entity, permissi
   }
 });
 
-  test('a member removes nobody else, and the owner cannot leave', async () => {
-    const { owner, member, stranger } = await createSharedAccount(getBackend());
-    await owner.setWorkMembers(member, stranger);
-    for (const [actor, target] of [[member, stranger], [member, owner], [owner, owner]]) {
-      const path = `/projects/${owner.workId}/members/${target.userId}`;
-      expect((await actor.sendRequest('DELETE', path)).status).toBe(403);
-    }
-  });
+test('a member removes nobody else, and the owner cannot leave', async () => {
+  const { owner, member, stranger } = await createSharedAccount(getBackend());
+  await owner.setWorkMembers(member, stranger);
+  for (const [actor, target] of [
+    [member, stranger],
+    [member, owner],
+    [owner, owner],
+  ]) {
+    const path = `/projects/${owner.workId}/members/${target.userId}`;
+    expect((await actor.sendRequest('DELETE', path)).status).toBe(403);
+  }
+});

@@ -14,11 +14,14 @@ import { inviteToWork, setUpServerBackend } from './fixtures';
 export async function setUpBackendWithProviders() {
   const issuer = await startIdentityIssuer();
   afterAll(issuer.close);
-  const getBackend = setUpServerBackend({ ...issuer.environment, CREDENTIAL_KEY: randomUUID() }, {
-    identityEndpoints: issuer.endpoints,
-    receiptVerifier: fakeReceiptVerifier,
-    calendarProvider: createFakeCalendar(createFeedProvider()),
-  });
+  const getBackend = setUpServerBackend(
+    { ...issuer.environment, CREDENTIAL_KEY: randomUUID() },
+    {
+      identityEndpoints: issuer.endpoints,
+      receiptVerifier: fakeReceiptVerifier,
+      calendarProvider: createFakeCalendar(createFeedProvider()),
+    },
+  );
   return { issuer, getBackend };
 }
 
@@ -37,7 +40,11 @@ export async function createSharedAccount(backend: ServerBackend) {
     startDate: '2027-01-11',
     timeZone: 'UTC',
   });
-  const taskId = await removedMember.createTask({ projectId, recurrenceId, assigneeId: owner.userId });
+  const taskId = await removedMember.createTask({
+    projectId,
+    recurrenceId,
+    assigneeId: owner.userId,
+  });
   const rowIds: Record<EntityName, string> = {
     user: owner.userId,
     settings: owner.userId,

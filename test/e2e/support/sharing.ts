@@ -3,7 +3,10 @@ import { createProject } from '@nowlane/core';
 import type { TestUser } from './fixtures';
 
 /** Creates the project "Garden", which each of `members` joins by invitation. Returns its id. */
-export async function createSharedProject(owner: TestUser, ...members: TestUser[]): Promise<string> {
+export async function createSharedProject(
+  owner: TestUser,
+  ...members: TestUser[]
+): Promise<string> {
   const projectId = randomUUID();
   await owner.commitAndSync((context) => createProject(context, { id: projectId, name: 'Garden' }));
   for (const { email, http } of members) {

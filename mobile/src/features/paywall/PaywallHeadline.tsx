@@ -9,7 +9,9 @@ import { usePlanStatus } from './usePlanStatus';
 
 function getHeadline(plan: Plan, feature: ProFeature | undefined): string {
   if (isPaidPlan(plan)) return t('paywall.paidHeadline');
-  return t(plan === 'none' && feature ? `entitlement.features.${feature}.locked` : 'paywall.headline');
+  return t(
+    plan === 'none' && feature ? `entitlement.features.${feature}.locked` : 'paywall.headline',
+  );
 }
 
 export function PaywallHeadline({ feature }: { feature?: ProFeature }): ReactNode {

@@ -73,33 +73,40 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     <Screen
       contentStyle={styles.content}
       header={
-<View style={styles.column}>
-        <ScreenHeader
-          title={t('paywall.title')}
-          backIcon="x"
-          backLabel={t('common.close')}
-          onBack={navigation.goBack}
-          actions={
-            <Button
-              variant="text"
-              compact
-              label={t('paywall.restore')}
-              loading={pendingRequest === 'restore'}
-              disabled={isPurchasing}
-              onPress={() => submitRequest('restore')}
-            />
-          }
-        /></View>
+        <View style={styles.column}>
+          <ScreenHeader
+            title={t('paywall.title')}
+            backIcon="x"
+            backLabel={t('common.close')}
+            onBack={navigation.goBack}
+            actions={
+              <Button
+                variant="text"
+                compact
+                label={t('paywall.restore')}
+                loading={pendingRequest === 'restore'}
+                disabled={isPurchasing}
+                onPress={() => submitRequest('restore')}
+              />
+            }
+          />
+        </View>
       }
       footer={
         <View style={styles.column}>
           <CheckoutBanner checkout={checkout} />
           {isPaid && !offer && (
-<>
-{upgrades.length > 0 && <Button variant="text" label={t('paywall.changePlan')} onPress={() => setPlanToUpgrade(plan)} />}
-<Button label={t('common.done')} onPress={returnToFeature} />
-</>
-)}
+            <>
+              {upgrades.length > 0 && (
+                <Button
+                  variant="text"
+                  label={t('paywall.changePlan')}
+                  onPress={() => setPlanToUpgrade(plan)}
+                />
+              )}
+              <Button label={t('common.done')} onPress={returnToFeature} />
+            </>
+          )}
           {offer && (
             <>
               <Button

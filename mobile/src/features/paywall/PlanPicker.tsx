@@ -57,14 +57,14 @@ export function PlanPicker({
             <Text variant="label" color={isSelected ? 'accent' : 'textSecondary'}>
               {t(`paywall.plans.${offer.id}`)}
             </Text>
-<View style={isRow ? styles.rowPrices : styles.stackedPrices}>
-            <Text variant="heading" align="center" style={styles.price}>
-              {formatPrice(offer, locale)}
-            </Text>
-            <Text variant="small" color="textSecondary" align="center">
-              {t(`paywall.periods.${offer.id}`, { price: monthlyPrice })}
-            </Text>
-</View>
+            <View style={isRow ? styles.rowPrices : styles.stackedPrices}>
+              <Text variant="heading" align="center" style={styles.price}>
+                {formatPrice(offer, locale)}
+              </Text>
+              <Text variant="small" color="textSecondary" align="center">
+                {t(`paywall.periods.${offer.id}`, { price: monthlyPrice })}
+              </Text>
+            </View>
             {offer.id === 'yearly' && yearlySavingPercent > 0 && (
               <View style={[styles.saving, { backgroundColor: colors.accent }]}>
                 <Text variant="small" weight="bold" color="onAccent" maxFontSizeMultiplier={1.4}>
@@ -88,8 +88,19 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADII.card,
   },
-  rowOption: { flex: 1, paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
-  stackedOption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  rowOption: {
+    flex: 1,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  stackedOption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   rowPrices: { gap: 2 },
   stackedPrices: { flexGrow: 1, alignItems: 'flex-end' },
   price: { fontSize: 18 },

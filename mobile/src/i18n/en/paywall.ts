@@ -16,7 +16,8 @@ export const paywall = {
   alwaysFree:
     'Tasks, time reminders, focus and sync are always free. Everything you made stays yours to edit.',
 
-  manageSubscription: 'You can cancel a subscription where you bought it. Buying Lifetime does not cancel it for you.',
+  manageSubscription:
+    'You can cancel a subscription where you bought it. Buying Lifetime does not cancel it for you.',
   changePlan: 'See other plans',
   choosePlan: 'Choose a plan',
   plans: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },
