@@ -41,6 +41,10 @@ const ROUTE_PERMISSIONS = {
   'DELETE /account': { statuses: allowSignedIn(204) },
   'GET /sync': { statuses: allowSignedIn(200) },
   'POST /sync': { statuses: allowSignedIn(200), buildBody: () => ({ mutations: [] }) },
+  'POST /devices': {
+    statuses: allowSignedIn(204),
+    buildBody: () => ({ token: randomUUID(), platform: 'ios' }),
+  },
   'GET /entitlement': { statuses: allowSignedIn(200) },
   'GET /entitlement/plans': { statuses: allowSignedIn(200) },
   'POST /entitlement/receipts': {
