@@ -154,7 +154,7 @@ function getDayProgress(context: AccountContext, tasks: readonly Task[]): DayPro
   return {
     tasks: countProgress(tasks.filter(({ isHabit }) => !isHabit)),
     habits: countProgress(tasks.filter(({ isHabit }) => isHabit)),
-    focusMin: Math.floor(sumFocusSec(sessions, context.now) / 60),
+    focusMin: Math.round(sumFocusSec(sessions, context.now) / 60),
     focusGoalMin: context.settings.dailyFocusGoalMin,
   };
 }

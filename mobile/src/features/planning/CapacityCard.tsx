@@ -6,7 +6,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { t, useFormatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 
 /** Planned against free time, by project. `children` are notes below the bar. */
 export function CapacityCard({
@@ -18,10 +18,11 @@ export function CapacityCard({
 }): ReactNode {
   const { plannedMin, plannedMinByProject, freeMin, load } = plan;
   const { formatDuration } = useFormatter();
+  const { colors } = useTheme();
   const rows = useAccountQuery((context) => context.rows);
   const segments = Array.from(plannedMinByProject, ([projectId, projectMin]) => ({
     progress: projectMin / Math.max(freeMin, plannedMin),
-    color: getRow(rows, 'project', projectId)?.colour,
+    color: load === 'overfull' ? colors.warning : getRow(rows, 'project', projectId)?.colour,
   }));
 
   return (

@@ -18,6 +18,7 @@ import { CapacityCard } from './CapacityCard';
 import { PlanNotices } from './PlanNotices';
 import { PlanStepScreen, StepTitle } from './PlanStepScreen';
 import { StepButtons } from './StepButtons';
+import { useIsLowWindow } from './useIsLowWindow';
 import type { PlanDraft } from './usePlanDraft';
 import type { PlanFlow } from './usePlanFlow';
 
@@ -29,6 +30,7 @@ export function ChooseStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft }
   const navigation = useNavigation();
   const context = useAccount().getContext();
   const formatter = useFormatter();
+  const isLowWindow = useIsLowWindow();
   const { openQuickAdd } = useQuickAdd();
   const suggestedTaskIds = suggestions.map(({ task }) => task.id);
   const addButton = (
@@ -74,19 +76,23 @@ export function ChooseStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft }
     );
   }
 
+  const capacityCard = (
+    <CapacityCard plan={plan}>
+      {plan.load !== 'light' && (
+        <Text variant="caption" color="textSecondary">
+          {t(`planning.capacity.${plan.load}Hint`)}
+        </Text>
+      )}
+    </CapacityCard>
+  );
+
   return (
     <PlanStepScreen
       step="choose"
       onSkip={skipSuggestions}
       footer={
         <>
-          <CapacityCard plan={plan}>
-            {plan.load !== 'light' && (
-              <Text variant="caption" color="textSecondary">
-                {t(`planning.capacity.${plan.load}Hint`)}
-              </Text>
-            )}
-          </CapacityCard>
+          {!isLowWindow && capacityCard}
           <StepButtons
             label={t('common.continue')}
             onPress={openSchedule}
@@ -100,6 +106,7 @@ export function ChooseStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft }
         subtitle={t('planning.choose.subtitle')}
       />
       <PlanNotices flow={flow} />
+      {isLowWindow && capacityCard}
       <CandidateSection
         title={t(`planning.choose.committed.${dayName}`)}
         candidates={commitments.flexibleTasks.map((task) => ({

@@ -42,7 +42,7 @@ export function LeftoverCard({ task, hasNext }: { task: Task; hasNext: boolean }
       <Card variant="accent" testID="leftover-card" aria-live="polite" style={styles.card}>
         <EnterTransition key={task.id} offsetY={SPACING.md} style={styles.content}>
           <TaskSummary taskId={task.id} />
-          <Text variant="heading" style={styles.title}>
+          <Text variant="heading" numberOfLines={4} style={styles.title}>
             {task.title}
           </Text>
           {task.deferCount >= BREAK_DOWN_DEFER_COUNT && <BreakDownOffer task={task} />}

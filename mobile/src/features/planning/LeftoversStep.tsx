@@ -20,6 +20,7 @@ import { DecisionButtons } from './DecisionButtons';
 import { LeftoverCard } from './LeftoverCard';
 import { PlanNotices } from './PlanNotices';
 import { PlanStepScreen, StepTitle } from './PlanStepScreen';
+import { useIsLowWindow } from './useIsLowWindow';
 import type { PlanFlow } from './usePlanFlow';
 
 /** Returns "Today: 2 · Tomorrow: 1". */
@@ -38,6 +39,7 @@ export function LeftoversStep({ flow, task }: { flow: PlanFlow; task: Task }): R
   const count = leftovers.length;
   const account = useAccount();
   const formatter = useFormatter();
+  const isLowWindow = useIsLowWindow();
   const events = useCalendarEvents(date, addDays(date, SPREAD_DAY_COUNT - 1));
 
   function decideTask(decision: LeftoverDecision): void {
@@ -58,20 +60,22 @@ export function LeftoversStep({ flow, task }: { flow: PlanFlow; task: Task }): R
     });
   }
 
+  const actions = (
+    <View style={styles.actions}>
+      <DecisionButtons task={task} date={date} onDecide={decideTask} />
+      <Button
+        variant="text"
+        label={t('planning.leftovers.spread', { count })}
+        onPress={spreadTasks}
+      />
+    </View>
+  );
+
   return (
     <PlanStepScreen
       step="leftovers"
       onSkip={() => flow.setStep('choose')}
-      footer={
-        <>
-          <DecisionButtons task={task} date={date} onDecide={decideTask} />
-          <Button
-            variant="text"
-            label={t('planning.leftovers.spread', { count })}
-            onPress={spreadTasks}
-          />
-        </>
-      }
+      footer={!isLowWindow && actions}
     >
       <StepTitle
         title={t('planning.leftovers.title')}
@@ -81,10 +85,12 @@ export function LeftoversStep({ flow, task }: { flow: PlanFlow; task: Task }): R
       <View style={styles.cardArea}>
         <LeftoverCard task={task} hasNext={count > 1} />
       </View>
+      {isLowWindow && actions}
     </PlanStepScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: SPACING.sm },
   cardArea: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxl },
 });

@@ -17,7 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { TimeSheet } from '../../components/TimeSheet';
 import { t, useFormatter, type Formatter } from '../../i18n';
 import { useAccountQuery, useSettings } from '../../store/hooks';
-import { SPACING, useLayout } from '../../theme';
+import { SPACING } from '../../theme';
 import { TimeGrid, type GridBlock } from '../calendar/TimeGrid';
 import { useCalendarEvents } from '../calendar/useCalendarEvents';
 import { abbreviateTitle } from '../tasks/taskLabels';
@@ -25,11 +25,9 @@ import { CapacityCard } from './CapacityCard';
 import { PlanStepScreen, StepTitle } from './PlanStepScreen';
 import { ScheduleNotes } from './ScheduleNotes';
 import { StepButtons } from './StepButtons';
+import { useIsLowWindow } from './useIsLowWindow';
 import type { PlanDraft } from './usePlanDraft';
 import type { PlanFlow } from './usePlanFlow';
-
-/** In a lower window, measured at the default text size, the timeline takes the title's space. */
-const MIN_TITLE_WINDOW_HEIGHT = 600;
 
 function toGridBlock(block: PlanBlock, rows: Rows, { formatDuration }: Formatter): GridBlock {
   const { id, title, projectId, estimateMin } = block.task;
@@ -54,7 +52,7 @@ export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft
   const { plan, commitments } = draft;
   const formatter = useFormatter();
   const { dayStartHour } = useSettings();
-  const { height, fontScale } = useLayout();
+  const isLowWindow = useIsLowWindow();
   const rows = useAccountQuery((context) => context.rows);
   const events = useCalendarEvents(date);
   const [editedBlock, setEditedBlock] = useState<PlanBlock>();
@@ -82,7 +80,7 @@ export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft
         />
       }
     >
-      {height / fontScale >= MIN_TITLE_WINDOW_HEIGHT && (
+      {!isLowWindow && (
         <StepTitle
           title={t(`planning.schedule.title.${dayName}`)}
           subtitle={t('planning.schedule.subtitle')}

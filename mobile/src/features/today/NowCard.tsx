@@ -17,7 +17,7 @@ import { t, useFormatter, type Formatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
 import { SPACING } from '../../theme';
 import { useStartFocus } from '../focus/useStartFocus';
-import { TaskSelectionContext } from '../tasks/taskActionsContext';
+import { TaskSelectionContext, useTaskActions } from '../tasks/taskActionsContext';
 import { TaskRow } from '../tasks/TaskRow';
 import { NowTask } from './NowTask';
 
@@ -51,6 +51,7 @@ export function NowCard({ task, agenda, onSkip, onBeforeComplete }: NowCardProps
   const navigation = useNavigation();
   const formatter = useFormatter();
   const startFocus = useStartFocus();
+  const { openSheet } = useTaskActions();
   const countdownText = useAccountQuery(({ now }) => getCountdownText(agenda, now, formatter));
   const isSelecting = useContext(TaskSelectionContext).size > 0;
 
@@ -104,15 +105,13 @@ export function NowCard({ task, agenda, onSkip, onBeforeComplete }: NowCardProps
               onPress={() => startFocus({ taskId, plannedMin: SHORT_START_MIN })}
               style={styles.shortStart}
             />
-            {agenda.later.length > 0 && (
-              <IconButton
-                variant="filled"
-                icon="skip-forward"
-                iconSize={18}
-                label={t('today.now.skip')}
-                onPress={onSkip}
-              />
-            )}
+            <IconButton
+              variant="filled"
+              icon="skip-forward"
+              iconSize={18}
+              label={t('today.now.skip')}
+              onPress={agenda.later.length > 0 ? onSkip : () => openSheet('reschedule', [taskId])}
+            />
           </View>
         </View>
       )}
