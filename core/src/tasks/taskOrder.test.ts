@@ -9,6 +9,7 @@ import {
   moveSubtaskToIndex,
   moveTaskOnBoard,
   reorderTask,
+  setSubtaskDone,
 } from '.';
 
 function commitMove(account, taskId, index) {
@@ -110,5 +111,17 @@ describe('moveSubtask', () => {
       );
       expect(joinTitles(listSubtasks(account.rows, taskId))).toBe(expectedTitles);
     }
+  });
+
+  it('passes completed neighbours with skipDone, and stays when only those follow', () => {
+    const account = new TestAccount();
+    const taskId = commitTask(account, { subtasks: ['1', '2', '3', '4'] });
+    const ids = listIds(listSubtasks(account.rows, taskId));
+    for (const id of [ids[1], ids[3]])
+      account.commit((context) => setSubtaskDone(context, id, true));
+    const moveDown = (context) => moveSubtask(context, ids[0], 'down', true);
+    account.commit(moveDown);
+    expect(joinTitles(listSubtasks(account.rows, taskId))).toBe('2314');
+    expect(account.commit(moveDown)).toEqual([]);
   });
 });

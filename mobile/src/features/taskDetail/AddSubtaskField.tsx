@@ -19,7 +19,6 @@ type AddSubtaskFieldProps = {
   taskId: string;
   subtaskCount: number;
   inputRef: RefObject<TextInputHandle | null>;
-  onFocus: () => void;
 };
 
 function getLimitError(titles: readonly string[], subtaskCount: number): string | null {
@@ -35,7 +34,6 @@ export function AddSubtaskField({
   taskId,
   subtaskCount,
   inputRef,
-  onFocus,
 }: AddSubtaskFieldProps): ReactNode {
   const { colors } = useTheme();
   const commit = useCommit();
@@ -74,7 +72,6 @@ export function AddSubtaskField({
           onFocus={() => {
             setIsFocused(true);
             editor.onFocus();
-            onFocus();
           }}
           onBlur={() => {
             setIsFocused(false);

@@ -1,6 +1,6 @@
 import { deleteSubtask, LIMITS, renameSubtask, type Subtask } from '@nowlane/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type BlurEvent } from 'react-native';
 import { GrowingTextInput } from '../../components/GrowingTextInput';
 import { IconButton } from '../../components/IconButton';
 import { t } from '../../i18n';
@@ -12,13 +12,28 @@ import { useAutosavedTitle } from './useAutosavedTitle';
 
 type SubtaskEditorProps = { subtask: Subtask; onClose: () => void };
 
-/** Stays open on blur, because its buttons take the focus before they receive their press. */
+/** In the browser, a button takes the focus from the input before it receives its press. */
+function isFocusKeptInside(event: BlurEvent): boolean {
+  const container: unknown = event.currentTarget;
+  if (Platform.OS !== 'web' || !(container instanceof Node)) return false;
+  return (
+    'relatedTarget' in event &&
+    event.relatedTarget instanceof Node &&
+    container.contains(event.relatedTarget)
+  );
+}
+
+/** Renames or deletes a subtask. It closes, which saves the title, when the focus leaves it. */
 export function SubtaskEditor({ subtask: { id, title }, onClose }: SubtaskEditorProps): ReactNode {
   const commit = useCommit();
-  const { editorRef, onFocus, onBlur } = useVisibleEditor();
-  const { text, changeText, finishEditing } = useAutosavedTitle(title, (nextTitle) =>
+  const { editorRef, ...focusHandlers } = useVisibleEditor();
+  const { text, changeText } = useAutosavedTitle(title, (nextTitle) =>
     commit((context) => renameSubtask(context, id, nextTitle)),
   );
+
+  function closeOnFocusLoss(event: BlurEvent): void {
+    if (!isFocusKeptInside(event)) onClose();
+  }
 
   function removeSubtask(): void {
     onClose();
@@ -28,8 +43,9 @@ export function SubtaskEditor({ subtask: { id, title }, onClose }: SubtaskEditor
   }
 
   return (
-    <View ref={editorRef} collapsable={false} style={styles.editor}>
+    <View ref={editorRef} collapsable={false} onBlur={closeOnFocusLoss} style={styles.editor}>
       <GrowingTextInput
+        {...focusHandlers}
         autoFocus
         aria-label={t('taskDetail.subtasks.name')}
         enterKeyHint="done"
@@ -37,11 +53,6 @@ export function SubtaskEditor({ subtask: { id, title }, onClose }: SubtaskEditor
         maxLength={LIMITS.titleLength}
         value={text}
         onChangeText={changeText}
-        onFocus={onFocus}
-        onBlur={() => {
-          onBlur();
-          finishEditing();
-        }}
         onSubmit={onClose}
         style={[subtaskStyles.text, subtaskStyles.input]}
       />

@@ -109,12 +109,7 @@ export const SubtaskSection = memo(function SubtaskSection({
             commit((context) => moveSubtaskToIndex(context, id, subtasks.indexOf(target)))
           }
         />
-        <AddSubtaskField
-          taskId={taskId}
-          subtaskCount={totalCount}
-          inputRef={inputRef}
-          onFocus={() => setEditedId(null)}
-        />
+        <AddSubtaskField taskId={taskId} subtaskCount={totalCount} inputRef={inputRef} />
       </Card>
     </View>
   );

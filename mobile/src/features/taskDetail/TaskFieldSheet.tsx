@@ -133,7 +133,7 @@ export function TaskFieldSheet({ task, field, onClose }: TaskFieldSheetProps): R
           title={t('taskDetail.status')}
           options={TASK_STATUSES.map((value) => ({
             value,
-            label: t(`taskDetail.statuses.${value}`),
+            label: t(`board.statuses.${value}`),
           }))}
           value={task.status}
           onChange={saveStatus}

@@ -2,7 +2,6 @@ import {
   getRow,
   isOverdue,
   listSubtasks,
-  type AccountContext,
   type LocalDate,
   type Project,
   type Subtask,
@@ -16,7 +15,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { t, useFormatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
-import type { ColorToken } from '../../theme';
+import { TYPOGRAPHY, type ColorToken } from '../../theme';
 import { PRIORITY_STYLES } from './priorityStyles';
 import { getScheduleLabels, type ScheduleLabels } from './taskLabels';
 
@@ -25,7 +24,7 @@ const SEPARATOR = ' · ';
 export type TaskSummaryOptions = {
   /** The date that the surroundings already show. On that date, only times appear. */
   impliedDate?: LocalDate;
-  /** Omits the project's name and keeps its colour. */
+  /** Omits the project's name and colour. */
   hideProjectName?: boolean;
 };
 
@@ -46,7 +45,7 @@ type LabelledIconProps = { name: IconName; label: string; color: ColorToken };
 
 function LabelledIcon({ name, label, color }: LabelledIconProps): ReactNode {
   return (
-    <View accessible role="img" aria-label={label}>
+    <View accessible role="img" aria-label={label} style={styles.mark}>
       <Icon name={name} size={13} color={color} />
     </View>
   );
@@ -60,7 +59,7 @@ export const TaskSummary = memo(function TaskSummary({
   suffix,
 }: TaskSummaryProps): ReactNode {
   const formatter = useFormatter();
-  const values = useAccountQuery((context: AccountContext): SummaryValues | null => {
+  const values = useAccountQuery((context): SummaryValues | null => {
     const task = getRow(context.rows, 'task', taskId);
     if (!task) return null;
     return {
@@ -89,20 +88,26 @@ export const TaskSummary = memo(function TaskSummary({
 
   return (
     <View style={styles.summary}>
-      {project && <Dot color={project.colour} />}
-      <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
-        {leadingText}
-        {leadingText && dueLabel ? SEPARATOR : null}
-        {isLate && dueLabel ? (
-          <Text variant="inherit" color="warning">
-            {dueLabel}
-          </Text>
-        ) : (
-          dueLabel
-        )}
-        {(leadingText || dueLabel) && trailingText ? SEPARATOR : null}
-        {trailingText}
-      </Text>
+      {project && !hideProjectName && (
+        <View style={styles.mark}>
+          <Dot color={project.colour} />
+        </View>
+      )}
+      {leadingText || dueLabel || trailingText ? (
+        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
+          {leadingText}
+          {leadingText && dueLabel ? SEPARATOR : null}
+          {isLate && dueLabel ? (
+            <Text variant="inherit" color="warning">
+              {dueLabel}
+            </Text>
+          ) : (
+            dueLabel
+          )}
+          {(leadingText || dueLabel) && trailingText ? SEPARATOR : null}
+          {trailingText}
+        </Text>
+      ) : null}
       {priority && (
         <LabelledIcon
           name="flag"
@@ -113,12 +118,18 @@ export const TaskSummary = memo(function TaskSummary({
       {task.recurrenceId !== null && (
         <LabelledIcon name="repeat" label={t('tasks.repeats')} color="textSecondary" />
       )}
-      {assignee && <Avatar name={assignee.displayName} size={20} />}
+      {assignee && (
+        <View style={styles.mark}>
+          <Avatar name={assignee.displayName} size={22} />
+        </View>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  summary: { flexDirection: 'row', gap: 6 },
+  // Aligns with the first line when the text wraps.
+  mark: { height: TYPOGRAPHY.caption.lineHeight, justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -77,5 +77,10 @@ export function getScheduleLabels(
     plannedDate === null ||
     (plannedDate === dueDate && (!task.scheduledStart || planText === dueText));
   if (isPlanRedundant) return { planLabel: null, dueLabel: dueText };
-  return { planLabel: planText, dueLabel: dueText && t('tasks.due', { date: dueText }) };
+  // Beside a plan, a deadline on a later day needs no time.
+  const date =
+    dueDate && dueDate > plannedDate && dueDate > context.today
+      ? (formatSchedule(dueDate, null) ?? dueText)
+      : dueText;
+  return { planLabel: planText, dueLabel: date && t('tasks.due', { date }) };
 }

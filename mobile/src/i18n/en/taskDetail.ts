@@ -13,7 +13,6 @@ export const taskDetail = {
   assign: 'Assign',
   assignee: 'Assigned to',
   status: 'Status',
-  statuses: { todo: 'To do', doing: 'Doing', done: 'Done' },
 
   startFocus: 'Start focus',
   reopen: 'Reopen task',
