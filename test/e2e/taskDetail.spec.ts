@@ -256,6 +256,14 @@ test('Duplicate opens the copy, and Delete asks first', async ({ page, openTask 
   await expect(page.getByRole('checkbox', { name: `Complete ${TITLE}` })).toHaveCount(2);
 });
 
+test('Save as template stores the title and the subtasks', async ({ page, user, openTask }) => {
+  await openTask({ subtasks: ['Flights', 'Hotel'] });
+  await pressButtons(page, 'More actions', 'Save as template');
+  await expect
+    .poll(() => user.requireSync().then(() => listRows(user.getContext().rows, 'template')))
+    .toMatchObject([{ name: TITLE, items: ['Flights', 'Hotel'] }]);
+});
+
 test('a task deleted on another device is restored with its notes draft', async ({
   page,
   user,

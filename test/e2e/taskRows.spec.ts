@@ -60,7 +60,9 @@ test('acceptance 3: completing a weekdays task due Friday creates one due Monday
 test.describe('with three undated tasks', () => {
   test.beforeEach(async ({ page, user, openApp }) => {
     await createTasks(user, ['Pay rent', 'Call Sam', 'Buy milk']);
-    await openApp(page, user, '/views');
+    await openApp(page, user);
+    // react-native-web logs a warning if the first click on a page is a right click.
+    await getButton(page, 'Views').click();
   });
 
   test('the checkmark shows in the next frame, then the row leaves, and Undo returns it', async ({
@@ -125,7 +127,9 @@ test.describe('with three undated tasks', () => {
     await getButton(page, 'Move').tap();
     await page.getByRole('radio', { name: 'Work' }).tap();
     await expect(toolbar).toBeHidden();
-    await expect(page.getByText('Work', { exact: true })).toHaveCount(2);
+    await expect(
+      page.getByRole('button', { name: /^(Pay rent|Call Sam|Buy milk) Work/ }),
+    ).toHaveCount(2);
 
     await selectRows(page, ['Call Sam']);
     await getButton(page, 'Select all').tap();

@@ -1,11 +1,11 @@
 import type { Subtask } from '@nowlane/core';
-import { useCallback, useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
+import { useMemo, useRef, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import { NestedReorderableList } from 'react-native-reorderable-list';
 import { useBrowserDragGuard } from '../../components/drag/useBrowserDragGuard';
 import { DRAG_DELAY_MS, SubtaskRow } from './SubtaskRow';
+import { useReorderHandlers } from './useReorderHandlers';
 
 /** The list's pan must activate after the row's long press, or it would cancel that press. */
 const PAN_DELAY_MS = DRAG_DELAY_MS + 30;
@@ -19,10 +19,6 @@ type SubtaskListProps = Pick<ComponentProps<typeof SubtaskRow>, 'onEdit' | 'onCh
   onDrop: (subtask: Subtask, target: Subtask) => void;
 };
 
-function getSubtaskKey({ id }: Subtask): string {
-  return id;
-}
-
 export function SubtaskList({
   subtasks,
   editedId,
@@ -30,7 +26,10 @@ export function SubtaskList({
   ...rowHandlers
 }: SubtaskListProps): ReactNode {
   const viewRef = useRef<View>(null);
-  const isDragging = useSharedValue(false);
+  const { isDragging, cellVersion, listHandlers } = useReorderHandlers(({ from, to }) => {
+    const [subtask, target] = [subtasks[from], subtasks[to]];
+    if (subtask && target) onDrop(subtask, target);
+  });
   useBrowserDragGuard(viewRef, isDragging);
 
   // In the editor, a long press selects text.
@@ -39,20 +38,13 @@ export function SubtaskList({
     () => Gesture.Pan().enabled(isDragEnabled).activateAfterLongPress(PAN_DELAY_MS),
     [isDragEnabled],
   );
-  const markDragStart = useCallback(() => {
-    'worklet';
-    isDragging.set(true);
-  }, [isDragging]);
-  const markDragEnd = useCallback(() => {
-    'worklet';
-    isDragging.set(false);
-  }, [isDragging]);
 
   return (
     <View ref={viewRef}>
       <NestedReorderableList
+        {...listHandlers}
         data={subtasks}
-        keyExtractor={getSubtaskKey}
+        keyExtractor={({ id }) => `${id} ${cellVersion}`}
         renderItem={({ item, index }) => (
           <SubtaskRow
             {...rowHandlers}
@@ -69,12 +61,6 @@ export function SubtaskList({
         cellAnimations={DRAGGED_CELL_STYLE}
         dragEnabled={isDragEnabled}
         panGesture={panGesture}
-        onDragStart={markDragStart}
-        onDragEnd={markDragEnd}
-        onReorder={({ from, to }) => {
-          const [subtask, target] = [subtasks[from], subtasks[to]];
-          if (subtask && target) onDrop(subtask, target);
-        }}
       />
     </View>
   );

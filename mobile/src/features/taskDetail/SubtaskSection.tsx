@@ -100,6 +100,8 @@ export const SubtaskSection = memo(function SubtaskSection({
       />
       <Card padded={false}>
         <SubtaskList
+          // A browser reports no layout for a row that only moved, so the list measures anew.
+          key={String(isDoneHidden)}
           subtasks={visibleSubtasks}
           editedId={editedId}
           onEdit={setEditedId}

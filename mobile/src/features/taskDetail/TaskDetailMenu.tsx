@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
 import { useOpenTask } from '../tasks/useOpenTask';
 import { useTaskCommands } from '../tasks/useTaskCommands';
+import { useSaveAsTemplate } from '../templates/useSaveAsTemplate';
 import { useCommit } from '../undo/useCommit';
 
 type TaskDetailMenuProps = { task: Task; onDeleted: () => void };
@@ -16,6 +17,7 @@ export function TaskDetailMenu({ task, onDeleted }: TaskDetailMenuProps): ReactN
   const commit = useCommit();
   const commands = useTaskCommands();
   const openTask = useOpenTask();
+  const saveAsTemplate = useSaveAsTemplate();
   const hasDoneSubtasks = useAccountQuery(({ rows }) =>
     listSubtasks(rows, task.id).some(({ done }) => done),
   );
@@ -48,6 +50,11 @@ export function TaskDetailMenu({ task, onDeleted }: TaskDetailMenuProps): ReactN
         const copyId = commands.copyTask(task.id);
         if (copyId) openTask(copyId);
       },
+    },
+    {
+      icon: 'bookmark',
+      label: t('taskDetail.saveAsTemplate'),
+      onPress: () => saveAsTemplate(task.id),
     },
     {
       icon: 'trash-2',
