@@ -12,7 +12,10 @@ export function SegmentedText({ segments, ...props }: SegmentedTextProps): React
   const highlightStyle = [
     { backgroundColor: colors.accentBackground },
     // Native text spans have neither a radius nor a shadow.
-    Platform.OS === 'web' && { borderRadius: 4, boxShadow: `0 0 0 1px ${colors.accentBackground}` },
+    Platform.OS === 'web' && {
+      borderRadius: 4,
+      boxShadow: `0 0 0 1.5px ${colors.accentBackground}`,
+    },
   ];
   return (
     <Text {...props}>

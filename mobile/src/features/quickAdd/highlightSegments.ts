@@ -1,6 +1,4 @@
-import { isScheduleType, type QuickAddToken } from '@nowlane/core';
-
-export type TextSegment = { start: number; text: string; isHighlighted: boolean };
+import { isScheduleType, type QuickAddToken, type TextSegment } from '@nowlane/core';
 
 /** Partitions `text`. Adjacent date, time and recurrence tokens form one highlighted segment. */
 export function splitHighlightSegments(
