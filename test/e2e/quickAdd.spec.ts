@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import {
+  createDailyRule,
   createTask,
   getRow,
   listOpenTasks,
@@ -275,6 +277,30 @@ test('takes the project from Project detail', async ({ page, user, openApp }) =>
   await openApp(page, user, `/project/${project.id}`);
   await openQuickAdd(page);
   await expect(getChips(page)).toHaveText(['Work']);
+});
+
+test('a new frequency counts from the current deadline of a series', async ({
+  page,
+  user,
+  openApp,
+}) => {
+  const id = randomUUID();
+  const recurrence = createDailyRule({
+    startDate: '2024-01-01',
+    time: null,
+    timeZone: 'Europe/London',
+  });
+  await user.commitAndSync((context) =>
+    createTask(context, { id, title: 'Swim', recurrence, dueDate: '2024-03-08' }),
+  );
+  await page.clock.install({ time: NOW });
+  await openApp(page, user, `/task/${id}`);
+  await page
+    .getByTestId('task-detail')
+    .getByRole('button', { name: /Daily|Every day/ })
+    .tap();
+  await tapInSheet(page, 'Weekly');
+  await expect(page.getByText('Next: Fri 8 Mar, Fri 15 Mar, Fri 22 Mar')).toBeVisible();
 });
 
 test('suggests the members of a shared project', async ({ page, openApp }) => {

@@ -125,7 +125,7 @@ export function DraftPicker({
         <OptionSheet
           {...sheetProps}
           title={t('quickAdd.picker.status')}
-          options={TASK_STATUSES.map((value) => ({ value, label: t(`quickAdd.status.${value}`) }))}
+          options={TASK_STATUSES.map((value) => ({ value, label: t(`board.statuses.${value}`) }))}
           value={values.status}
           onChange={(status) => onPick({ status })}
         />

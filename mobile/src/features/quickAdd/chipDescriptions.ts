@@ -85,6 +85,6 @@ export function describeChips(
   if (values.reminderOffsetMin !== null) chips.push(describeReminder(values, formatter));
   if (assignee) addChip('assigneeId', 'user', assignee.displayName);
   for (const tag of values.tags) addChip('tags', 'tag', tag);
-  if (status !== 'todo') addChip('status', 'columns', t(`quickAdd.status.${status}`));
+  if (status !== 'todo') addChip('status', 'columns', t(`board.statuses.${status}`));
   return chips;
 }

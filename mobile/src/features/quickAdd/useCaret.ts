@@ -8,14 +8,14 @@ type Caret = {
 };
 
 /**
- * Tracks the caret of an input. The selection is controlled only from `moveCaret` until the next
- * input event, because a permanently controlled selection lags behind fast typing.
+ * Tracks the caret of an input, which starts at the end of the text. The selection is controlled only
+ * until the next input event, because a permanently controlled selection lags behind fast typing.
  */
-export function useCaret(initialIndex: number): Caret {
-  const [caretIndex, setCaretIndex] = useState(initialIndex);
+export function useCaret(textLength: number): Caret {
+  const [caretIndex, setCaretIndex] = useState(textLength);
   const [selection, setSelection] = useState<TextInputProps['selection']>({
-    start: initialIndex,
-    end: initialIndex,
+    start: textLength,
+    end: textLength,
   });
 
   return {
@@ -25,7 +25,7 @@ export function useCaret(initialIndex: number): Caret {
       setSelection({ start: index, end: index });
     },
     selectionProps: {
-      selection,
+      selection: selection && selection.start <= textLength ? selection : undefined,
       onChange: () => setSelection(undefined),
       onSelectionChange({ nativeEvent }) {
         setCaretIndex(nativeEvent.selection.end);

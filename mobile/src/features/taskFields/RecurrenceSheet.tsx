@@ -1,6 +1,7 @@
 import {
   createDailyRule,
   getDatePhraseOptions,
+  getFrequency,
   getUpcomingOccurrence,
   listOccurrences,
   parseRecurrencePhrase,
@@ -68,7 +69,11 @@ function OpenRecurrenceSheet(props: RecurrenceSheetProps): ReactNode {
 
   function changeRule(nextRule: RecurrenceRule): void {
     changePhrase('');
-    setControlsRule({ ...nextRule, sourceText: '' });
+    // A new frequency counts from the current deadline, not from the start of the series.
+    const restartsSeries =
+      getFrequency(nextRule) !== getFrequency(rule) && rule.startDate === value?.startDate;
+    const startDate = restartsSeries && deadline ? deadline.date : nextRule.startDate;
+    setControlsRule({ ...nextRule, startDate, sourceText: '' });
   }
 
   function submitRule(): void {

@@ -31,7 +31,6 @@ export const quickAdd = {
   noReminder: 'No reminder',
   reminderWithoutTime: 'Choose when to remind',
   habit: 'Habit',
-  status: { todo: 'To do', doing: 'Doing', done: 'Done' },
   subtaskCount_one: '{{count}} subtask',
   subtaskCount_other: '{{count}} subtasks',
   removeNotes: 'Remove notes',

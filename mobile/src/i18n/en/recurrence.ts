@@ -32,7 +32,7 @@ export const recurrence = {
 
   title: 'Repeat',
   phrase: 'Repeat phrase',
-  phrasePlaceholder: 'Type it, like “every other Friday”',
+  phrasePlaceholder: 'Try “every other Friday”',
   phraseError: 'That is not a repeat we know. Try “every 2 weeks”, or use the options below.',
   nextDates: 'Next: {{dates}}',
   noDates: 'No dates are left. Choose a later end date.',

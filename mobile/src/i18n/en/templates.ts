@@ -16,7 +16,6 @@ export const templates = {
   create: 'New template',
   edit: 'Edit template',
   delete: 'Delete template',
-  saveTask: 'Save as template',
   saved: 'Saved the template “{{name}}”',
   deleted: 'Deleted the template “{{name}}”',
   discard: 'Discard changes',
