@@ -104,6 +104,7 @@ export class TestPhone {
       places: fakePlaces,
       locator,
       geofencing,
+      soundPlayer: { playSound: jest.fn() },
     } as Services;
     this.accountManager = new AccountManager(this.services);
     startAlerts(this.accountManager, this.services);

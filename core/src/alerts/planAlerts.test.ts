@@ -9,7 +9,7 @@ import {
   setFollowUpEnabled,
   triggerLocationReminder,
 } from '../reminders';
-import { completeTask, setDeadline, setTimeBlock } from '../tasks';
+import { completeTask, setDeadline, setTimeBlock, skipOccurrence } from '../tasks';
 import { addProjectMember, buildRule, commitTask, TestAccount } from '../testing';
 import { MINUTES_PER_DAY, toInstant } from '../time';
 import { MAX_PENDING_ALERTS } from './alert';
@@ -317,6 +317,18 @@ describe('location reminders', () => {
     expect(due).toMatchObject([{ kind: 'location', taskId }]);
     account.commit((context) => snoozeAlert(context, due[0]));
     expect([listTimes(account), listTimes(account, 'elapsed')]).toEqual([['01-11T08:10'], []]);
+  });
+
+  test('a skipped occurrence gives the same reminder a new alert', () => {
+    const account = new TestAccount();
+    const taskId = commitTask(account, { recurrence: buildRule() });
+    const [{ id }] = account.commit((context) => addLocationReminder(context, taskId, draft));
+    const [firstAlert, secondAlert] = [1, 2].map(() => {
+      account.commit((context) => skipOccurrence(context, taskId));
+      account.commit((context) => triggerLocationReminder(context, id, 'leave'));
+      return planAlerts(account.context).due[0];
+    });
+    expect(secondAlert.id).not.toBe(firstAlert.id);
   });
 
   test('the 21st is refused until another ends', () => {

@@ -170,15 +170,11 @@ export function listLocationAlerts({ rows }: AccountContext, startAt: Instant): 
     .getKeys(rows)
     .filter((dateKey) => dateKey >= getDateKey(startAt))
     .flatMap((dateKey) => triggeredRemindersByDate.getRows(rows, dateKey))
-    .filter(
-      ({ taskId, updatedAt }) =>
-        getAlertableTask(rows, taskId) && !hasStartedSince(rows, taskId, updatedAt),
-    )
-    .map(({ id, taskId, updatedAt }) => ({
-      id: `location/${id}`,
-      kind: 'location',
-      fireAt: updatedAt,
-      taskId,
-      reminderId: id,
-    }));
+    .flatMap(({ id: reminderId, taskId, updatedAt: fireAt }) => {
+      const task = getAlertableTask(rows, taskId);
+      if (!task || hasStartedSince(rows, taskId, fireAt)) return [];
+      // Skipping an occurrence arms the same reminder row again.
+      const id = `location/${reminderId}/${task.occurrenceDate ?? ''}`;
+      return [{ id, kind: 'location', fireAt, taskId, reminderId }];
+    });
 }

@@ -39,19 +39,24 @@ const savedPlaces = createRowIndex(
   compareByCreation,
 );
 
-/**
- * Returns the regions that a phone monitors. Offline edits and reopened tasks can exceed the limit;
- * the newest reminders then wait until older ones end.
- */
-export function listGeofences(rows: Rows): Geofence[] {
+function listRequestedGeofences(rows: Rows): Geofence[] {
   return unsentLocationReminders
     .getRows(rows, ALL_KEY)
     .flatMap(({ id, taskId, lat, lng, radiusM }) =>
       lat !== null && lng !== null && getAlertableTask(rows, taskId)
         ? [{ id, lat, lng, radiusM }]
         : [],
-    )
-    .slice(0, LIMITS.activeLocationReminders);
+    );
+}
+
+/** Returns the regions that a phone monitors. */
+export function listGeofences(rows: Rows): Geofence[] {
+  return listRequestedGeofences(rows).slice(0, LIMITS.activeLocationReminders);
+}
+
+/** Offline edits and reopened tasks can exceed the limit. These regions wait until others end. */
+export function listQueuedGeofences(rows: Rows): Geofence[] {
+  return listRequestedGeofences(rows).slice(LIMITS.activeLocationReminders);
 }
 
 export function isAtGeofenceLimit(rows: Rows): boolean {

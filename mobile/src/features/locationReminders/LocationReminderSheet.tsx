@@ -24,6 +24,9 @@ import {
 import { PlaceChooser, type ChosenPlace } from './PlaceChooser';
 import { useLocationPermission } from './useLocationPermission';
 
+/** Fixed, so that the search field does not move as results come and go. */
+const SEARCH_HEIGHT = 520;
+
 type LocationReminderSheetProps = { taskId: string; onUseTime: () => void; onClose: () => void };
 
 type Step = 'requesting' | 'place' | 'details' | LocationNoticeName;
@@ -116,6 +119,7 @@ export function LocationReminderSheet({
     <Sheet
       visible
       title={t('locationReminders.title')}
+      height={step === 'place' ? SEARCH_HEIGHT : undefined}
       onClose={onClose}
       footer={
         step === 'details' && (

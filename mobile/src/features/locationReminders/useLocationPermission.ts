@@ -37,6 +37,8 @@ export function useLocationPermission(): LocationPermission {
         await services.geofencing?.requestPermission();
       }
       const nextAccess = await getAccess(services, foregroundState);
+      // A read that began before the prompt must not overwrite the answer.
+      await queryClient.cancelQueries({ queryKey: QUERY_KEY });
       queryClient.setQueryData(QUERY_KEY, nextAccess);
       return nextAccess;
     },

@@ -55,7 +55,7 @@ export function AddReminderOptions({ task, onAddLocation }: AddReminderOptionsPr
             key={title}
             icon={isRelative ? 'bell' : 'clock'}
             title={title}
-            value={formatter.formatDateTime(preset.fireAt)}
+            value={formatter[isRelative ? 'formatDateTime' : 'formatTime'](preset.fireAt)}
             onPress={() => addPreset(preset)}
           />
         );

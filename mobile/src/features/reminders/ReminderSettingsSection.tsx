@@ -8,6 +8,8 @@ import {
 } from '@nowlane/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useSnackbar } from '../../components/SnackbarProvider';
@@ -16,6 +18,7 @@ import { TimeSheet } from '../../components/TimeSheet';
 import { t, useFormatter } from '../../i18n';
 import { useServices } from '../../services/services';
 import { useAccount, useAccountQuery, useSettings } from '../../store/hooks';
+import { SPACING } from '../../theme';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { abbreviateTitle } from '../tasks/taskLabels';
 import { useCommit } from '../undo/useCommit';
@@ -65,7 +68,6 @@ export function ReminderSettingsSection(): ReactNode {
         <ListRow
           icon={permission === 'granted' ? 'bell' : 'bell-off'}
           title={t('reminders.settings.permission')}
-          subtitle={hasBanners ? t('reminders.settings.browserDetail') : undefined}
           value={permission ? t(`reminders.settings.states.${permission}`) : undefined}
           onPress={enableNotifications}
         />
@@ -103,6 +105,14 @@ export function ReminderSettingsSection(): ReactNode {
           onPress={sendTest}
         />
       </ListCard>
+      {hasBanners && (
+        <Banner
+          icon="info"
+          message={t('reminders.settings.browserDetail')}
+          detail={permission === 'denied' ? t('reminders.settings.blockedDetail') : undefined}
+          style={styles.note}
+        />
+      )}
       <TimeSheet
         visible={isTimeSheetOpen}
         title={t('reminders.settings.allDayTime')}
@@ -113,3 +123,5 @@ export function ReminderSettingsSection(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ note: { marginTop: SPACING.md } });

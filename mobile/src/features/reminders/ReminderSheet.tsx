@@ -2,6 +2,7 @@ import {
   deleteReminder,
   hasFollowUps,
   LIMITS,
+  listQueuedGeofences,
   setFollowUpEnabled,
   type Reminder,
   type Task,
@@ -29,9 +30,15 @@ type ReminderSheetProps = {
   onClose: () => void;
 };
 
-function formatStatus(reminder: Reminder, { formatDateTime }: Formatter): string | undefined {
-  const { snoozedUntil, offsetMin, fireAt } = reminder;
+function formatStatus(
+  reminder: Reminder,
+  isQueued: boolean,
+  { formatDateTime }: Formatter,
+): string | undefined {
+  const { type, sent, snoozedUntil, offsetMin, fireAt } = reminder;
   if (snoozedUntil) return t('reminders.snoozedUntil', { time: formatDateTime(snoozedUntil) });
+  if (type === 'location' && sent) return t('locationReminders.alreadySent');
+  if (isQueued) return t('locationReminders.queued', { limit: LIMITS.activeLocationReminders });
   if (offsetMin === null) return undefined;
   return fireAt ? formatDateTime(fireAt) : t('reminders.needsDeadline');
 }
@@ -45,6 +52,7 @@ export function ReminderSheet({
   const commit = useCommit();
   const formatter = useFormatter();
   const isFollowUpEnabled = useAccountQuery(({ rows }) => hasFollowUps(rows, task.id));
+  const queuedIds = useAccountQuery(({ rows }) => listQueuedGeofences(rows).map(({ id }) => id));
 
   function renderReminder(reminder: Reminder): ReactNode {
     const label = formatReminder(reminder, task, formatter);
@@ -53,7 +61,7 @@ export function ReminderSheet({
         key={reminder.id}
         icon={reminder.type === 'location' ? 'map-pin' : 'bell'}
         title={label}
-        subtitle={formatStatus(reminder, formatter)}
+        subtitle={formatStatus(reminder, queuedIds.includes(reminder.id), formatter)}
         trailing={
           <IconButton
             variant="plain"

@@ -4,6 +4,8 @@ export const locationReminders = {
   title: 'Location reminder',
   save: 'Save reminder',
   saved: 'Location reminder saved',
+  alreadySent: 'You’ve been reminded',
+  queued: 'Waiting: {{limit}} other location reminders are active',
   phoneGivesAlert: 'Your phone will give this alert',
   phoneGivesAlertDetail: 'A browser can’t tell when you arrive or leave.',
 

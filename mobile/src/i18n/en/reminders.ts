@@ -73,7 +73,9 @@ export const reminders = {
       denied: 'Blocked',
       unsupported: 'In the app only',
     },
-    browserDetail: 'In a browser, reminders appear while Nowlane is open',
+    browserDetail: 'In a browser, reminders appear only while Nowlane is open',
+    blockedDetail:
+      'To see them over other windows, allow notifications for this site in your browser.',
     next: 'Next reminder',
     sendTest: 'Send a test',
     defaultReminder: 'Remind me at the due time',

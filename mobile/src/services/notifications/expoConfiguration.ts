@@ -5,22 +5,25 @@ import { CATEGORY_ACTIONS, type LocalNotification } from './types';
 
 const { HIGH, DEFAULT } = Notifications.AndroidImportance;
 
+type ChannelId = 'reminders' | 'timer' | 'silentTimer' | 'updates';
+type Channel = Pick<Notifications.NotificationChannelInput, 'importance' | 'sound'>;
+
 /** Android fixes a channel's sound at creation, so another sound needs another channel id. */
-export const CHANNELS = {
+export const CHANNELS: Record<ChannelId, Channel> = {
   reminders: { importance: HIGH, sound: 'reminder.wav' },
   timer: { importance: HIGH, sound: 'timer_end.wav' },
   silentTimer: { importance: HIGH, sound: null },
-  updates: { importance: DEFAULT, sound: undefined },
+  updates: { importance: DEFAULT },
 };
 
-export function getChannelId({ category, isSilent }: LocalNotification): keyof typeof CHANNELS {
+export function getChannelId({ category, isSilent }: LocalNotification): ChannelId {
   if (category === 'timer') return isSilent ? 'silentTimer' : 'timer';
   return category === 'update' ? 'updates' : 'reminders';
 }
 
 export async function registerChannelsAndCategories(): Promise<void> {
   if (Platform.OS === 'android') {
-    for (const id of Object.keys(CHANNELS) as (keyof typeof CHANNELS)[]) {
+    for (const id of Object.keys(CHANNELS) as ChannelId[]) {
       await Notifications.setNotificationChannelAsync(id, {
         ...CHANNELS[id],
         name: t(`notifications.channels.${id}`),
