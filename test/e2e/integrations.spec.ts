@@ -4,7 +4,7 @@ import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { dragByMouse, getCenter } from './support/gestures';
 
-const EVENT_NAME = 'Team sync, Wed 14 Jan, 11:00–11:45, calendar event, read-only';
+const EVENT_NAME = 'Team sync, 11:00–11:45, Wed 14 Jan, calendar event, read-only';
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
@@ -76,7 +76,9 @@ test('fetches the events of a week outside the cache', async ({ page, user, open
   await user.http.post('/calendar/connections', { address: getFakeCalendarAddress(user.userId) });
   await openApp(page, user, '/calendar');
   for (let count = 0; count < 3; count++) await getButton(page, 'Previous week').click();
-  await expect(page.getByRole('button', { name: 'Team sync, Mon 22 Dec' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Team sync, 11:00–11:45, Mon 22 Dec' }),
+  ).toBeVisible();
 });
 
 test('a refused token shows Reconnect, which takes a new address', async ({

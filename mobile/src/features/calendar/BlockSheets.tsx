@@ -51,9 +51,8 @@ export function BlockSheets({
   const durationMin = getTaskDurationMin(task, { settings });
   const duration = formatDuration(durationMin);
   const timeLabel = t(span ? 'calendar.move' : 'calendar.pickTime');
-  const start = span
-    ? toLocalDateTime(span.startAt, timeZone)
-    : { date: defaultDate, time: toLocalDateTime(nextSlotMs, timeZone).time };
+  const start = span ? toLocalDateTime(span.startAt, timeZone) : { date: defaultDate, time: null };
+  const defaultTime = toLocalDateTime(nextSlotMs, timeZone).time;
   const actions: SheetAction[] = [
     { icon: 'file-text', label: t('calendar.openTask'), onPress: () => openTask(taskId) },
     { icon: 'clock', label: timeLabel, onPress: () => setPicker('time') },
@@ -83,8 +82,9 @@ export function BlockSheets({
         visible={picker === 'time'}
         title={timeLabel}
         value={start}
+        defaultTime={defaultTime}
         onChange={({ date, time }) =>
-          moveBlock(taskId, fromLocalDateTime(date, time ?? start.time, timeZone))
+          moveBlock(taskId, fromLocalDateTime(date, time ?? defaultTime, timeZone))
         }
         onClose={() => setPicker(null)}
       />

@@ -14,12 +14,14 @@ type DayHeadersProps = { dates: readonly LocalDate[]; onPress: (date: LocalDate)
 export function DayHeaders({ dates, onPress }: DayHeadersProps): ReactNode {
   const { colors } = useTheme();
   const { gutterWidth, columnWidth, scale } = useGrid();
-  const { today, formatWeekday, formatLongDate } = useFormatter();
+  const { today, formatWeekday, formatMonth, formatLongDate } = useFormatter();
   const isStacked = columnWidth < MIN_INLINE_WIDTH * scale;
 
   return (
     <View style={[styles.row, { marginLeft: gutterWidth }]}>
       {dates.map((date) => {
+        const { day, month } = getDateParts(date);
+        const weekday = formatWeekday(getWeekday(date), 'short');
         const isToday = date === today;
         const color = isToday ? 'accent' : 'textSecondary';
         if (dates.length === 1) {
@@ -34,7 +36,7 @@ export function DayHeaders({ dates, onPress }: DayHeadersProps): ReactNode {
         return (
           <Touchable
             key={date}
-            aria-label={t('calendar.showDay', { date: formatLongDate(date) })}
+            aria-label={t('calendar.showDay', { weekday, day, month: formatMonth(month) })}
             feedback="highlight"
             style={[
               styles.day,
@@ -44,10 +46,10 @@ export function DayHeaders({ dates, onPress }: DayHeadersProps): ReactNode {
             onPress={() => onPress(date)}
           >
             <GridText variant={isStacked ? 'small' : 'label'} color={color}>
-              {formatWeekday(getWeekday(date), 'short')}
+              {weekday}
             </GridText>
             <GridText variant="label" color={isStacked && !isToday ? 'text' : color}>
-              {getDateParts(date).day}
+              {day}
             </GridText>
           </Touchable>
         );

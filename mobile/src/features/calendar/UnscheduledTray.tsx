@@ -32,11 +32,12 @@ const TrayCard = memo(function TrayCard({ task, onPress }: TrayProps & { task: T
   const durationMin = getTaskDurationMin(task, useGrid().zone);
   const { id, title } = task;
   const date = task.plannedDate ?? task.dueDate;
+  const details = formatDuration(durationMin) + (date ? ` · ${formatRelativeDay(date)}` : '');
 
   return (
     <GridDraggable item={{ id, title, durationMin, mode: 'move' }} style={styles.cardSpacing}>
       <Touchable
-        aria-label={t('calendar.scheduleTask', { title })}
+        aria-label={t('calendar.scheduleTask', { title, details })}
         style={[styles.card, { backgroundColor: colors.surfaceRaised, borderColor: colors.border }]}
         onPress={() => onPress(id)}
       >
@@ -46,8 +47,7 @@ const TrayCard = memo(function TrayCard({ task, onPress }: TrayProps & { task: T
         <View style={styles.details}>
           {project && <Dot color={project.colour} />}
           <GridText variant="caption" color="textSecondary" style={styles.detailText}>
-            {formatDuration(durationMin)}
-            {date && ` · ${formatRelativeDay(date)}`}
+            {details}
           </GridText>
         </View>
       </Touchable>

@@ -4,7 +4,7 @@ export const calendar = {
   next: { day: 'Next day', threeDays: 'Next 3 days', week: 'Next week' },
   goToToday: 'Go to today',
   goToDate: 'Go to a date',
-  showDay: 'Show {{date}}',
+  showDay: 'Show {{weekday}} {{day}} {{month}}',
   planDay: 'Plan my day',
   options: 'Calendar options',
   showCompleted: 'Show completed tasks',
@@ -33,7 +33,7 @@ export const calendar = {
   collapseTray: 'Hide tasks to schedule',
   expandTray: 'Show tasks to schedule',
   trayHint: 'Drag onto a time',
-  scheduleTask: 'Schedule {{title}}',
+  scheduleTask: 'Schedule {{title}}, {{details}}',
   trayEmpty: 'Nothing is waiting. Tap a free time to add a task.',
   dropToUnschedule: 'Drop here to unschedule',
 

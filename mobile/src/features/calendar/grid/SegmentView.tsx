@@ -45,6 +45,7 @@ export function SegmentView({
   const width = laneWidth - LANE_GAP;
   const height = (endMin - startMin) * minuteHeight - ROW_GAP;
   const timeRange = formatTimeRange(startAt, endAt);
+  const caption = detail ? `${timeRange} · ${detail}` : timeRange;
   const positionStyle = [styles.positioned, { top, left }];
 
   const card = (
@@ -54,8 +55,8 @@ export function SegmentView({
       variant={variant}
       width={width}
       height={height}
-      caption={detail ? `${timeRange} · ${detail}` : timeRange}
-      timeLabel={`${formatShortDate(date)}, ${timeRange}`}
+      caption={caption}
+      timeLabel={`${caption}, ${formatShortDate(date)}`}
       onPress={onPress}
     />
   );
