@@ -1,6 +1,6 @@
-import { getInsights, getSeriesId, type AccountContext } from '@nowlane/core';
+import { getSeriesId } from '@nowlane/core';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
@@ -10,7 +10,6 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { ScreenProps } from '../../config/routes';
 import { t } from '../../i18n';
-import { useAccountQuery } from '../../store/hooks';
 import { SPACING, useLayout } from '../../theme';
 import { useProGate } from '../entitlement/useProGate';
 import { HabitSummaryCard } from '../habits/HabitSummaryCard';
@@ -19,6 +18,7 @@ import { BestHoursChart } from './BestHoursChart';
 import { CompletedChart, FocusChart } from './DailyCharts';
 import { EstimateSection, ProjectFocusSection } from './FocusBreakdown';
 import { StatisticTiles } from './StatisticTiles';
+import { useInsights } from './useInsights';
 
 const FREE_RANGE_DAYS = 7;
 const PRO_RANGE_DAYS = 30;
@@ -52,9 +52,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactNo
   const [isProRangeSelected, setIsProRangeSelected] = useState(false);
   const isProRange = isProRangeSelected && hasPro;
   const dayCount = isProRange ? PRO_RANGE_DAYS : FREE_RANGE_DAYS;
-  const insights = useAccountQuery(
-    useCallback((context: AccountContext) => getInsights(context, dayCount), [dayCount]),
-  );
+  const insights = useInsights(dayCount);
   const hasInlineChips = width / fontScale >= MIN_INLINE_CHIPS_WIDTH;
 
   const rangeChips = (
