@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useState } from 'react';
 
 const INITIAL_ITEM_COUNT = 100;
 
@@ -18,10 +19,15 @@ type PagedList = {
 
 /** FlashList lays out all of `data` on every change, so a long list passes only its first items. */
 export function usePagedList(): PagedList {
+  const navigation = useContext(NavigationContext);
   const [maxItemCount, setMaxItemCount] = useState(INITIAL_ITEM_COUNT);
   const loadMoreItems = useCallback(
-    (loadedCount: number) => setMaxItemCount((count) => (loadedCount >= count ? count * 2 : count)),
-    [],
+    (loadedCount: number) => {
+      // In a browser, rows of a covered screen have zero height, so its list is always at its end.
+      if (navigation?.isFocused() === false) return;
+      setMaxItemCount((count) => (loadedCount >= count ? count * 2 : count));
+    },
+    [navigation],
   );
   return { maxItemCount, loadMoreItems };
 }
