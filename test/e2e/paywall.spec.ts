@@ -2,10 +2,6 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
-function getVisibleText(page: Page, text: string) {
-  return page.getByText(text).filter({ visible: true });
-}
-
 async function openPaywallWithCommand(page: Page, command: string) {
   await page.getByRole('button', { name: 'Dev panel' }).click();
   await page.getByRole('radio', { name: command }).click();
@@ -93,7 +89,7 @@ test('a slow purchase shows progress and can be retried', async ({ page, user, o
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('taking longer than usual')).toBeHidden();
   await page.clock.fastForward(21_000);
-  await expect(getVisibleText(page, 'Yearly plan')).toBeVisible();
+  await expect(page.getByText('You have Nowlane Pro')).toBeVisible();
 });
 
 test('a paid plan holds after a restart without the API', async ({ page, user, openApp }) => {

@@ -21,20 +21,21 @@ test('acceptance 10: an assigned member receives a push and sees the task on Tod
   const member = await createUser();
   const taskId = await createSeedTask(user, { projectId: await createSharedProject(user, member) });
   const memberPage = await createDevice();
-  const liveMessages = [];
-  memberPage.on('websocket', (socket) =>
-    socket.on('framereceived', ({ payload }) => liveMessages.push(JSON.parse(payload))),
-  );
-  await openApp(memberPage, member);
+  await Promise.all([
+    memberPage.waitForResponse('/devices', { timeout: 0 }),
+    openApp(memberPage, member),
+  ]);
 
   await openApp(page, user, `/task/${taskId}`);
   await page.getByRole('button', { name: 'Assign', exact: true }).click();
   await page.getByRole('dialog').getByText(member.email).click();
 
-  await expect
-    .poll(() => JSON.stringify(liveMessages.filter(({ type }) => type === 'push')))
-    .toContain(taskId);
-  await memberPage.getByRole('checkbox', { name: 'Complete Order seeds' }).click();
+  const pushBanner = memberPage.getByRole('alert', { name: 'Notification' });
+  await expect(pushBanner).toContainText(/Order seeds.*assigned this to you/);
+  await memberPage
+    .getByTestId('today-screen')
+    .getByRole('checkbox', { name: 'Complete Order seeds' })
+    .click();
   await expect(page.getByTestId('task-detail').getByRole('checkbox').first()).toBeChecked();
 });
 

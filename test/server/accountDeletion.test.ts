@@ -5,7 +5,7 @@ import { inviteToWork } from './fixtures';
 import { createSharedAccount, setUpBackendWithProviders } from './sharedAccount';
 
 /** The only tables that hold nothing about a user. */
-const SERVER_TABLES = ['pgmigrations', 'sync_epoch'];
+const SERVER_TABLES = ['migrations', 'sync_epoch'];
 
 const { issuer, getBackend } = await setUpBackendWithProviders();
 

@@ -97,3 +97,10 @@ test.each([
   backend.clock.advance(15 * MINUTE_MS);
   expect((await requestCode(emails[2])).status).toBe(204);
 });
+
+test('the log omits the token of an invitation link', async () => {
+  const { server, logLines } = await startServerWithSmtp();
+  await fetch(`${server.url}/invitation/secret-token`);
+  await expect.poll(() => logLines.join()).toContain('/invitation/');
+  expect(logLines.join()).not.toContain('secret-token');
+});

@@ -33,7 +33,7 @@ export function PaywallHeadline({ feature }: { feature?: ProFeature }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  headline: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
 });
