@@ -176,3 +176,13 @@ test('Settings shows the permission and the next reminder, and sends a test', as
   await expect(getBanner(page)).toContainText('Reminders are working');
   await expect.poll(() => systemTitles).toEqual(['Reminders are working']);
 });
+
+test('a scripted push without a row is shown from its payload', async ({ page, user, openApp }) => {
+  await openApp(page, user, '/more');
+  await page.getByRole('button', { name: 'Dev panel' }).click();
+  await page.getByRole('button', { name: 'Receive an assignment' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(getBanner(page)).toContainText('Assigned to you');
+  await page.getByRole('button', { name: 'Dismiss notification' }).click();
+  await expect(getBanner(page)).toBeHidden();
+});
