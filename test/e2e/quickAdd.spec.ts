@@ -243,7 +243,6 @@ test.describe('on Today', () => {
     ).toBeVisible();
     await expect(page.getByText('Next: Fri 8 Mar, Sun 10 Mar, Fri 22 Mar')).toBeVisible();
     await page.getByRole('switch', { name: 'Repeat from completion' }).tap();
-    await expectAccessible(page);
     await tapInSheet(page, 'Done');
     await tapInSheet(page, 'Save');
 
@@ -301,6 +300,7 @@ test('a new frequency counts from the current deadline of a series', async ({
     .tap();
   await tapInSheet(page, 'Weekly');
   await expect(page.getByText('Next: Fri 8 Mar, Fri 15 Mar, Fri 22 Mar')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('suggests the members of a shared project', async ({ page, openApp }) => {
