@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect, test, type TestUser } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
+import { selectTab } from './support/tabBar';
 import { createTasks, fetchTask } from './support/taskData';
 
 function getButton(page: Page, name: string) {
@@ -62,7 +63,7 @@ test.describe('with three undated tasks', () => {
     await createTasks(user, ['Pay rent', 'Call Sam', 'Buy milk']);
     await openApp(page, user);
     // react-native-web logs a warning if the first click on a page is a right click.
-    await getButton(page, 'Views').click();
+    await selectTab(page, 'Views');
   });
 
   test('the checkmark shows in the next frame, then the row leaves, and Undo returns it', async ({
