@@ -15,9 +15,9 @@ import {
   isMine,
   isOpen,
   listCompletedTasksBetween,
-  listOpenTasksThrough,
+  listDateKeys,
 } from '../tasks';
-import type { LocalDate } from '../time';
+import { addDays, type LocalDate } from '../time';
 
 export type DayTasks = {
   /** Due or planned on the day. A missed habit carries the deadline of its occurrence on the day. */
@@ -32,6 +32,11 @@ export type DayTasks = {
 
 const MAX_DATE = '9999-12-31';
 
+const openTasksByFirstDate = createRowIndex(
+  'task',
+  (task) => (isOpen(task) ? listDateKeys(task).sort().slice(0, 1) : []),
+  compareByOrder,
+);
 const openTasksByAssignee = createRowIndex(
   'task',
   (task) => (isOpen(task) && task.assigneeId ? [task.assigneeId] : []),
@@ -41,15 +46,24 @@ const assignmentsByTask = createRowIndex('notification', ({ kind, taskId }) =>
   kind === 'assignment' && taskId ? [taskId] : [],
 );
 
+/** An edit replaces one list of the index, so a long backlog is not classified again. */
+let cache = { inputs: [] as unknown[], groupsByList: new WeakMap<readonly Task[], DayTasks>() };
+
+function isUndatedOrLater(task: Task, context: AccountContext, date: LocalDate): boolean {
+  return [getDueDate(task, context), getPlannedDate(task, context)].every(
+    (taskDate) => taskDate === null || taskDate > date,
+  );
+}
+
 export function compareByDeadline(a: Task, b: Task): number {
   return compareStrings(a.dueAt ?? a.dueDate ?? MAX_DATE, b.dueAt ?? b.dueDate ?? MAX_DATE);
 }
 
-/** Groups the user's open tasks that are due or planned by `date`. `overdue` is oldest first. */
-export function groupDayTasks(context: AccountContext, date: LocalDate): DayTasks {
+function classifyTasks(context: AccountContext, date: LocalDate, tasks: readonly Task[]): DayTasks {
   const groups: DayTasks = { current: [], overdue: [], carriedOver: [], replanned: [] };
-  for (const task of listOpenTasksThrough(context, date)) {
-    if (!isMine(task, context)) continue;
+  for (const task of tasks) {
+    if (!isMine(task, context) || !isTaskActive(context.rows, task)) continue;
+    if (isUndatedOrLater(task, context, date)) continue;
     const plannedDate = getPlannedDate(task, context);
     const dueDate = getDueDate(task, context);
     if (plannedDate && plannedDate > date) {
@@ -64,8 +78,33 @@ export function groupDayTasks(context: AccountContext, date: LocalDate): DayTask
       groups[dueDate && dueDate < date ? 'overdue' : 'carriedOver'].push(task);
     }
   }
-  groups.overdue.sort(compareByDeadline);
   return groups;
+}
+
+/** Groups the user's open tasks that are due or planned by `date`, each group oldest first. */
+export function groupDayTasks(context: AccountContext, date: LocalDate): DayTasks {
+  const { rows, userId, timeZone, settings } = context;
+  const inputs = [date, userId, timeZone, settings.dayStartHour, rows.project, rows.recurrence];
+  if (inputs.some((input, index) => input !== cache.inputs[index])) {
+    cache = { inputs, groupsByList: new WeakMap() };
+  }
+
+  const lastKey = addDays(date, 1);
+  const parts = openTasksByFirstDate
+    .getKeys(rows)
+    .filter((key) => key <= lastKey)
+    .map((key) => {
+      const tasks = openTasksByFirstDate.getRows(rows, key);
+      const groups = cache.groupsByList.get(tasks) ?? classifyTasks(context, date, tasks);
+      cache.groupsByList.set(tasks, groups);
+      return groups;
+    });
+  return {
+    current: parts.flatMap(({ current }) => current),
+    overdue: parts.flatMap(({ overdue }) => overdue),
+    carriedOver: parts.flatMap(({ carriedOver }) => carriedOver),
+    replanned: parts.flatMap(({ replanned }) => replanned),
+  };
 }
 
 /** Returns the undated and later tasks that another member assigned to the user, by `order`. */
@@ -77,9 +116,7 @@ export function listAssignedTasks(context: AccountContext): Task[] {
       // The next instance of a series is not a new assignment.
       ((task.creatorId !== userId && !task.predecessorId) ||
         assignmentsByTask.countRows(rows, task.id) > 0) &&
-      [getDueDate(task, context), getPlannedDate(task, context)].every(
-        (date) => date === null || date > today,
-      ),
+      isUndatedOrLater(task, context, today),
   );
 }
 

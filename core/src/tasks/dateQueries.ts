@@ -18,7 +18,7 @@ import { getDueDate, getPlannedDate, isOpen } from './taskProperties';
 
 const MIN_DATE = '0001-01-01';
 
-function listDateKeys(task: Task): string[] {
+export function listDateKeys(task: Task): string[] {
   return [task.dueAt ?? task.dueDate, task.scheduledStart ?? task.plannedDate]
     .filter((value) => value !== null)
     .map(getDateKey);
