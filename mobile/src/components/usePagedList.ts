@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 const INITIAL_ITEM_COUNT = 100;
 
@@ -19,15 +18,10 @@ type PagedList = {
 
 /** FlashList lays out all of `data` on every change, so a long list passes only its first items. */
 export function usePagedList(): PagedList {
-  const navigation = useContext(NavigationContext);
   const [maxItemCount, setMaxItemCount] = useState(INITIAL_ITEM_COUNT);
   const loadMoreItems = useCallback(
-    (loadedCount: number) => {
-      // In a browser, rows of a covered screen have zero height, so its list is always at its end.
-      if (navigation?.isFocused() === false) return;
-      setMaxItemCount((count) => (loadedCount >= count ? count * 2 : count));
-    },
-    [navigation],
+    (loadedCount: number) => setMaxItemCount((count) => (loadedCount >= count ? count * 2 : count)),
+    [],
   );
   return { maxItemCount, loadMoreItems };
 }

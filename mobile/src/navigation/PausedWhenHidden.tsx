@@ -3,6 +3,7 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import type { AccountStore } from '../store/accountStore';
 import { useAccount } from '../store/hooks';
+import { Scene } from './Scene';
 
 type StoreView = AccountStore & { refreshState: () => void };
 
@@ -38,5 +39,9 @@ export function PausedWhenHidden({ routeKey, children }: PausedWhenHiddenProps):
     return store.subscribe(view.refreshState);
   }, [isSelected, store, view]);
 
-  return <Provider store={view}>{children}</Provider>;
+  return (
+    <Provider store={view}>
+      <Scene isVisible={isSelected}>{children}</Scene>
+    </Provider>
+  );
 }

@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import type { StackParamList } from '../config/routes';
 import { deferScreen } from './deferScreen';
 import { FloatingBarInset } from './FloatingBarInset';
+import { Scene } from './Scene';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -36,13 +39,22 @@ const SCREENS = (
   </>
 );
 
+// In a browser, any other presentation applies `display: none` to the screens beneath.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
+function StackScene({ children }: { children: ReactNode }): ReactNode {
+  return <Scene isVisible={useIsFocused()}>{children}</Scene>;
+}
+
 export function StackNavigator(): ReactNode {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: PRESENTATION }}
       screenLayout={({ route, children }) => (
         <FloatingBarInset routeName={route.name}>
-          <ErrorBoundary>{children}</ErrorBoundary>
+          <StackScene>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </StackScene>
         </FloatingBarInset>
       )}
     >
