@@ -126,8 +126,8 @@ test('warns of an overfull day and plans around calendar events, offline', async
   await expect
     .poll(() => fetchTasksByTitle(user))
     .toMatchObject({
-      Slides: { estimateMin: 60, scheduledStart: `${TODAY}T18:00:00.000Z`, autoBlockMin: null },
-      Report: { autoBlockMin: 180 },
+      Slides: { estimateMin: 60, scheduledStart: `${TODAY}T18:00:00.000Z`, isAutoScheduled: false },
+      Report: { blockMin: 180, isAutoScheduled: true },
       Garage: { plannedDate: TOMORROW },
     });
 });

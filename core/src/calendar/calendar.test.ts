@@ -22,7 +22,7 @@ function getInstant(time, date = DATE) {
 }
 
 test.each([
-  [{ scheduledStart: getInstant('09:00'), autoBlockMin: 65, estimateMin: 50 }, '09:00', '10:05'],
+  [{ scheduledStart: getInstant('09:00'), blockMin: 65, estimateMin: 50 }, '09:00', '10:05'],
   [
     { scheduledStart: getInstant('09:00'), dueAt: getInstant('17:00'), estimateMin: 50 },
     '09:00',
@@ -140,10 +140,10 @@ test('resizing replaces the length that the scheduler chose', () => {
   const { id } = account.addTask({
     scheduledStart: getInstant('09:00'),
     plannedDate: DATE,
-    autoBlockMin: 65,
+    blockMin: 65,
   });
   account.commit((context) => resizeTask(context, id, 30));
-  expect(account.getRow('task', id)).toMatchObject({ estimateMin: 30, autoBlockMin: null });
+  expect(account.getRow('task', id)).toMatchObject({ estimateMin: 30, blockMin: null });
 });
 
 test('a pasted webcal address becomes an HTTPS address', () => {

@@ -98,7 +98,7 @@ function listPreviews(task: Task, range: CalendarRange, context: AccountContext)
     .filter((date) => date >= nextDate)
     .map((date) => {
       const { dueAt } = getOccurrence(rule, date);
-      const durationMin = getTaskDurationMin({ ...task, autoBlockMin: null }, context);
+      const durationMin = getTaskDurationMin({ ...task, blockMin: null }, context);
       return {
         id: `${task.id} ${date}`,
         task,

@@ -24,10 +24,10 @@ export function intersectsSpan(span: TimeSpan, range: TimeSpan): boolean {
 
 /** Returns the length of the task's time block, or the length that a new block would have. */
 export function getTaskDurationMin(
-  { autoBlockMin, estimateMin }: Pick<Task, 'autoBlockMin' | 'estimateMin'>,
+  { blockMin, estimateMin }: Pick<Task, 'blockMin' | 'estimateMin'>,
   { settings }: SettingsContext,
 ): number {
-  return autoBlockMin ?? estimateMin ?? settings.defaultEstimateMin;
+  return blockMin ?? estimateMin ?? settings.defaultEstimateMin;
 }
 
 /** Returns the time that a task occupies: from `scheduledStart` or, without a block, from `dueAt`. */

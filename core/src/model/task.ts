@@ -38,8 +38,10 @@ export const taskFieldsSchema = z.object({
   plannedDate: localDateSchema.nullable(),
   /** Start of the time block. When set, `plannedDate` is its logical date. */
   scheduledStart: instantSchema.nullable(),
-  /** Block length chosen by the scheduler; `null` for a block that the user positioned. */
-  autoBlockMin: durationMinSchema.nullable(),
+  /** Block length chosen by the scheduler. If `null`, the block is as long as the estimate. */
+  blockMin: durationMinSchema.nullable(),
+  /** Whether the scheduler, rather than the user, chose `scheduledStart`. */
+  isAutoScheduled: z.boolean(),
   deferCount: z.int().min(0).max(100_000),
 
   recurrenceId: idSchema.nullable(),
@@ -80,7 +82,8 @@ export const TASK_DEFAULTS = {
   dueDate: null,
   plannedDate: null,
   scheduledStart: null,
-  autoBlockMin: null,
+  blockMin: null,
+  isAutoScheduled: false,
   deferCount: 0,
   recurrenceId: null,
   seriesId: null,
@@ -96,5 +99,5 @@ export const TASK_DEFAULTS = {
 export const TASK_FIELD_GROUPS = [
   ['status', 'completedAt'],
   ['dueAt', 'dueDate'],
-  ['scheduledStart', 'plannedDate', 'autoBlockMin'],
+  ['scheduledStart', 'plannedDate', 'isAutoScheduled'],
 ] as const satisfies readonly (readonly (keyof Task)[])[];

@@ -197,7 +197,7 @@ export function getAgenda(
   const getStartMs = ({ task, interval }: AgendaEntry): number =>
     (interval ?? projectedIntervals.get(task.id))?.startMs ?? nowMs;
   const fixedTasks = allEntries.flatMap(({ task, interval }) =>
-    interval && task.autoBlockMin === null && task !== nowEntry?.task
+    interval && !task.isAutoScheduled && task !== nowEntry?.task
       ? [{ ...interval, title: task.title }]
       : [],
   );

@@ -42,7 +42,7 @@ describe('the plan', () => {
     expect(formatBlocks(plan)).toEqual(['10:00 timed', '11:00 manual', '12:05 flexible']);
     expect(plan).toMatchObject({ plannedMin: 45, freeMin: 420, load: 'light' });
     expect(account.commit((context) => applyDayPlan(context, plan))).toMatchObject([
-      { id, fields: { scheduledStart: getTestInstant('12:05'), autoBlockMin: 45 } },
+      { id, fields: { scheduledStart: getTestInstant('12:05'), blockMin: 45 } },
     ]);
   });
 
@@ -50,10 +50,12 @@ describe('the plan', () => {
     const account = new TestAccount();
     account.addTask({ title: 'first', plannedDate: TODAY });
     const { id } = account.addTask({ title: 'dragged', plannedDate: TODAY });
-    const plan = buildDefaultPlan(account, { pinnedStarts: { [id]: getTestInstant('09:15') } });
+    const plan = buildDefaultPlan(account, {
+      pinnedBlocks: { [id]: { startAt: getTestInstant('09:15') } },
+    });
     expect(formatBlocks(plan)).toEqual(['09:15 dragged', '09:45 first']);
     account.commit((context) => applyDayPlan(context, plan));
-    expect(account.getRow('task', id).autoBlockMin).toBeNull();
+    expect(account.getRow('task', id).isAutoScheduled).toBe(false);
     expect(formatBlocks(buildDefaultPlan(account))).toEqual(formatBlocks(plan));
   });
 
@@ -143,7 +145,7 @@ describe('the plan', () => {
         expect(tasks).toMatchObject(
           initialTasks.map(({ dueAt, dueDate, estimateMin }) => ({ dueAt, dueDate, estimateMin })),
         );
-        for (const task of tasks.filter(({ autoBlockMin }) => autoBlockMin !== null)) {
+        for (const task of tasks.filter(({ isAutoScheduled }) => isAutoScheduled)) {
           const { startAt, endAt } = getTaskSpan(task, account.context);
           const overlappingTasks = tasks.filter((other) => {
             const span = getTaskSpan(other, account.context);

@@ -1,5 +1,5 @@
 // The proposal of Plan my day, and the action that stores it.
-import { createSpan, getTaskDurationMin } from '../calendar';
+import { createSpan } from '../calendar';
 import type { CalendarEvent, Change, Task } from '../model';
 import { runActions, type AccountContext, type ActionContext } from '../rows';
 import { setPlannedDate, setTimeBlock } from '../tasks';
@@ -41,10 +41,14 @@ export type PlanBlock = ScheduledBlock & {
   placement: 'scheduled' | 'pinned' | 'fixed';
 };
 
+/** A resized block is exactly as long as the task's estimate; any other keeps its length. */
+export type PinnedBlock = { startAt: Instant; isResized?: boolean };
+
 export type PlanSelection = {
   /** The chosen flexible tasks and suggestions. */
   tasks: readonly Task[];
-  pinnedStarts?: Readonly<Record<string, Instant>>;
+  /** By task id. */
+  pinnedBlocks?: Readonly<Record<string, PinnedBlock>>;
 };
 
 export type DayPlan = {
@@ -114,7 +118,7 @@ function getLoad(plannedMin: number, freeMin: number, unscheduledCount: number):
 export function buildDayPlan(
   context: AccountContext,
   { date, window, reservedIntervals, fixedBlocks, flexibleTasks, freeMin }: DayCommitments,
-  { tasks, pinnedStarts = {} }: PlanSelection,
+  { tasks, pinnedBlocks = {} }: PlanSelection,
 ): DayPlan {
   const estimateDuration = createDurationEstimator(context);
   const tasksById = new Map(tasks.map((task) => [task.id, task]));
@@ -124,22 +128,27 @@ export function buildDayPlan(
     blocksByTaskId.set(task.id, { ...interval, taskId: task.id, task, placement });
   }
 
+  function getPlannedMin(task: Task): number {
+    const block = blocksByTaskId.get(task.id);
+    return block ? getIntervalMin(block) : getRemainingMin(context, task, estimateDuration);
+  }
+
   const work = date === context.today ? getRunningWork(context) : null;
   if (work && tasksById.has(work.task.id)) {
     setBlock(work.task, getRunningBlock(context, work, estimateDuration), 'scheduled');
   }
   for (const task of [...tasks, ...fixedBlocks.map((block) => block.task)]) {
-    const startAt = pinnedStarts[task.id];
-    if (!startAt) continue;
-    const durationMin = getTaskDurationMin({ ...task, autoBlockMin: null }, context);
-    setBlock(task, toInterval(createSpan(startAt, durationMin)), 'pinned');
+    const pinnedBlock = pinnedBlocks[task.id];
+    if (!pinnedBlock) continue;
+    const durationMin = (pinnedBlock.isResized && task.estimateMin) || getPlannedMin(task);
+    setBlock(task, toInterval(createSpan(pinnedBlock.startAt, durationMin)), 'pinned');
   }
 
   const items = tasks
     .filter(({ id }) => !blocksByTaskId.has(id))
     .map((task) => ({
       ...getTaskRank(task, context, date),
-      durationMin: getRemainingMin(context, task, estimateDuration),
+      durationMin: getPlannedMin(task),
       factor: estimateDuration(task).factor,
     }));
   const { blocks, unscheduled } = scheduleDay({
@@ -157,10 +166,7 @@ export function buildDayPlan(
   let plannedMin = 0;
   const plannedMinByProject = new Map<string, number>();
   for (const task of tasks) {
-    const block = blocksByTaskId.get(task.id);
-    const taskMin = block
-      ? getIntervalMin(block)
-      : getRemainingMin(context, task, estimateDuration);
+    const taskMin = getPlannedMin(task);
     plannedMin += taskMin;
     plannedMinByProject.set(
       task.projectId,
@@ -204,8 +210,11 @@ export function applyDayPlan(context: ActionContext, plan: DayPlan): Change[] {
   return runActions(context, [
     (current) => applySchedule(current, { blocks, unscheduled: plan.unscheduled }),
     (current) =>
-      pinnedBlocks.flatMap(({ taskId, startMs }) =>
-        setTimeBlock(current, taskId, { startAt: toInstant(startMs) }),
+      pinnedBlocks.flatMap((block) =>
+        setTimeBlock(current, block.taskId, {
+          startAt: toInstant(block.startMs),
+          blockMin: getIntervalMin(block),
+        }),
       ),
     (current) => applyPlanSelection(current, plan),
   ]);

@@ -83,7 +83,7 @@ export function getIntervalOnDate(
 ): Interval | null {
   const hasBlock = task.scheduledStart && getAccountDate(task.scheduledStart, context) === date;
   const span = getTaskSpan(
-    hasBlock ? task : { ...task, scheduledStart: null, autoBlockMin: null },
+    hasBlock ? task : { ...task, scheduledStart: null, blockMin: null },
     context,
   );
   return span && getAccountDate(span.startAt, context) === date ? toInterval(span) : null;
@@ -95,7 +95,7 @@ export function getIntervalOnDate(
  */
 export function isBlockMovable(task: Task, interval: Interval, { now }: AccountContext): boolean {
   if (!task.scheduledStart || toEpochMs(task.scheduledStart) !== interval.startMs) return false;
-  return task.autoBlockMin !== null || (!task.recurrenceId && interval.endMs <= toEpochMs(now));
+  return task.isAutoScheduled || (!task.recurrenceId && interval.endMs <= toEpochMs(now));
 }
 
 export function listBusyEvents(

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
+import { getTaskDurationMin } from '../calendar';
 import { startSession } from '../focus';
-import { completeTask } from '../tasks';
-import { TestAccount } from '../testing';
+import { completeTask, setTimeBlock, updateTask } from '../tasks';
+import { getTestInstant, TestAccount } from '../testing';
 import { MINUTE_MS } from '../time';
-import { buildDayPlan, getDayCommitments } from './dayPlan';
+import { applyDayPlan, buildDayPlan, getDayCommitments } from './dayPlan';
 import { createDurationEstimator } from './learnedEstimates';
 
 /** Completes one task with an estimate of 20 minutes for each of `actualMinValues`. */
@@ -59,4 +60,24 @@ test('the plan reserves the learned duration and reports each factor once', () =
   const { context } = account;
   const plan = buildDayPlan(context, getDayCommitments(context, context.today, []), { tasks });
   expect(plan).toMatchObject({ plannedMin: 90, factors: [{ value: 1.5 }] });
+});
+
+test('a dragged block keeps its learned duration until the user sets another length', () => {
+  const account = new TestAccount({ now: '2027-01-11T05:00' });
+  addSamples(account, Array(5).fill(30));
+  const task = account.addTask({ estimateMin: 40 });
+  const getDurationMin = () => getTaskDurationMin(account.getRow('task', task.id), account.context);
+  const buildPinnedPlan = (context, isResized) =>
+    buildDayPlan(context, getDayCommitments(context, context.today, []), {
+      tasks: [task],
+      pinnedBlocks: { [task.id]: { startAt: getTestInstant('14:00'), isResized } },
+    });
+  expect(buildPinnedPlan(account.context, true).plannedMin).toBe(40);
+
+  account.commit((context) => applyDayPlan(context, buildPinnedPlan(context, false)));
+  expect(getDurationMin()).toBe(60);
+  account.commit((context) => setTimeBlock(context, task.id, { startAt: getTestInstant('16:00') }));
+  expect(getDurationMin()).toBe(60);
+  account.commit((context) => updateTask(context, task.id, { estimateMin: 15 }));
+  expect(getDurationMin()).toBe(15);
 });

@@ -31,7 +31,7 @@ const WEEKEND_DAYS = [0, 6];
 
 function isStillAhead(task: Task, context: AccountContext): boolean {
   const interval = getIntervalOnDate(task, context, context.today);
-  return task.autoBlockMin === null && interval !== null && interval.endMs > toEpochMs(context.now);
+  return !task.isAutoScheduled && interval !== null && interval.endMs > toEpochMs(context.now);
 }
 
 /** Returns the tasks that were due or planned before `date` and have no later plan. */

@@ -9,7 +9,7 @@ function addBlock(account, time, estimateMin, fields = {}) {
     plannedDate: '2027-01-11',
     scheduledStart: getTestInstant(time),
     estimateMin,
-    autoBlockMin: estimateMin,
+    isAutoScheduled: true,
     ...fields,
   }).id;
 }
@@ -32,10 +32,10 @@ function isLateAt(account, time) {
 test('moves missed and automatic blocks in their order, around events and manual blocks', () => {
   const account = new TestAccount();
   const ids = [
-    addBlock(account, '09:00', 30, { autoBlockMin: null }),
+    addBlock(account, '09:00', 30, { isAutoScheduled: false }),
     addBlock(account, '09:35', 30),
     addBlock(account, '10:10', 30, { priority: 3 }),
-    addBlock(account, '11:30', 30, { autoBlockMin: null }),
+    addBlock(account, '11:30', 30, { isAutoScheduled: false }),
   ];
   expect(isLateAt(account, '09:29')).toBe(false);
   expect(isLateAt(account, '10:02')).toBe(true);
@@ -54,7 +54,7 @@ test('extends the block of a timer that runs over and moves the rest behind it',
   expect(isLateAt(account, '09:40')).toBe(true);
   replanDay(account);
   expect(listStartTimes(account, ids)).toEqual(['09:00', '09:55']);
-  expect(account.getRow('task', ids[0])).toMatchObject({ autoBlockMin: 50, estimateMin: 25 });
+  expect(account.getRow('task', ids[0])).toMatchObject({ blockMin: 50, estimateMin: 25 });
   expect(isLateAt(account, '09:45')).toBe(false);
 });
 

@@ -97,7 +97,8 @@ export function applySchedule(
     ...blocks.flatMap((block) =>
       setTimeBlock(context, block.taskId, {
         startAt: toInstant(block.startMs),
-        autoBlockMin: getIntervalMin(block),
+        blockMin: getIntervalMin(block),
+        isAutoScheduled: true,
       }),
     ),
     ...unscheduled.flatMap(({ taskId }) => setTimeBlock(context, taskId, null)),

@@ -22,10 +22,12 @@ export function updateTask({ rows }: ActionContext, taskId: string, edit: TaskEd
   const task = getVisibleTask(rows, taskId);
   if (!task) return [];
   const { title, overflow } = splitTitle(edit.title ?? '');
+  const hasNewEstimate = edit.estimateMin !== undefined && edit.estimateMin !== task.estimateMin;
   return buildDiff('task', task, {
     ...edit,
     title: title || task.title,
     ...(overflow && { notes: joinParagraphs([overflow, task.notes]) }),
+    ...(hasNewEstimate && { blockMin: null }),
     tags: edit.tags && normalizeTags(edit.tags),
     assigneeId: edit.assigneeId && resolveAssigneeId(rows, task.projectId, edit.assigneeId),
     isHabit: edit.isHabit && task.recurrenceId !== null,

@@ -69,7 +69,7 @@ function getScheduleFields(
   task: Task,
   occurrence: Occurrence,
 ): DueFields & PlanFields & { occurrenceDate: LocalDate } {
-  const manualStart = task.autoBlockMin === null ? task.scheduledStart : null;
+  const manualStart = task.isAutoScheduled ? null : task.scheduledStart;
   return {
     occurrenceDate: occurrence.date,
     ...getOccurrenceDueFields(occurrence),

@@ -12,7 +12,10 @@ import { getAccountDate, getRow, pickFields, type Rows, type ZoneContext } from 
 import { fromLocalDateTime, type Instant } from '../time';
 import type { Deadline, DueFields } from './taskProperties';
 
-export type PlanFields = Pick<Task, 'plannedDate' | 'scheduledStart' | 'autoBlockMin'>;
+export type PlanFields = Pick<
+  Task,
+  'plannedDate' | 'scheduledStart' | 'blockMin' | 'isAutoScheduled'
+>;
 
 /** Returns at most `maxLength` UTF-16 code units, without splitting a surrogate pair. */
 function truncateText(text: string, maxLength: number): string {
@@ -57,7 +60,8 @@ export function getBlockFields(scheduledStart: Instant | null, context: ZoneCont
   return {
     scheduledStart,
     plannedDate: scheduledStart && getAccountDate(scheduledStart, context),
-    autoBlockMin: null,
+    blockMin: null,
+    isAutoScheduled: false,
   };
 }
 

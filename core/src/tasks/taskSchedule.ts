@@ -23,8 +23,9 @@ export type TimeBlockDraft = {
   startAt: Instant;
   /** A new estimate, from resizing the block. */
   estimateMin?: number;
-  /** Set by the scheduler only. */
-  autoBlockMin?: number;
+  /** Omitted, the block keeps its length or takes that of `estimateMin`. */
+  blockMin?: number;
+  isAutoScheduled?: boolean;
 };
 
 /** The rule fields that select dates. */
@@ -105,12 +106,18 @@ export function setTimeBlock(
 ): Change[] {
   const task = getVisibleTask(context.rows, taskId);
   if (!task) return [];
-  if (!block) return buildDiff('task', task, { scheduledStart: null, autoBlockMin: null });
-  const { startAt, estimateMin, autoBlockMin = null } = block;
+  if (!block) {
+    return buildDiff('task', task, {
+      ...getBlockFields(null, context),
+      plannedDate: task.plannedDate,
+    });
+  }
+  const { startAt, estimateMin, blockMin, isAutoScheduled = false } = block;
   return buildDiff('task', task, {
     ...getBlockFields(startAt, context),
     estimateMin,
-    autoBlockMin,
+    blockMin: blockMin ?? (estimateMin ? null : task.blockMin),
+    isAutoScheduled,
   });
 }
 

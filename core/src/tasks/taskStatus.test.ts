@@ -161,7 +161,7 @@ describe('completeTask', () => {
     ],
     [
       'drops a block of the scheduler',
-      { startAt: '2027-01-11T15:00:00.000Z', autoBlockMin: 25 },
+      { startAt: '2027-01-11T15:00:00.000Z', isAutoScheduled: true },
       null,
     ],
   ])('%s', (_, block, scheduledStart) => {

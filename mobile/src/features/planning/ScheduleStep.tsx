@@ -8,7 +8,6 @@ import {
   toInstant,
   toLocalDateTime,
   toTimeSpan,
-  updateTask,
   type PlanBlock,
   type Rows,
 } from '@nowlane/core';
@@ -57,16 +56,6 @@ export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft
   const events = useCalendarEvents(date);
   const [editedBlock, setEditedBlock] = useState<PlanBlock>();
 
-  function findBlock(taskId: string): PlanBlock | undefined {
-    return plan.blocks.find((block) => block.taskId === taskId);
-  }
-
-  function resizeBlock(taskId: string, estimateMin: number): void {
-    const block = findBlock(taskId);
-    if (block?.placement === 'scheduled') draft.pinBlock(taskId, toInstant(block.startMs));
-    flow.commitStep((context) => updateTask(context, taskId, { estimateMin }));
-  }
-
   return (
     <PlanStepScreen
       step="schedule"
@@ -97,8 +86,8 @@ export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft
         events={events}
         initialScrollAt={toInstant(commitments.window.startMs)}
         onMove={draft.pinBlock}
-        onResize={resizeBlock}
-        onPress={(taskId) => setEditedBlock(findBlock(taskId))}
+        onResize={draft.resizeBlock}
+        onPress={(id) => setEditedBlock(plan.blocks.find(({ taskId }) => taskId === id))}
       />
       {editedBlock && (
         <TimeSheet

@@ -6,10 +6,12 @@ import {
   roundUpToStep,
   toEpochMs,
   toInstant,
+  updateTask,
   type AccountContext,
   type DayCommitments,
   type DayPlan,
   type Instant,
+  type PinnedBlock,
   type Suggestion,
 } from '@nowlane/core';
 import { useMemo, useState } from 'react';
@@ -25,6 +27,8 @@ export type PlanDraft = {
   setSelected: (taskIds: readonly string[], isSelected: boolean) => void;
   /** A start in the past becomes the next possible start. */
   pinBlock: (taskId: string, startAt: Instant) => void;
+  /** Stores the estimate at once, as the Choose step does. */
+  resizeBlock: (taskId: string, estimateMin: number) => void;
 };
 
 function selectContext(context: AccountContext): AccountContext {
@@ -32,7 +36,7 @@ function selectContext(context: AccountContext): AccountContext {
 }
 
 /** The selection and the dragged blocks. Neither is stored until the user accepts the plan. */
-export function usePlanDraft({ date, decisions }: PlanFlow): PlanDraft {
+export function usePlanDraft({ date, decisions, commitStep }: PlanFlow): PlanDraft {
   const context = useAccountQuery(selectContext);
   const events = useCalendarEvents(date);
   const commitments = useMemo(
@@ -52,7 +56,7 @@ export function usePlanDraft({ date, decisions }: PlanFlow): PlanDraft {
       preselectSuggestions(context, commitments, suggestions).map(({ id }) => [id, true]),
     ),
   );
-  const [pinnedStarts, setPinnedStarts] = useState<Record<string, Instant>>({});
+  const [pinnedBlocks, setPinnedBlocks] = useState<Record<string, PinnedBlock>>({});
 
   const tasks = useMemo(
     () => [
@@ -62,8 +66,8 @@ export function usePlanDraft({ date, decisions }: PlanFlow): PlanDraft {
     [commitments, suggestions, selection],
   );
   const plan = useMemo(
-    () => buildDayPlan(context, commitments, { tasks, pinnedStarts }),
-    [context, commitments, tasks, pinnedStarts],
+    () => buildDayPlan(context, commitments, { tasks, pinnedBlocks }),
+    [context, commitments, tasks, pinnedBlocks],
   );
 
   return {
@@ -76,7 +80,18 @@ export function usePlanDraft({ date, decisions }: PlanFlow): PlanDraft {
     },
     pinBlock(taskId, startAt) {
       const startMs = Math.max(toEpochMs(startAt), roundUpToStep(toEpochMs(context.now)));
-      setPinnedStarts({ ...pinnedStarts, [taskId]: toInstant(startMs) });
+      setPinnedBlocks({
+        ...pinnedBlocks,
+        [taskId]: { ...pinnedBlocks[taskId], startAt: toInstant(startMs) },
+      });
+    },
+    resizeBlock(taskId, estimateMin) {
+      const block = plan.blocks.find((candidate) => candidate.taskId === taskId);
+      if (block && block.placement !== 'fixed') {
+        const startAt = toInstant(block.startMs);
+        setPinnedBlocks({ ...pinnedBlocks, [taskId]: { startAt, isResized: true } });
+      }
+      commitStep((current) => updateTask(current, taskId, { estimateMin }));
     },
   };
 }
