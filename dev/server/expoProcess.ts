@@ -11,7 +11,13 @@ export function startExpo({ port, apiUrl, isLoopback }: ExpoOptions): ChildProce
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: dirname(__dirname),
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: apiUrl },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      EXPO_PUBLIC_API_URL: apiUrl,
+    },
   });
 }
 
