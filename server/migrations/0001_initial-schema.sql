@@ -71,8 +71,8 @@ CREATE TABLE identities (
   provider text NOT NULL CHECK (provider IN ('apple', 'google')),
   subject text NOT NULL,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  -- Apple requires its revocation when the account is deleted.
-  refresh_token text,
+  -- A JWE under CREDENTIAL_KEY. Apple requires its revocation when the account is deleted.
+  encrypted_refresh_token text,
   PRIMARY KEY (provider, subject)
 );
 CREATE INDEX ON identities (user_id);
@@ -176,6 +176,8 @@ CREATE TABLE recurrences (
   time_zone text NOT NULL,
   from_completion boolean NOT NULL,
   source_text text NOT NULL,
+  -- When the purge job first found no task that references the row.
+  unused_since timestamptz,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   deleted boolean NOT NULL,
@@ -366,7 +368,8 @@ CREATE INDEX ON notifications (id) WHERE deleted;
 
 CREATE TABLE sync_epoch (
   is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
-  epoch uuid NOT NULL DEFAULT gen_random_uuid()
+  epoch uuid NOT NULL DEFAULT gen_random_uuid(),
+  restored_at timestamptz
 );
 INSERT INTO sync_epoch DEFAULT VALUES;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildCreate, buildDelete, buildUpdate } from '@nowlane/core';
+import { buildCreate, buildDelete, buildUpdate, DAY_MS } from '@nowlane/core';
 import { expect } from 'vitest';
 import { buildRefusal } from '../support/expectedErrors';
 import type { ProtocolClient } from '../support/protocolClient';
@@ -24,6 +24,35 @@ async function pullTaskTreeIds(device: ProtocolClient) {
 }
 
 export function defineSharingTests(test: ContractTest) {
+  test('the id of a recurrence gives no access to it', async ({ phone, stranger }) => {
+    const { recurrenceId } = await createTaskTree(phone);
+    const taskId = await stranger.createTask();
+    const reference = buildUpdate('task', taskId, { recurrenceId });
+    const otherRule = buildCreate('recurrence', recurrenceId, {
+      rule: 'weekly',
+      startDate: '2027-01-11',
+      timeZone: 'UTC',
+    });
+    for (const changes of [[reference], [otherRule, reference]]) {
+      expect(await stranger.pushChanges(...changes)).toMatchObject(buildRefusal(404, 'NOT_FOUND'));
+    }
+    expect(await stranger.pullRows('recurrence')).toEqual([]);
+  });
+
+  test('a member can reference an old recurrence that no task uses', async ({
+    backend,
+    phone,
+    member,
+  }) => {
+    const { recurrenceId, taskId } = await createTaskTree(phone);
+    backend.clock.advance(60 * DAY_MS);
+    await phone.updateRow('task', taskId, { recurrenceId: null });
+    await backend.purgeTombstones();
+
+    await member.updateRow('task', taskId, { recurrenceId });
+    expect(await member.pullRow('recurrence', recurrenceId)).toMatchObject({ rule: 'daily' });
+  });
+
   test('joining delivers the project, and leaving removes it', async ({ phone, stranger }) => {
     const tree = await createTaskTree(phone);
     expect(await pullTaskTreeIds(stranger)).toEqual([]);

@@ -39,7 +39,7 @@ export type ApiResponse = { status: number; body: unknown };
 /** The live channel's `pull` message, or its closing because the session was revoked. */
 export type LiveListener = (event: 'pull' | 'revoked') => void;
 
-type Session = MutationSender & { token: string; listeners: Set<LiveListener> };
+type Session = Omit<MutationSender, 'restoredAt'> & { token: string; listeners: Set<LiveListener> };
 type SignInCode = { code: string; expiresAtMs: number; attemptCount: number };
 
 /** The API in memory. Every sync decision comes from core, as it does on the server. */
@@ -232,7 +232,8 @@ export class FakeApi {
     try {
       const mutation = parseMutation(input);
       await this.commitEdit(
-        (draft) => applyMutation(draft, mutation, session),
+        (draft) =>
+          applyMutation(draft, mutation, { ...session, restoredAt: this.database.restoredAt }),
         session,
         mutation.id,
       );

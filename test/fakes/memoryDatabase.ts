@@ -9,6 +9,7 @@ import {
   type Entitlement,
   type IndexEntry,
   type IndexSource,
+  type Instant,
   type Row,
   type RowKey,
   type RowSource,
@@ -26,6 +27,7 @@ function compareEntries(a: IndexEntry, b: IndexEntry): number {
 
 /** Loads and saves in memory what the server keeps in PostgreSQL. Calls must not overlap. */
 export class MemoryDatabase implements RowSource {
+  restoredAt: Instant | null = null;
   readonly entitlements = new Map<string, Entitlement>();
   readonly rows = new StoredRowSet();
   private readonly tombstoneKeys = new Map<string, RowKey>();
@@ -49,16 +51,20 @@ export class MemoryDatabase implements RowSource {
     );
   };
 
+  loadIndexedIds: RowSource['loadIndexedIds'] = async (userId, entity, ids) =>
+    ids.filter((id) => this.getIndex(userId).entries.has(entity + id));
+
   getSyncHead(userId: string): SyncHead {
     return { epoch: this.epoch, version: this.getIndex(userId).version };
   }
 
   createPullSource(userId: string): RowSource & IndexSource {
-    const { loadRows, loadRelated, loadQuota } = this;
+    const { loadRows, loadRelated, loadQuota, loadIndexedIds } = this;
     return {
       loadRows,
       loadRelated,
       loadQuota,
+      loadIndexedIds,
       listEntriesAfter: async (cursor, limit) =>
         this.listEntriesAfter(userId, cursor).sort(compareEntries).slice(0, limit),
       countEntriesAfter: async (cursor) => this.listEntriesAfter(userId, cursor).length,
@@ -91,7 +97,8 @@ export class MemoryDatabase implements RowSource {
     }
   }
 
-  rotateEpoch(): void {
+  rotateEpoch(restoredAt: Instant): void {
+    this.restoredAt = restoredAt;
     this.epoch = deriveId('epoch', this.epoch);
   }
 

@@ -12,7 +12,10 @@ const IDENTITY_REFUSED = buildErrorResponse(400, 'IDENTITY_REFUSED');
 const issuer = await startIdentityIssuer();
 afterAll(issuer.close);
 const test = createContractTest(
-  setUpServerBackend(issuer.environment, { identityEndpoints: issuer.endpoints }),
+  setUpServerBackend(
+    { ...issuer.environment, CREDENTIAL_KEY: randomUUID() },
+    { identityEndpoints: issuer.endpoints },
+  ),
 );
 
 function issueCredential(provider, claims = {}) {
@@ -113,4 +116,14 @@ test('reports a provider that is not configured or cannot be reached', async () 
   expect(await postCredential(backend, await issueCredential('google'))).toMatchObject(
     buildErrorResponse(503, 'IDENTITY_UNAVAILABLE'),
   );
+});
+
+test("Apple's refresh token is stored encrypted", async ({ backend }) => {
+  const { body } = await postCredential(backend, await issueCredential('apple'));
+  const { rows } = await backend.servers[0].context.pool.query(
+    'SELECT * FROM identities WHERE user_id = $1',
+    [body.user.id],
+  );
+  expect(rows).toMatchObject([{ encrypted_refresh_token: expect.any(String) }]);
+  expect(JSON.stringify(rows)).not.toContain([...issuer.refreshTokens].at(-1));
 });

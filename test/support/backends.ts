@@ -68,7 +68,7 @@ export async function startFakeBackend(): Promise<Backend> {
     saveEntitlement: async (entitlement) =>
       api.database.entitlements.set(entitlement.userId, entitlement),
     purgeTombstones: () => api.purgeTombstones(),
-    rotateEpoch: async () => api.database.rotateEpoch(),
+    rotateEpoch: async () => api.database.rotateEpoch(clock.getNow()),
     close: () => Promise.resolve(),
   };
 }
@@ -148,7 +148,7 @@ export async function startServerBackend(
       runWrite(getNextServer().context, { actorId: null }, ({ editRows }) => editRows(edit)),
     saveEntitlement: (entitlement) => saveEntitlement(getNextServer().context.pool, entitlement),
     purgeTombstones: () => Promise.all(servers.map(({ context }) => purgeExpiredData(context))),
-    rotateEpoch: () => rotateEpoch(getNextServer().context.pool),
+    rotateEpoch: () => rotateEpoch(getNextServer().context.pool, clock.getNow()),
     async close() {
       await Promise.all(servers.map((server) => server.close()));
       await database.drop();

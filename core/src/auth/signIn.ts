@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { emailSchema, timeZoneSchema, type User } from '../model';
+import type { Instant } from '../time';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MIN = 10;
@@ -15,4 +16,9 @@ export const verifyRequestSchema = z.object({
 
 export type CodeRequest = z.output<typeof codeRequestSchema>;
 export type VerifyRequest = z.output<typeof verifyRequestSchema>;
-export type SignInResponse = { token: string; user: User };
+export type SignInResponse = {
+  token: string;
+  user: User;
+  /** When the database was last restored from a backup, if ever. */
+  restoredAt?: Instant;
+};

@@ -1,6 +1,6 @@
 import { hasProAccess } from '../entitlement';
-import { getSuccessorId, type CreateChange, type EntityName, type Task } from '../model';
-import { instantiateRow } from '../rows';
+import { ENTITIES, getSuccessorId, type CreateChange, type Row, type Task } from '../model';
+import { instantiateRow, pickFields } from '../rows';
 import { formatTimestamp, mergeFields, winsMerge } from './fieldMerge';
 import {
   assertWritableParent,
@@ -11,9 +11,7 @@ import {
 } from './mutationContext';
 import { copyMemberReminders } from './reminderRules';
 import { ServiceError } from './serviceError';
-import { canSeeRow, getParentKey } from './visibility';
-
-const SERVER_CREATED_ENTITIES: readonly EntityName[] = ['user', 'settings', 'notification'];
+import { canSeeRow, getParentKey, SERVER_CREATED_ENTITIES } from './visibility';
 
 /** Returns the task, visible to the user, whose next instance `change` creates. */
 function findPredecessor(
@@ -41,7 +39,7 @@ function assertInsertable(context: MutationContext, change: CreateChange): void 
   if (SERVER_CREATED_ENTITIES.includes(change.entity)) {
     throw new ServiceError('FORBIDDEN', `Only the server creates a ${change.entity} row`);
   }
-  if (!requiresPlan(context, change)) return;
+  if (context.planCheckAt === null || !requiresPlan(context, change)) return;
   const quota = context.draft.snapshot.getQuota(context.stamp.userId);
   if (!quota || !hasProAccess(quota, context.planCheckAt)) {
     const feature = change.entity === 'template' ? 'customTemplates' : 'locationReminders';
@@ -74,7 +72,6 @@ function mergeCreate(
     writeCreatedRow(context, change);
     return 'inserted';
   }
-  if (change.entity === 'recurrence') return 'existing';
   if (!isSuccessor) requireVisibleRow(context, change);
   const isVisible = canSeeRow(draft, stamp.userId, change);
 
@@ -106,7 +103,22 @@ function applyTaskCreate(context: MutationContext, change: CreateChange<'task'>)
   if (predecessor && isWritten(outcome)) copyMemberReminders(context.draft, predecessor);
 }
 
+function serializeRecurrence(row: Row): string {
+  return JSON.stringify(pickFields(row, Object.keys(ENTITIES.recurrence.schema.shape)));
+}
+
+/** A recurrence is immutable. After a database restore, several users can create the same one. */
+function applyRecurrenceCreate(context: MutationContext, change: CreateChange<'recurrence'>): void {
+  const { draft, stamp } = context;
+  const row = draft.getRow('recurrence', change.id);
+  if (!row) return writeCreatedRow(context, change);
+  if (serializeRecurrence(row) === serializeRecurrence(instantiateRow(change, stamp))) {
+    draft.suppliedRecurrenceIds.add(change.id);
+  }
+}
+
 export function applyCreate(context: MutationContext, change: CreateChange): void {
+  if (change.entity === 'recurrence') return applyRecurrenceCreate(context, change);
   if (change.entity === 'task') return applyTaskCreate(context, change);
 
   const parentKey = getParentKey(change.entity, change.fields);

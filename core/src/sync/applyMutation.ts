@@ -9,12 +9,18 @@ import type { MutationContext } from './mutationContext';
 import { canSeeRow, getParentKey } from './visibility';
 
 /** The signed-in device that sent a mutation. */
-export type MutationSender = { userId: string; signedInAt: Instant; lastWriteAt: Instant | null };
+export type MutationSender = {
+  userId: string;
+  signedInAt: Instant;
+  lastWriteAt: Instant | null;
+  /** When the database was last restored from a backup. */
+  restoredAt: Instant | null;
+};
 
 /** Caps a clock that runs ahead, and keeps the mutations of one device in order. */
 export function getMutationInstant(
   { updatedAt }: Mutation,
-  sender: MutationSender,
+  sender: Pick<MutationSender, 'lastWriteAt'>,
   now: Instant,
 ): Instant {
   return advanceInstant(updatedAt < now ? updatedAt : now, sender.lastWriteAt);
@@ -43,14 +49,22 @@ function skipEditedSuccessors(
   }
 }
 
+/**
+ * A row made offline under a plan is accepted after the plan ends, but a new sign-in cannot backdate.
+ * A row from before a restore is not checked, because the backup may lack the plan that allowed it.
+ */
+function getPlanCheckInstant(updatedAt: Instant, sender: MutationSender): Instant | null {
+  if (sender.restoredAt !== null && updatedAt < sender.restoredAt) return null;
+  return updatedAt > sender.signedInAt ? updatedAt : sender.signedInAt;
+}
+
 /** Merges a parsed mutation into `draft`, or throws the `ServiceError` that refuses it. */
 export function applyMutation(draft: WriteDraft, mutation: Mutation, sender: MutationSender): void {
   const updatedAt = getMutationInstant(mutation, sender, draft.origin.now);
   const context: MutationContext = {
     draft,
     stamp: { userId: sender.userId, updatedAt, mutationId: mutation.id },
-    // A row made offline under a plan is accepted after the plan ends; a new sign-in cannot backdate.
-    planCheckAt: updatedAt > sender.signedInAt ? updatedAt : sender.signedInAt,
+    planCheckAt: getPlanCheckInstant(updatedAt, sender),
     taskOutcomes: new Map(),
   };
 

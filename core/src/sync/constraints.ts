@@ -60,6 +60,16 @@ export function assertLimits(draft: WriteDraft): void {
   }
 }
 
+/** A reference makes the recurrence readable, so its id alone must not be sufficient. */
+function canReferenceRecurrence(draft: WriteDraft, id: string): boolean {
+  const { actorId } = draft.origin;
+  const isKnown =
+    !actorId ||
+    draft.suppliedRecurrenceIds.has(id) ||
+    draft.snapshot.isRecurrenceKnown(actorId, id);
+  return draft.getRow('recurrence', id) !== undefined && isKnown;
+}
+
 /** Checks the conditions on a merged task that its field schemas cannot express. */
 export function assertValidTasks(draft: WriteDraft): void {
   for (const { row, previous } of draft.listChangedRows('task')) {
@@ -67,7 +77,7 @@ export function assertValidTasks(draft: WriteDraft): void {
       throw new ServiceError('VALIDATION_FAILED', `task ${row.id} has both dueAt and dueDate`);
     }
     if (row.recurrenceId === null || row.recurrenceId === previous?.recurrenceId) continue;
-    if (!draft.getRow('recurrence', row.recurrenceId) && draft.snapshot.isComplete) {
+    if (!canReferenceRecurrence(draft, row.recurrenceId) && draft.snapshot.isComplete) {
       throw new ServiceError('NOT_FOUND', `recurrence ${row.recurrenceId} does not exist`);
     }
   }

@@ -30,6 +30,8 @@ export type RowWrite<E extends EntityName = EntityName> = {
 export class WriteDraft implements RowReader {
   readonly snapshot: RowSnapshot;
   readonly origin: WriteOrigin;
+  /** The recurrences whose whole content the actor has sent in this write. */
+  readonly suppliedRecurrenceIds = new Set<string>();
   private readonly writes = new Map<string, RowWrite>();
   private readonly writtenRows = new StoredRowSet();
 
@@ -59,6 +61,7 @@ export class WriteDraft implements RowReader {
   putStored<E extends EntityName>(entity: E, after: StoredRow<E>): void {
     this.recordWrite(entity, after.row.id, after);
     this.writtenRows.put(entity, after);
+    if (entity === 'recurrence') this.suppliedRecurrenceIds.add(after.row.id);
   }
 
   removeStored(entity: EntityName, id: string): void {

@@ -10,3 +10,4 @@ export * from './serverWrites';
 export * from './serviceError';
 export * from './snapshot';
 export * from './storedRows';
+export { getParentKey, SERVER_CREATED_ENTITIES } from './visibility';

@@ -12,8 +12,8 @@ export type ChangeOutcome = 'inserted' | 'revived' | 'existing' | 'skipped';
 export type MutationContext = {
   draft: WriteDraft;
   stamp: WriteStamp;
-  /** The instant at which the user needs a plan to create a Pro row. */
-  planCheckAt: Instant;
+  /** The instant at which the user needs a plan to create a Pro row; `null` if none is needed. */
+  planCheckAt: Instant | null;
   /** The outcome of each task `create` and `ifUnedited`, which decides changes to its children. */
   taskOutcomes: Map<string, ChangeOutcome>;
 };

@@ -20,7 +20,14 @@ export type WritePlan = {
 /** The result may contain duplicates. */
 function listIndexUpdates(draft: WriteDraft, writes: RowWrite[]): IndexUpdate[] {
   const { snapshot } = draft;
-  const updates: IndexUpdate[] = [];
+  const { actorId } = draft.origin;
+  const updates: IndexUpdate[] = actorId
+    ? Array.from(draft.suppliedRecurrenceIds, (id) => ({
+        userId: actorId,
+        entity: 'recurrence',
+        id,
+      }))
+    : [];
   for (const key of [...snapshot.loadedKeys, ...writes.filter(({ before }) => !before)]) {
     const { entity, id } = key;
     if (entity === 'recurrence') continue;

@@ -21,9 +21,18 @@ export type RowSource = {
   loadRows: (entity: EntityName, ids: string[]) => Promise<StoredRow[]>;
   loadRelated: (relation: RelationName, keys: string[]) => Promise<StoredRow[]>;
   loadQuota: (userId: string) => Promise<AccountQuota | undefined>;
+  /** Returns those of `ids` that are in the user's sync index. */
+  loadIndexedIds: (userId: string, entity: EntityName, ids: string[]) => Promise<string[]>;
 };
 
-type LookupName = EntityName | RelationName | 'quota';
+const KNOWN_RECURRENCES_PREFIX = 'recurrencesKnownTo:';
+
+type KnownRecurrencesName = `${typeof KNOWN_RECURRENCES_PREFIX}${string}`;
+type LookupName = EntityName | RelationName | KnownRecurrencesName | 'quota';
+
+function isKnownRecurrencesName(name: LookupName): name is KnownRecurrencesName {
+  return name.startsWith(KNOWN_RECURRENCES_PREFIX);
+}
 
 function isRelationName(name: LookupName): name is RelationName {
   return name in RELATIONS;
@@ -38,6 +47,7 @@ export class RowSnapshot implements RowReader {
   private readonly source: RowSource;
   private readonly rows = new StoredRowSet();
   private readonly quotas = new Map<string, AccountQuota | undefined>();
+  private readonly knownRecurrences = new Set<string>();
   private readonly loadedLookups = new Set<string>();
   private readonly missingKeys = new Map<LookupName, Set<string>>();
   readonly loadedKeys: RowKey[] = [];
@@ -69,6 +79,13 @@ export class RowSnapshot implements RowReader {
   getQuota(userId: string): AccountQuota | undefined {
     this.recordRead('quota', userId);
     return this.quotas.get(userId);
+  }
+
+  /** Reports whether the user has ever had access to the recurrence or supplied its content. */
+  isRecurrenceKnown(userId: string, recurrenceId: string): boolean {
+    const name: LookupName = `${KNOWN_RECURRENCES_PREFIX}${userId}`;
+    this.recordRead(name, recurrenceId);
+    return this.knownRecurrences.has(name + recurrenceId);
   }
 
   /** Loads rows ahead of `evaluate`, which saves it a provisional run. */
@@ -104,6 +121,10 @@ export class RowSnapshot implements RowReader {
   private async loadLookup(name: LookupName, keys: string[]): Promise<void> {
     if (name === 'quota') {
       for (const userId of keys) this.quotas.set(userId, await this.source.loadQuota(userId));
+    } else if (isKnownRecurrencesName(name)) {
+      const userId = name.slice(KNOWN_RECURRENCES_PREFIX.length);
+      const ids = await this.source.loadIndexedIds(userId, 'recurrence', keys);
+      for (const id of ids) this.knownRecurrences.add(name + id);
     } else if (isRelationName(name)) {
       this.addRows(RELATIONS[name].entity, await this.source.loadRelated(name, keys));
     } else {

@@ -2,6 +2,8 @@ import type { EntityName, Row } from '../model';
 import type { RowKey } from '../rows';
 import type { RowReader } from './storedRows';
 
+export const SERVER_CREATED_ENTITIES: readonly EntityName[] = ['user', 'settings', 'notification'];
+
 /** Returns the row through which a task, subtask or reminder belongs to a project. */
 export function getParentKey(entity: EntityName, fields: object): RowKey | null {
   const { projectId, taskId } = fields as { projectId?: string; taskId?: string };

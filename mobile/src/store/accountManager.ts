@@ -2,6 +2,7 @@ import type { SignInResponse } from '@nowlane/core';
 import { deleteAccount, revokeToken } from '../api/auth';
 import { openAccount, type Account, type AccountOptions, type Credentials } from './account';
 import {
+  adoptLostAccountData,
   eraseAccountData,
   repairAccountData,
   type Retention,
@@ -81,8 +82,11 @@ export class AccountManager {
     return this.enqueueTransition(() => this.loadAccount(repair));
   }
 
-  signIn({ token, user }: SignInResponse): Promise<void> {
+  signIn(response: SignInResponse): Promise<void> {
+    const { token, user } = response;
     return this.enqueueTransition(async () => {
+      // Before the credentials are written, so that an interrupted move is repeated.
+      await adoptLostAccountData(this.options.storage, response);
       await this.options.credentialStore.writeCredentials({ token, userId: user.id });
       await this.loadAccount();
     });

@@ -6,7 +6,7 @@ import { runMain } from '../runMain';
 runMain(async () => {
   const client = await connectClient(parseDatabaseUrl(process.env));
   try {
-    await rotateEpoch(client);
+    await rotateEpoch(client, new Date().toISOString());
     console.log('Sync epoch rotated. Each device will resend the rows that the database lacks.');
   } finally {
     await client.end();

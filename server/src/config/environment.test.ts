@@ -28,10 +28,12 @@ test('names an invalid variable without its value', () => {
   );
 });
 
-test('requires the Apple variables together', () => {
+test('requires the Apple variables together, and the key that encrypts its tokens', () => {
   expect(() =>
     parseConfig({ ...REQUIRED_VARIABLES, APPLE_CLIENT_ID: 'app', APPLE_TEAM_ID: 'team' }),
   ).toThrow(
-    new Error('Invalid environment: APPLE_KEY_ID is not set; APPLE_PRIVATE_KEY is not set'),
+    new Error(
+      'Invalid environment: APPLE_KEY_ID is not set; APPLE_PRIVATE_KEY is not set; CREDENTIAL_KEY is not set',
+    ),
   );
 });

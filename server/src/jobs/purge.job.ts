@@ -45,7 +45,7 @@ export async function purgeExpiredData(
   }
   const { pool } = context;
   const now = context.getNow();
-  await deleteUnusedRecurrences(pool, getPurgeCutoff(now));
+  await deleteUnusedRecurrences(pool, now, getPurgeCutoff(now));
   await deleteMutationResults(pool, toInstant(toEpochMs(now) - MUTATION_RESULT_RETENTION_MS));
   await deleteExpiredCodes(pool, now);
   await deleteElapsedWindows(pool, now);

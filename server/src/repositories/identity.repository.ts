@@ -19,24 +19,26 @@ export async function findLinkedEmail(
 export async function saveIdentity(
   database: Database,
   userId: string,
-  { provider, subject, refreshToken }: IdentityKey & { refreshToken?: string },
+  { provider, subject }: IdentityKey,
+  encryptedRefreshToken: string | null,
 ): Promise<void> {
   await queryRows(
     database,
-    `INSERT INTO identities (provider, subject, user_id, refresh_token) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (provider, subject) DO UPDATE SET refresh_token = $4`,
-    [provider, subject, userId, refreshToken],
+    `INSERT INTO identities (provider, subject, user_id, encrypted_refresh_token)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (provider, subject) DO UPDATE SET encrypted_refresh_token = $4`,
+    [provider, subject, userId, encryptedRefreshToken],
   );
 }
 
 export function listRefreshTokens(
   database: Database,
   userId: string,
-): Promise<{ provider: IdentityProviderName; refreshToken: string }[]> {
+): Promise<{ provider: IdentityProviderName; ciphertext: string }[]> {
   return queryRows(
     database,
-    `SELECT provider, refresh_token AS "refreshToken" FROM identities
-     WHERE user_id = $1 AND refresh_token IS NOT NULL`,
+    `SELECT provider, encrypted_refresh_token AS ciphertext FROM identities
+     WHERE user_id = $1 AND encrypted_refresh_token IS NOT NULL`,
     [userId],
   );
 }

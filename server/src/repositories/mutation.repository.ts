@@ -14,6 +14,7 @@ export function lockSender(
   return queryRow(
     database,
     `SELECT user_id AS "userId", created_at AS "signedInAt", last_write_at AS "lastWriteAt",
+       (SELECT restored_at FROM sync_epoch) AS "restoredAt",
        (SELECT json_strip_nulls(
                  json_build_object('id', mutation_id, 'status', status, 'error', error))
         FROM mutation_results WHERE user_id = sessions.user_id AND mutation_id = $2

@@ -15,6 +15,7 @@ import {
 import { queryRows, type Database } from '../database/statement';
 import type { Transaction } from '../database/transaction';
 import { findQuota } from './entitlement.repository';
+import { listIndexedIds } from './syncIndex.repository';
 import { TABLES } from './tables';
 
 const RELATION_CONDITIONS: Record<RelationName, string> = {
@@ -50,6 +51,7 @@ export function createRowSource(database: Database): RowSource {
     loadRelated: (relation, keys) =>
       selectRows(database, RELATIONS[relation].entity, RELATION_CONDITIONS[relation], keys),
     loadQuota: (userId) => findQuota(database, userId),
+    loadIndexedIds: (userId, entity, ids) => listIndexedIds(database, userId, entity, ids),
   };
 }
 
@@ -138,11 +140,23 @@ export function listExpiredTombstones(
   );
 }
 
-export async function deleteUnusedRecurrences(database: Database, cutoff: Instant): Promise<void> {
+const IS_RECURRENCE_USED_SQL = 'EXISTS (SELECT FROM tasks WHERE recurrence_id = recurrences.id)';
+
+/** An unused recurrence is kept as long as a tombstone: an Undo or an offline edit can reference it. */
+export async function deleteUnusedRecurrences(
+  database: Database,
+  now: Instant,
+  cutoff: Instant,
+): Promise<void> {
   await queryRows(
     database,
-    `DELETE FROM recurrences
-     WHERE created_at < $1 AND NOT EXISTS (SELECT FROM tasks WHERE recurrence_id = recurrences.id)`,
+    `UPDATE recurrences SET unused_since = CASE WHEN unused_since IS NULL THEN $1::timestamptz END
+     WHERE (unused_since IS NOT NULL) = ${IS_RECURRENCE_USED_SQL}`,
+    [now],
+  );
+  await queryRows(
+    database,
+    `DELETE FROM recurrences WHERE unused_since < $1 AND NOT ${IS_RECURRENCE_USED_SQL}`,
     [cutoff],
   );
 }

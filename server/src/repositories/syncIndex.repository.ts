@@ -1,4 +1,4 @@
-import type { IndexSource, IndexUpdate, SyncCursor } from '@nowlane/core';
+import type { EntityName, IndexSource, IndexUpdate, Instant, SyncCursor } from '@nowlane/core';
 import { queryRow, queryRows, type Database } from '../database/statement';
 import type { Transaction } from '../database/transaction';
 
@@ -28,6 +28,21 @@ export function createIndexSource(database: Database, userId: string): IndexSour
       return result?.count ?? 0;
     },
   };
+}
+
+export async function listIndexedIds(
+  database: Database,
+  userId: string,
+  entity: EntityName,
+  ids: string[],
+): Promise<string[]> {
+  const entries = await queryRows<{ id: string }>(
+    database,
+    `SELECT id FROM unnest($3::uuid[]) AS id
+     WHERE (SELECT true FROM sync_index WHERE user_id = $1 AND entity_id = id AND entity = $2)`,
+    [userId, entity, ids],
+  );
+  return entries.map(({ id }) => id);
 }
 
 export async function insertSyncCounter(database: Database, userId: string): Promise<void> {
@@ -61,6 +76,16 @@ export function saveIndexUpdates(transaction: Transaction, updates: IndexUpdate[
 }
 
 /** Invalidates every cursor, so each device pulls everything and resends what the server lacks. */
-export async function rotateEpoch(database: Database): Promise<void> {
-  await queryRows(database, 'UPDATE sync_epoch SET epoch = gen_random_uuid()');
+export async function rotateEpoch(database: Database, restoredAt: Instant): Promise<void> {
+  await queryRows(database, 'UPDATE sync_epoch SET epoch = gen_random_uuid(), restored_at = $1', [
+    restoredAt,
+  ]);
+}
+
+export async function findRestoreInstant(database: Database): Promise<Instant | undefined> {
+  const epoch = await queryRow<{ restoredAt: Instant | null }>(
+    database,
+    'SELECT restored_at AS "restoredAt" FROM sync_epoch',
+  );
+  return epoch?.restoredAt ?? undefined;
 }

@@ -7,6 +7,7 @@ import {
   insertSession,
   type Session,
 } from '../repositories/session.repository';
+import { findRestoreInstant } from '../repositories/syncIndex.repository';
 import { findOrCreateAccount } from './account.service';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -33,7 +34,8 @@ export async function signInAccount(
   profile: AccountProfile,
 ): Promise<SignInResponse> {
   const user = await findOrCreateAccount(context, profile);
-  return { token: await createSession(context, user.id), user };
+  const restoredAt = await findRestoreInstant(context.pool);
+  return { token: await createSession(context, user.id), user, restoredAt };
 }
 
 export async function authenticateToken(

@@ -1,3 +1,4 @@
+import type { SignInResponse, User } from '@nowlane/core';
 import type { KeyValueStorage } from './keyValueStorage';
 import { listAccountKeys } from './storageEngine';
 import {
@@ -5,6 +6,7 @@ import {
   METADATA_KEY,
   OUTBOX_PREFIX,
   REFUSAL_PREFIX,
+  ROWS_PREFIX,
   VALUE_PREFIX,
 } from './storageFormat';
 
@@ -15,6 +17,15 @@ const RETAINED_PREFIXES = {
 };
 
 export type Retention = keyof typeof RETAINED_PREFIXES;
+
+function isValidJson(json: string | null): json is string {
+  try {
+    JSON.parse(json ?? '');
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 /** Erases an account's data from the device. Its store must be closed. */
 export async function eraseAccountData(
@@ -40,10 +51,38 @@ export async function eraseAccountData(
 export async function repairAccountData(storage: KeyValueStorage, userId: string): Promise<void> {
   await eraseAccountData(storage, userId, 'unsentChangesAndDeviceValues');
   for (const [key, json] of await storage.multiGet(await listAccountKeys(storage, userId))) {
-    try {
-      JSON.parse(json ?? '');
-    } catch {
-      await storage.multiRemove([key]);
-    }
+    if (!isValidJson(json)) await storage.multiRemove([key]);
   }
+}
+
+/** Returns the users whose rows are on this device. Unreadable values are skipped. */
+async function listStoredUsers(storage: KeyValueStorage): Promise<User[]> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.includes(`/${ROWS_PREFIX}user/`));
+  return (await storage.multiGet(keys)).flatMap(([, json]) =>
+    isValidJson(json) ? Object.values<User>(JSON.parse(json)) : [],
+  );
+}
+
+/**
+ * An account that is newer than a restored backup gets a new id at its next sign-in. Moves this
+ * device's copy to that id, so that sync sends it to the server. No store may be open.
+ */
+export async function adoptLostAccountData(
+  storage: KeyValueStorage,
+  { user, restoredAt }: SignInResponse,
+): Promise<void> {
+  if (!restoredAt || user.createdAt < restoredAt) return;
+  const lostUser = (await listStoredUsers(storage)).find(
+    ({ email, createdAt }) => email === user.email && createdAt < restoredAt,
+  );
+  if (!lostUser || lostUser.id === user.id) return;
+
+  const entries = await storage.multiGet(await listAccountKeys(storage, lostUser.id));
+  await storage.multiSet(
+    entries.map(([key, json]) => [
+      key.replace(lostUser.id, user.id),
+      (json ?? '').replaceAll(lostUser.id, user.id),
+    ]),
+  );
+  await eraseAccountData(storage, lostUser.id, 'nothing');
 }

@@ -61,9 +61,7 @@ async function adoptNewEpoch({ store, api, environment }: SyncDependencies): Pro
   });
   const { replica, userId } = store.getState();
   const recoveryMutations = buildRecoveryMutations(
-    replica.pulledRows,
-    pulledRows,
-    userId,
+    { localRows: replica.pulledRows, serverRows: pulledRows, userId },
     environment.createId,
   );
   store.dispatch(epochChanged({ pulledRows, cursor, recoveryMutations }));
