@@ -1,49 +1,41 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { createTask, listRows } from '@nowlane/core';
-import { signInAccount } from '@nowlane/server';
-import { expect, it, onTestFinished } from 'vitest';
+import { buildCreate, createTask, listRows } from '@nowlane/core';
+import { connectClient, dispatchReminders, signInAccount } from '@nowlane/server';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { sendHttpRequest, TestClock } from '../support/backends';
 import { createTestDatabase } from '../support/database';
-import { createTestEnvironment, startTestServer } from '../support/server';
+import { openHeadlessAccount } from '../support/headlessAccount';
+import { createTestEnvironment, spawnServerProcess, startTestServer } from '../support/server';
 import { SimulatedDevice, syncDevices } from './simulatedDevice';
 
 const DEVICE_COUNT = 8;
 const TASKS_PER_DEVICE = 20;
+const REMINDER_COUNT = 20;
+const POLL_OPTIONS = { timeout: 20_000 };
+const BLOCKED_SESSIONS_SQL =
+  "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
 
-async function spawnServerProcess(databaseUrl: string) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/server.ts'], {
-    env: { ...process.env, ...createTestEnvironment(databaseUrl), LOG_LEVEL: 'info' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const url = await new Promise<string>((resolve) => {
-    createInterface(child.stdout).on(
-      'line',
-      (line) => line.includes('Server is listening') && resolve(JSON.parse(line).url),
-    );
-  });
-  return { child, url };
+async function spawnInstance(databaseUrl: string) {
+  const instance = await spawnServerProcess(
+    ['--import', 'tsx', 'server/src/server.ts'],
+    createTestEnvironment(databaseUrl),
+  );
+  onTestFinished(() => void instance.child.kill('SIGKILL'));
+  return instance;
 }
 
-it('loses and repeats nothing when one of two instances is killed under load', async () => {
-  const database = await createTestDatabase();
-  const survivor = await startTestServer(database.url);
-  onTestFinished(() => survivor.close().then(database.drop));
-  const { child, url } = await spawnServerProcess(database.url);
-  const childExit = once(child, 'exit');
-
+/** Calls `interruptServer` halfway through, and returns the number of sync rounds that failed. */
+async function expectLosslessPushes(server, { getUrl, interruptServer }) {
   let pushCount = 0;
   let interruptedCount = 0;
   const backend = {
     clock: new TestClock(),
-    signIn: (email, timezone) => signInAccount(survivor.context, { email, timezone }),
+    signIn: (email, timezone) => signInAccount(server.context, { email, timezone }),
     async sendRequest(request) {
-      const response = await sendHttpRequest(child.killed ? survivor.url : url, request);
+      const response = await sendHttpRequest(getUrl(), request);
       if (request.method === 'POST' && ++pushCount === (DEVICE_COUNT * TASKS_PER_DEVICE) / 2)
-        child.kill('SIGKILL');
+        await interruptServer();
       return response;
     },
   };
@@ -62,13 +54,90 @@ it('loses and repeats nothing when one of two instances is killed under load', a
       }
     }),
   );
-  await childExit;
   await syncDevices(devices);
 
-  expect(interruptedCount).toBeGreaterThan(0);
   for (const { rows, replica } of devices) {
     expect(replica).toMatchObject({ outbox: [], refusals: [] });
     expect(listRows(rows, 'task')).toHaveLength(DEVICE_COUNT * TASKS_PER_DEVICE);
     expect(listRows(rows, 'subtask')).toHaveLength(2 * DEVICE_COUNT * TASKS_PER_DEVICE);
   }
+  return interruptedCount;
+}
+
+it('loses and repeats nothing when one of two instances is killed under load', async () => {
+  const database = await createTestDatabase();
+  const survivor = await startTestServer(database.url);
+  onTestFinished(() => survivor.close().then(database.drop));
+  const { child, url } = await spawnInstance(database.url);
+
+  const interruptedCount = await expectLosslessPushes(survivor, {
+    getUrl: () => (child.killed ? survivor.url : url),
+    interruptServer: () => child.kill('SIGKILL'),
+  });
+  expect(interruptedCount).toBeGreaterThan(0);
+});
+
+it('pushes no reminder twice when an instance is killed while it dispatches', async () => {
+  const database = await createTestDatabase();
+  const sendPushes = vi.fn(async (_deliveries) => undefined);
+  const survivor = await startTestServer(
+    database.url,
+    {},
+    { jobs: [], pushSender: { sendPushes } },
+  );
+  const lockHolder = await connectClient(database.url);
+  onTestFinished(() => lockHolder.end().then(survivor.close).then(database.drop));
+  const { pool, liveRelay } = survivor.context;
+  const relayedIds = [];
+  liveRelay.on('event', ({ message }) => {
+    if (message?.type === 'push') relayedIds.push(message.message.alert.reminderId);
+  });
+  const profile = { email: `${randomUUID()}@example.com`, timezone: 'UTC' };
+  const account = await openHeadlessAccount(
+    survivor.url,
+    await signInAccount(survivor.context, profile),
+  );
+  await account.http.post('/devices', { token: randomUUID(), platform: 'ios' });
+  const reminderIds = Array.from({ length: REMINDER_COUNT }, () => randomUUID());
+  await account.commitAndSync(({ settings, now }) =>
+    reminderIds.flatMap((id, index) => [
+      buildCreate('task', id, { projectId: settings.defaultProjectId, title: 'Task' }),
+      buildCreate('reminder', id, { taskId: id, fireAt: index % 2 ? now.toISOString() : null }),
+    ]),
+  );
+  await account.closeAccount();
+
+  const { child } = await spawnInstance(database.url);
+  await expect.poll(() => relayedIds.length, POLL_OPTIONS).toBe(REMINDER_COUNT / 2);
+
+  // The instance marks the other half as sent, and then waits for this lock before it can commit.
+  await lockHolder.query('BEGIN; SELECT FROM sync_counters FOR UPDATE');
+  await pool.query('UPDATE reminders SET fire_at = $1 WHERE fire_at IS NULL', [new Date()]);
+  await expect
+    .poll(async () => (await pool.query(BLOCKED_SESSIONS_SQL)).rowCount, POLL_OPTIONS)
+    .toBe(1);
+  child.kill('SIGKILL');
+  await once(child, 'exit');
+  await pool.query(
+    `SELECT pg_terminate_backend(pid, 10000) FROM (${BLOCKED_SESSIONS_SQL}) AS blocked`,
+  );
+  await lockHolder.query('ROLLBACK');
+
+  await dispatchReminders(survivor.context);
+  const sentIds = sendPushes.mock.calls.flat(2).map(({ message }) => message.alert.reminderId);
+  expect([...relayedIds, ...sentIds].sort()).toEqual(reminderIds.sort());
+});
+
+it('loses and repeats nothing when the database connections are dropped under load', async () => {
+  const database = await createTestDatabase();
+  const server = await startTestServer(database.url, { LOG_LEVEL: 'silent' });
+  const administrator = await connectClient(database.url);
+  onTestFinished(() => administrator.end().then(server.close).then(database.drop));
+
+  await expectLosslessPushes(server, {
+    getUrl: () => server.url,
+    interruptServer: () =>
+      administrator.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`),
+  });
 });

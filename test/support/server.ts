@@ -1,3 +1,5 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { createInterface } from 'node:readline';
 import {
   parseConfig,
   startServer,
@@ -38,4 +40,23 @@ export function startTestServer(
   });
   const mailer = environment.SMTP_URL ? undefined : { sendMail: () => Promise.resolve() };
   return startServer(config, { mailer, ...dependencies });
+}
+
+/** Runs the production entry point under Node with `nodeArguments`, and discards its log. */
+export async function spawnServerProcess(
+  nodeArguments: string[],
+  environment: Environment,
+): Promise<{ child: ChildProcess; url: string }> {
+  const child = spawn(process.execPath, nodeArguments, {
+    env: { ...process.env, ...environment, LOG_LEVEL: 'info' },
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+  });
+  const logLines = createInterface(child.stdout!);
+  for await (const line of logLines) {
+    if (!line.includes('Server is listening')) continue;
+    logLines.close();
+    child.stdout!.resume();
+    return { child, url: JSON.parse(line).url };
+  }
+  throw new Error('The server process ended before it listened');
 }
