@@ -16,6 +16,7 @@ import { MAX_PENDING_ALERTS } from './alert';
 import { acknowledgeAlert, completeAlertTask, snoozeAlert } from './alertActions';
 import { planAlerts } from './planAlerts';
 import { MAX_FOLLOW_UPS_PER_DAY } from './reminderAlerts';
+import { listUpcomingAlerts } from './upcomingAlerts';
 
 /** Returns `MM-DDTHH:mm` in UTC for each alert of one list of the plan. */
 function listTimes(account, listName = 'pending') {
@@ -112,6 +113,14 @@ describe('reminders', () => {
     for (const fireAt of ['2027-01-11T07:00:00.000Z', '2027-01-11T17:00:00.000Z']) {
       expect(addAbsoluteReminder(account.context, taskId, fireAt)).toEqual([]);
     }
+  });
+
+  test('a reminder beyond the capacity is still listed as upcoming', () => {
+    const account = new TestAccount();
+    commitTask(account, { recurrence: buildRule({ time: '10:00' }) });
+    commitTask(account, { dueDate: '2027-06-01', dueTime: '09:00' });
+    const alerts = listUpcomingAlerts(account.context, planAlerts(account.context).pending);
+    expect(alerts.map(({ fireAt }) => fireAt.slice(5, 16))).toEqual(['01-11T10:00', '06-01T09:00']);
   });
 
   test('the timer and the earliest alerts share the capacity', () => {
@@ -219,11 +228,13 @@ describe('follow-ups', () => {
     expect(planAlerts(account.context)).toMatchObject({ pending: [], elapsed: [], missed: [] });
   });
 
-  test('they are silent while the task’s timer runs', () => {
+  test('they are silent while the task’s timer runs, and do not catch up when it stops', () => {
     const account = new TestAccount();
     const taskId = addFollowUpTask(account, '09:00');
     commitAt(account, '01-11T08:55', (context) => startSession(context, { taskId }));
     expect(listTimes(account)).toEqual(['01-11T09:00', '01-11T09:20']);
+    commitAt(account, '01-11T09:20', stopSession);
+    expect(planAlerts(account.context)).toMatchObject({ pending: [], due: [], missed: [] });
   });
 
   test('they have a daily cap, which drops no reminder', () => {
@@ -247,6 +258,17 @@ describe('time blocks and prompts', () => {
     expect(planAlerts(account.context).pending).toMatchObject([{ kind: 'blockStart' }]);
     commitAt(account, '01-11T09:55', (context) => startSession(context, { taskId }));
     expect(listTimes(account)).toEqual(['01-11T10:20']);
+  });
+
+  test('a daily block has the same later alerts whether it is completed or ignored', () => {
+    const account = new TestAccount();
+    const taskId = commitTask(account, { recurrence: buildRule({ time: null }) });
+    account.commit((context) => setTimeBlock(context, taskId, block));
+    const [, { id, occurrenceDate }] = planAlerts(account.context).pending;
+    commitAt(account, '01-11T11:00', (context) => completeTask(context, taskId));
+    expect(planAlerts(account.context).pending[0]).toMatchObject({ id, occurrenceDate });
+    account.setTime('2027-01-20T08:00');
+    expect(listTimes(account).slice(0, 2)).toEqual(['01-20T10:00', '01-21T10:00']);
   });
 
   test('a block that starts at the time of a reminder adds no alert', () => {
@@ -287,6 +309,19 @@ describe('the timer', () => {
     expect(listTimes(account)).toEqual(['01-12T06:25']);
     account.commit((context) => extendSession(context, 5));
     expect(listTimes(account)).toEqual(['01-12T06:30']);
+  });
+
+  test('each overtime chime replaces the last, until the timer counts as forgotten', () => {
+    const account = new TestAccount({ settings: { overtimeChimeMin: 30 } });
+    commitAt(account, '01-11T10:00', startSession);
+    expect(listTimes(account)).toEqual([
+      '01-11T10:25',
+      '01-11T10:55',
+      '01-11T11:25',
+      '01-11T11:55',
+    ]);
+    account.setTime('2027-01-11T11:00');
+    expect(listTimes(account, 'elapsed')).toEqual(['01-11T10:55']);
   });
 
   test('a new session or break replaces the alert of the previous one', () => {

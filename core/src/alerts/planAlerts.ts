@@ -17,7 +17,7 @@ import { listBlockStartAlerts, listPromptAlerts, listTimerAlerts } from './sched
 
 /** Each list is in ascending order of `fireAt`. */
 export type AlertPlan = {
-  /** What the OS should have scheduled: the timer's alert and the earliest others. */
+  /** What the OS should have scheduled: the timer's alerts and the earliest others. */
   pending: Alert[];
   /** Past alerts that still apply. Any other delivered notification is obsolete. */
   elapsed: Alert[];

@@ -1,6 +1,6 @@
 import { getRunningSession, listTaskSessions } from '../focus';
 import type { Reminder, Task } from '../model';
-import { getOccurrence, listOccurrencesBetween } from '../recurrence';
+import { getOccurrence, listOccurrencesBetween, type Occurrence } from '../recurrence';
 import { getAlertableTask, hasFollowUps } from '../reminders';
 import {
   createRowIndex,
@@ -22,7 +22,7 @@ import {
   type AlertRange,
 } from './alert';
 
-export const FOLLOW_UP_DELAYS_MIN = [5, 15, 45];
+const FOLLOW_UP_DELAYS_MIN = [5, 15, 45];
 
 /** Counts the follow-ups of all tasks that still await a response. */
 export const MAX_FOLLOW_UPS_PER_DAY = 12;
@@ -51,10 +51,10 @@ export function isTimerRunning(rows: Rows, taskId: string): boolean {
   return session?.kind === 'work' && session.taskId === taskId;
 }
 
-/** Starting the timer of a task is a response to all of its earlier alerts. */
-export function hasStartedSince(rows: Rows, taskId: string, instant: Instant): boolean {
+/** Starting or ending a work session is a response to all earlier alerts of its task. */
+export function hasWorkedSince(rows: Rows, taskId: string, instant: Instant): boolean {
   return listTaskSessions(rows, taskId).some(
-    ({ kind, startedAt }) => kind === 'work' && startedAt >= instant,
+    ({ kind, startedAt, endedAt }) => kind === 'work' && (endedAt ?? startedAt) >= instant,
   );
 }
 
@@ -65,15 +65,15 @@ export function getOwnOccurrence(
   return task.recurrenceId ? { occurrenceDate: getOccurrenceDate(task, context) } : {};
 }
 
-/** Projects `reminder` onto the later occurrences of `task`, which have no rows yet. */
-function listLaterFirings(
+/** Projects an alert at `ownFireAt` onto the later occurrences of `task`, which have no rows yet. */
+export function listLaterFirings(
   context: AccountContext,
   task: Task,
-  reminder: Reminder,
+  ownFireAt: Instant | null,
   { startAt, endAt }: AlertRange,
+  getFireAt: (occurrence: Occurrence) => Instant | null,
 ): Firing[] {
   const rule = getRow(context.rows, 'recurrence', task.recurrenceId);
-  const ownFireAt = reminder.fireAt;
   if (!rule || rule.fromCompletion || !ownFireAt || ownFireAt > endAt) return [];
 
   const ownDate = getOccurrenceDate(task, context);
@@ -87,8 +87,7 @@ function listLaterFirings(
     addDays(getDateKey(endAt), leadDayCount + DATE_MARGIN_DAYS),
   ).flatMap((occurrenceDate) => {
     if (occurrenceDate <= ownDate) return [];
-    const occurrence = getOccurrence(rule, occurrenceDate);
-    const fireAt = getOccurrenceFireAt(context, task, occurrence, reminder);
+    const fireAt = getFireAt(getOccurrence(rule, occurrenceDate));
     return fireAt && fireAt > ownFireAt ? [{ fireAt, occurrenceDate }] : [];
   });
 }
@@ -104,11 +103,18 @@ function listFirings(
   const ownOccurrence = getOwnOccurrence(context, task);
   const firings = [
     ...(fireAt ? [{ ...ownOccurrence, fireAt }] : []),
-    ...listLaterFirings(context, task, reminder, range),
+    ...listLaterFirings(context, task, fireAt, range, (occurrence) =>
+      getOccurrenceFireAt(context, task, occurrence, reminder),
+    ),
   ];
   if (!snoozedUntil) return firings;
   const snoozedFiring = firings.findLast((firing) => firing.fireAt <= snoozedUntil);
   return [...firings, { ...ownOccurrence, ...snoozedFiring, fireAt: snoozedUntil }];
+}
+
+function toReminderAlert(task: Task, reminder: Reminder, firing: Firing): Alert {
+  const id = getTaskAlertId(task, firing.fireAt);
+  return { id, kind: 'reminder', taskId: task.id, reminderId: reminder.id, ...firing };
 }
 
 /** Returns the firings, snoozes and later occurrences in `range` that await a response. */
@@ -131,16 +137,27 @@ export function listReminderAlerts(context: AccountContext, range: AlertRange): 
         ({ fireAt }) =>
           isInAlertRange(fireAt, range) &&
           fireAt > (reminder.handledAt ?? '') &&
-          !hasStartedSince(rows, task.id, fireAt),
+          !hasWorkedSince(rows, task.id, fireAt),
       )
-      .map((firing): Alert => ({
-        id: getTaskAlertId(task, firing.fireAt),
-        kind: 'reminder',
-        taskId: task.id,
-        reminderId: reminder.id,
-        ...firing,
-      }));
+      .map((firing) => toReminderAlert(task, reminder, firing));
   });
+}
+
+/** Returns the future firings that reminder rows store, day by day until it has `minCount`. */
+export function listStoredReminderAlerts(context: AccountContext, minCount: number): Alert[] {
+  const { rows } = context;
+  const now = toInstant(context.now);
+  const dateKeys = remindersByDate.getKeys(rows).filter((dateKey) => dateKey >= getDateKey(now));
+  const alerts: Alert[] = [];
+  for (const dateKey of dateKeys.sort()) {
+    if (alerts.length >= minCount) break;
+    for (const reminder of remindersByDate.getRows(rows, dateKey)) {
+      const task = getAlertableTask(rows, reminder.taskId);
+      const fireAt = reminder.snoozedUntil ?? reminder.fireAt;
+      if (task && fireAt && fireAt > now) alerts.push(toReminderAlert(task, reminder, { fireAt }));
+    }
+  }
+  return alerts;
 }
 
 export function listFollowUpAlerts(context: AccountContext, reminderAlerts: Alert[]): Alert[] {
@@ -172,7 +189,7 @@ export function listLocationAlerts({ rows }: AccountContext, startAt: Instant): 
     .flatMap((dateKey) => triggeredRemindersByDate.getRows(rows, dateKey))
     .flatMap(({ id: reminderId, taskId, updatedAt: fireAt }) => {
       const task = getAlertableTask(rows, taskId);
-      if (!task || hasStartedSince(rows, taskId, fireAt)) return [];
+      if (!task || hasWorkedSince(rows, taskId, fireAt)) return [];
       // Skipping an occurrence arms the same reminder row again.
       const id = `location/${reminderId}/${task.occurrenceDate ?? ''}`;
       return [{ id, kind: 'location', fireAt, taskId, reminderId }];

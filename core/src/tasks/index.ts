@@ -3,7 +3,7 @@ export * from './accountTime';
 export * from './createTask';
 export * from './dateQueries';
 export * from './editTask';
-export { advanceTask, getOccurrenceFireAt } from './nextInstance';
+export { advanceTask, getOccurrenceBlockStart, getOccurrenceFireAt } from './nextInstance';
 export * from './rescheduleTask';
 export * from './subtaskActions';
 export { getOccurrenceDueFields } from './taskFields';

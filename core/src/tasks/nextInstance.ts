@@ -64,16 +64,25 @@ export function getOccurrenceFireAt(
   );
 }
 
+/** Returns the start of the time block at a later `occurrence`. Only a manual block repeats. */
+export function getOccurrenceBlockStart(
+  context: AccountContext,
+  task: Task,
+  occurrence: Occurrence,
+): Instant | null {
+  const manualStart = task.isAutoScheduled ? null : task.scheduledStart;
+  return manualStart && shiftInstant(context, task, occurrence, manualStart);
+}
+
 function getScheduleFields(
   context: AccountContext,
   task: Task,
   occurrence: Occurrence,
 ): DueFields & PlanFields & { occurrenceDate: LocalDate } {
-  const manualStart = task.isAutoScheduled ? null : task.scheduledStart;
   return {
     occurrenceDate: occurrence.date,
     ...getOccurrenceDueFields(occurrence),
-    ...getBlockFields(manualStart && shiftInstant(context, task, occurrence, manualStart), context),
+    ...getBlockFields(getOccurrenceBlockStart(context, task, occurrence), context),
   };
 }
 

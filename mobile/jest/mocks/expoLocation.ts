@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { registerTask, runTasks, taskRegistrations } from './expoTaskManager';
 
 const GeofencingEventType = { Enter: 1, Exit: 2 };
+const GeofencingRegionState = { Unknown: 0, Inside: 1, Outside: 2 };
 
 function isInside({ latitude, longitude, radius }: LocationRegion, position: Coordinates) {
   const { eastM, northM } = getDisplacement({ lat: latitude, lng: longitude }, position);
@@ -27,9 +28,17 @@ class LocationManager {
     return [...taskRegistrations.values()].includes('geofencing') ? this.regions : [];
   }
 
-  emitState(region: LocationRegion) {
-    const eventType = GeofencingEventType[isInside(region, this.position) ? 'Enter' : 'Exit'];
-    return runTasks('geofencing', { eventType, region });
+  /** iOS reports the state `Unknown` as an exit. */
+  emitState(
+    region: LocationRegion,
+    stateName: keyof typeof GeofencingRegionState = isInside(region, this.position)
+      ? 'Inside'
+      : 'Outside',
+  ) {
+    return runTasks('geofencing', {
+      eventType: GeofencingEventType[stateName === 'Inside' ? 'Enter' : 'Exit'],
+      region: { ...region, state: GeofencingRegionState[stateName] },
+    });
   }
 
   /** Reports both directions, as iOS does whatever `notifyOnEnter` says. */
@@ -53,7 +62,7 @@ async function getForegroundPermissionsAsync() {
 
 export const expoLocation = {
   Accuracy: { High: 4 },
-  GeofencingEventType,
+  GeofencingRegionState,
   getForegroundPermissionsAsync,
   getBackgroundPermissionsAsync: async () => ({ granted: locationManager.grants.background }),
   async requestForegroundPermissionsAsync() {

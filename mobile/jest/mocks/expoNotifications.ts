@@ -11,6 +11,7 @@ type Request = {
   identifier: string;
   content: Expo.NotificationContentInput;
   trigger: { channelId: string; date?: number };
+  isAlarmCancelled?: boolean;
 };
 type Response = { actionIdentifier: string; notification: { request: Request } };
 type Handler = {
@@ -40,6 +41,12 @@ class NotificationCenter {
     Object.assign(this, { handler: null, listeners: [], lastResponse: null });
   }
 
+  /** A force stop cancels an Android app's alarms, but expo-notifications keeps their requests. */
+  forceStopApp() {
+    for (const request of this.pending.values())
+      request.isAlarmCancelled = Platform.OS === 'android';
+  }
+
   /** Returns the pending times in ascending order, as `MM-DDTHH:mm` in UTC. */
   listPendingTimes() {
     return [...this.pending.values()]
@@ -49,7 +56,7 @@ class NotificationCenter {
 
   takeDueRequests() {
     const requests = [...this.pending.values()].filter(
-      ({ trigger }) => trigger.date! <= Date.now(),
+      ({ trigger, isAlarmCancelled }) => !isAlarmCancelled && trigger.date! <= Date.now(),
     );
     for (const { identifier } of requests) this.pending.delete(identifier);
     return requests.sort((a, b) => a.trigger.date! - b.trigger.date!);

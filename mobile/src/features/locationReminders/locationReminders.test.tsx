@@ -12,6 +12,7 @@ import { pressButton } from '../../../jest/interactions';
 import { locationManager } from '../../../jest/mocks/expoLocation';
 import { notificationCenter } from '../../../jest/mocks/expoNotifications';
 import { runUntilIdle, TestPhone } from '../../../jest/testPhone';
+import { NotificationPermissionSheet } from '../reminders/NotificationPermissionSheet';
 import { LocationPermissionBanner } from './LocationPermissionBanner';
 import { LocationReminderSheet } from './LocationReminderSheet';
 
@@ -59,6 +60,24 @@ describe('geofencing', () => {
     expect(locationManager.listMonitoredRegions()).toEqual([]);
     await phone.tablet.requireSync();
     expect(listReminders(phone.tablet.getContext().rows, taskId)).toMatchObject([{ sent: true }]);
+  });
+
+  test('a position that becomes unknown is not a departure', async () => {
+    await addHomeReminder('leave');
+    await runUntilIdle(() => locationManager.emitState(locationManager.regions[0], 'Unknown'));
+    expect(listShownBodies()).toEqual([]);
+    await moveThrough(AWAY);
+    expect(listShownBodies()).toEqual(['You’re leaving Home']);
+  });
+
+  test('a first reminder that is a location reminder asks to allow notifications', async () => {
+    notificationCenter.permission = 'undetermined';
+    await phone.renderElement(<NotificationPermissionSheet />);
+    await addHomeReminder('leave');
+    await runUntilIdle(undefined, 3_000);
+    await runUntilIdle(() => pressButton('Allow notifications'));
+    await moveThrough(AWAY);
+    expect(listShownBodies()).toEqual(['You’re leaving Home']);
   });
 
   test('reopening a task does not count the way travelled while it was done', async () => {

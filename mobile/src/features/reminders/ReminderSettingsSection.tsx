@@ -1,5 +1,6 @@
 import {
   getRow,
+  listUpcomingAlerts,
   planAlerts,
   setAllDayReminderTime,
   toInstant,
@@ -23,11 +24,10 @@ import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { abbreviateTitle } from '../tasks/taskLabels';
 import { useCommit } from '../undo/useCommit';
 import { buildNotifications } from './alertContent';
-import { listUpcomingAlerts } from './reminderListItems';
 import { useNotificationPermission } from './useNotificationPermission';
 
 function getNextReminder(context: AccountContext): { title: string; fireAt: Instant } | null {
-  const [alert] = listUpcomingAlerts(planAlerts(context).pending);
+  const [alert] = listUpcomingAlerts(context, planAlerts(context).pending);
   const task = getRow(context.rows, 'task', alert?.taskId ?? null);
   return alert && task ? { title: task.title, fireAt: alert.fireAt } : null;
 }

@@ -4,6 +4,7 @@ import {
   getOccurrenceDate,
   getRow,
   getRunningSession,
+  getTimerState,
   type AccountContext,
   type Alert,
   type Notification,
@@ -44,13 +45,18 @@ export function describeInboxEntry(rows: Rows, { kind, taskId, actorId }: Notifi
     : t(`notifications.topics.${kind}`);
 }
 
-function getTimerContent({ rows, settings }: AccountContext): Content {
+function getTimerContent({ rows, settings }: AccountContext, alert: Alert): Content | undefined {
   const session = getRunningSession(rows);
-  const phase = session?.kind === 'work' ? 'work' : 'break';
-  const task = session?.kind === 'work' ? getRow(rows, 'task', session.taskId) : undefined;
+  if (!session) return undefined;
+  const phase = session.kind === 'work' ? 'work' : 'break';
+  const task = phase === 'work' ? getRow(rows, 'task', session.taskId) : undefined;
+  const minutes = getTimerState(session, alert.fireAt).overtimeSec / 60;
+  const isChime = minutes > 0;
   return {
-    category: 'timer',
-    title: t(`notifications.${phase}EndTitle`),
+    category: isChime ? 'chime' : 'timer',
+    title: isChime
+      ? t(`notifications.${phase}OvertimeTitle`, { minutes })
+      : t(`notifications.${phase}EndTitle`),
     body: task?.title ?? t(`notifications.${phase}EndBody`),
     isSilent: !settings.soundEnabled,
   };
@@ -73,7 +79,7 @@ function getContent(context: AccountContext, alert: Alert): Content | undefined 
   const { kind } = alert;
   switch (kind) {
     case 'timer':
-      return getTimerContent(context);
+      return getTimerContent(context, alert);
     case 'morningPrompt':
     case 'eveningPrompt':
     case 'test':

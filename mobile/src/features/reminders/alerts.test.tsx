@@ -185,6 +185,15 @@ describe('scheduling', () => {
     expect(listShownTitles()).toEqual(['Call']);
   });
 
+  test('a launch after a force stop sets the alarms again', async () => {
+    await addTimedTask('Call', '09:00');
+    await phone.terminateApp();
+    notificationCenter.forceStopApp();
+    await phone.launchApp();
+    await phone.advanceTo('09:00');
+    expect(listShownTitles()).toEqual(['Call']);
+  });
+
   test('100 reminders and a timer stay within 64 requests, and a launch refills them', async () => {
     const firstFireAtMs = Date.parse('2027-01-11T09:00Z');
     await phone.commitAction(({ settings }) =>
@@ -228,6 +237,22 @@ describe('scheduling', () => {
     await phone.terminateApp();
     await phone.advanceTo('08:40');
     expect(listShownTitles()).toEqual(['Your break is over']);
+  });
+
+  test.each([
+    [true, { sound: 'timer_chime.wav' }],
+    [false, { sound: false, vibrate: expect.any(Array) }],
+  ])('the chime alerts a closed app when soundEnabled is %s', async (soundEnabled, expected) => {
+    await phone.commitAction(({ userId }) => [
+      buildUpdate('settings', userId, { overtimeChimeMin: 10, soundEnabled }),
+    ]);
+    await phone.commitAction(startSession);
+    await phone.terminateApp();
+    await phone.advanceTo('08:40');
+    expect(notificationCenter.history).toMatchObject([
+      { content: { title: 'Time’s up' } },
+      { content: { title: '10 min of overtime', ...expected } },
+    ]);
   });
 
   test('background sync schedules a reminder and shows an assignment, once', async () => {

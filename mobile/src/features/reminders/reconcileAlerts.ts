@@ -1,6 +1,7 @@
 import {
   ALERT_RETENTION_MS,
   getRow,
+  listGeofences,
   planAlerts,
   toEpochMs,
   type Alert,
@@ -46,16 +47,24 @@ function indexById(notifications: LocalNotification[]): Map<string, LocalNotific
   return new Map(notifications.map((notification) => [notification.alert.id, notification]));
 }
 
-/**
- * Makes the device's notifications match `planAlerts`.
- *
- * @param pushesById Received pushes. Each is removed once its row has arrived; the row then decides.
- */
+/** What `reconcileAlerts` keeps in memory between runs. */
+export type AlertProcessState = {
+  /** Received pushes. Each is removed once its row has arrived; the row then decides. */
+  pushesById: Map<string, PushMessage>;
+  /**
+   * Whether this process has scheduled every pending alert. After a force stop, Android still lists
+   * the requests whose alarms it has cancelled.
+   */
+  hasScheduledAll: boolean;
+};
+
+/** Makes the device's notifications match `planAlerts`. */
 export async function reconcileAlerts(
   account: Account,
   notifier: Notifier,
-  pushesById: Map<string, PushMessage>,
+  state: AlertProcessState,
 ): Promise<void> {
+  const { pushesById } = state;
   // Read before planning: an alert that fires in between is then elapsed and not scheduled again.
   const scheduledById = indexById(await notifier.listPending());
   const deliveredById = indexById(await notifier.listDelivered());
@@ -66,7 +75,7 @@ export async function reconcileAlerts(
   const plan = planAlerts(context);
   saveIfChanged(account, ALERT_STATUS, {
     permission,
-    hasAlerts: plan.pending.length + plan.due.length > 0,
+    hasAlerts: plan.pending.length + plan.due.length + listGeofences(context.rows).length > 0,
     hasMissed: plan.missed.length > 0,
   });
 
@@ -119,10 +128,13 @@ export async function reconcileAlerts(
     for (const notification of buildNotifications(context, plan.pending)) {
       const { id, fireAt } = notification.alert;
       const isFiring = submittedAlerts.has(id) && toEpochMs(fireAt) - nowMs < MIN_SCHEDULE_DELAY_MS;
-      const isUnchanged = JSON.stringify(scheduledById.get(id)) === JSON.stringify(notification);
+      const isUnchanged =
+        state.hasScheduledAll &&
+        JSON.stringify(scheduledById.get(id)) === JSON.stringify(notification);
       if (!isFiring && !isUnchanged) await notifier.scheduleNotification(notification);
       submittedAlerts.set(id, fireAt);
     }
+    state.hasScheduledAll = true;
   }
 
   try {

@@ -2,6 +2,7 @@ import {
   ALERT_RETENTION_MS,
   listGeofences,
   listNotifications,
+  listUpcomingAlerts,
   planAlerts,
   toEpochMs,
   type AccountContext,
@@ -32,18 +33,6 @@ function buildSection(rowItems: RowItem[]): ReminderListItem[] {
   ];
 }
 
-/** Returns the next alert of each reminder and time block, without follow-ups. */
-export function listUpcomingAlerts(pendingAlerts: Alert[]): Alert[] {
-  const alertsBySource = new Map<string, Alert>();
-  for (const alert of pendingAlerts) {
-    const sourceId = alert.reminderId ?? alert.taskId;
-    if (sourceId && alert.kind !== 'followUp' && !alertsBySource.has(sourceId)) {
-      alertsBySource.set(sourceId, alert);
-    }
-  }
-  return Array.from(alertsBySource.values());
-}
-
 /** Invitations have their own cards. A notes conflict holds text, so it stays until it is removed. */
 function isEntryListed({ kind, isRead, updatedAt }: Notification, now: Date): boolean {
   if (kind === 'invite') return false;
@@ -62,7 +51,11 @@ export function listReminderItems(context: AccountContext): ReminderListItem[] {
     listNotifications(rows)
       .filter((entry) => isEntryListed(entry, now))
       .map((entry) => ({ type: 'inbox', id: entry.id, entry })),
-    listUpcomingAlerts(pending).map((alert) => ({ type: 'upcoming', id: alert.id, alert })),
+    listUpcomingAlerts(context, pending).map((alert) => ({
+      type: 'upcoming',
+      id: alert.id,
+      alert,
+    })),
     listGeofences(rows).map(({ id }) => ({ type: 'place', id })),
   ];
   return sections.flatMap(buildSection);

@@ -8,7 +8,7 @@ import { subscribeToState } from '../../store/subscribeToState';
 import { applyGeofenceEvent, createGeofenceTarget } from '../locationReminders/geofenceMonitor';
 import { applyResponse } from './alertResponses';
 import { ALERT_STATUS } from './alertStatus';
-import { reconcileAlerts } from './reconcileAlerts';
+import { reconcileAlerts, type AlertProcessState } from './reconcileAlerts';
 
 export type AlertServices = Pick<
   Services,
@@ -49,11 +49,11 @@ function startPush(
 /** Keeps notifications and geofences current, and handles the events for which the OS wakes the app. */
 export function startAlerts(accountManager: AccountManager, services: AlertServices): void {
   const { notifier, geofencing, backgroundSync } = services;
-  const pushesById = new Map<string, PushMessage>();
+  const state: AlertProcessState = { pushesById: new Map(), hasScheduledAll: false };
   const alertReconciler = createReconciler({
-    applyState: (account) => reconcileAlerts(account, notifier, pushesById),
+    applyState: (account) => reconcileAlerts(account, notifier, state),
     clearState() {
-      pushesById.clear();
+      state.pushesById.clear();
       return notifier.clearAll();
     },
   });
@@ -70,7 +70,7 @@ export function startAlerts(accountManager: AccountManager, services: AlertServi
   );
   accountManager.addAccountEffect((account) =>
     startPush(account, services, (message) => {
-      pushesById.set(message.alert.id, message);
+      state.pushesById.set(message.alert.id, message);
       void alertReconciler.reconcileNow();
     }),
   );

@@ -85,7 +85,6 @@ export const focus = {
     corrected: 'Session corrected',
   },
   settings: {
-    title: 'Focus timer',
     workMin: 'Focus length',
     shortBreakMin: 'Short break',
     longBreakMin: 'Long break',

@@ -3,6 +3,7 @@ export const notifications = {
   channels: {
     reminders: 'Reminders',
     timer: 'Focus timer',
+    chime: 'Overtime chime',
     silentTimer: 'Focus timer, without sound',
     updates: 'Assignments, invitations and planning',
   },
@@ -16,8 +17,10 @@ export const notifications = {
   blockStart: 'Your time block starts now',
   workEndTitle: 'Time’s up',
   workEndBody: 'Take a break, or keep going.',
+  workOvertimeTitle: '{{minutes}} min of overtime',
   breakEndTitle: 'Your break is over',
   breakEndBody: 'Ready for the next thing?',
+  breakOvertimeTitle: 'Your break ended {{minutes}} min ago',
   morningPromptTitle: 'Plan your day',
   morningPromptBody: 'Take two minutes to choose what matters today.',
   eveningPromptTitle: 'Wrap up your day',

@@ -18,7 +18,7 @@ export type Geofencing = {
   setEventHandler: (handler: (event: GeofenceEvent) => Promise<void>) => void;
 };
 
-type TaskData = { eventType: Location.GeofencingEventType; region: Location.LocationRegion };
+type TaskData = { region: Location.LocationRegion };
 
 export const geofencing: Geofencing | null = {
   hasPermission: async () => (await Location.getBackgroundPermissionsAsync()).granted,
@@ -38,9 +38,11 @@ export const geofencing: Geofencing | null = {
   },
   setEventHandler(handleEvent) {
     defineTask<TaskData>(TASK_NAME, async ({ data, error }) => {
-      if (error || !data.region.identifier) return;
-      const isInside = data.eventType === Location.GeofencingEventType.Enter;
-      await handleEvent({ id: data.region.identifier, isInside });
+      if (error) return;
+      // `eventType` is not used, because on iOS it is also `Exit` when the position becomes unknown.
+      const { identifier: id, state } = data.region;
+      if (!id || state === Location.GeofencingRegionState.Unknown) return;
+      await handleEvent({ id, isInside: state === Location.GeofencingRegionState.Inside });
     });
   },
 };

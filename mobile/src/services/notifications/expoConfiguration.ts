@@ -5,19 +5,20 @@ import { CATEGORY_ACTIONS, type LocalNotification } from './types';
 
 const { HIGH, DEFAULT } = Notifications.AndroidImportance;
 
-type ChannelId = 'reminders' | 'timer' | 'silentTimer' | 'updates';
+type ChannelId = 'reminders' | 'timer' | 'chime' | 'silentTimer' | 'updates';
 type Channel = Pick<Notifications.NotificationChannelInput, 'importance' | 'sound'>;
 
 /** Android fixes a channel's sound at creation, so another sound needs another channel id. */
 export const CHANNELS: Record<ChannelId, Channel> = {
   reminders: { importance: HIGH, sound: 'reminder.wav' },
   timer: { importance: HIGH, sound: 'timer_end.wav' },
+  chime: { importance: DEFAULT, sound: 'timer_chime.wav' },
   silentTimer: { importance: HIGH, sound: null },
   updates: { importance: DEFAULT },
 };
 
 export function getChannelId({ category, isSilent }: LocalNotification): ChannelId {
-  if (category === 'timer') return isSilent ? 'silentTimer' : 'timer';
+  if (category === 'timer' || category === 'chime') return isSilent ? 'silentTimer' : category;
   return category === 'update' ? 'updates' : 'reminders';
 }
 

@@ -13,6 +13,7 @@ import {
 } from './types';
 
 const RESPONSE_TASK_NAME = 'notificationResponse';
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
 /** Android's background task receives `data` unparsed, as `dataString`. */
 type StoredContent = { data?: Record<string, unknown>; dataString?: string };
@@ -31,6 +32,8 @@ function buildContent(notification: LocalNotification): Notifications.Notificati
     body,
     data: { notification: JSON.stringify(notification) },
     sound: CHANNELS[getChannelId(notification)].sound ?? !isSilent,
+    // Without a sound and a pattern, Android ignores the channel's vibration and shows no banner.
+    ...(isSilent && { vibrate: VIBRATION_PATTERN_MS }),
     interruptionLevel: category === 'update' ? 'active' : 'timeSensitive',
     ...(CATEGORY_ACTIONS[category].length > 0 && { categoryIdentifier: category }),
   };
@@ -63,7 +66,7 @@ function setResponseHandler(handleResponse: NotificationResponseHandler): void {
   Notifications.setNotificationHandler({
     handleNotification: async ({ request }) => {
       // In the foreground, the timer shows its end and plays its own cue.
-      const isAnnounced = parseContent(request.content)?.category !== 'timer';
+      const isAnnounced = parseContent(request.content)?.alert.kind !== 'timer';
       return {
         shouldShowBanner: isAnnounced,
         shouldShowList: isAnnounced,

@@ -23,10 +23,10 @@ export function createNotifier(): Notifier {
   let handleResponse: NotificationResponseHandler | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function showSystemNotification({ alert, title, body, category }: LocalNotification): void {
+  function showSystemNotification({ alert, title, body }: LocalNotification): void {
     try {
       // The timer plays its own cue.
-      const options = { body, tag: alert.id, silent: category === 'timer' };
+      const options = { body, tag: alert.id, silent: alert.kind === 'timer' };
       const systemNotification = new Notification(title, options);
       systemNotification.onclick = () => {
         window.focus();

@@ -9,6 +9,7 @@ export const CATEGORY_ACTIONS = {
   reminder: ['done', 'snooze', 'startFocus'],
   timeBlock: ['done', 'startFocus'],
   timer: [],
+  chime: [],
   update: [],
   test: [],
 } as const;
