@@ -88,6 +88,37 @@ test('an UNTIL date includes the occurrence on that date', () => {
   expect(events).toHaveLength(2);
 });
 
+test('a THISANDFUTURE exception applies until the next one, except to other exceptions', () => {
+  const nextEventLines = ['END:VEVENT', 'BEGIN:VEVENT', 'UID:series'];
+  const result = parseEvent(
+    'UID:series',
+    'DTSTART;TZID=America/New_York:20270309T090000',
+    'RRULE:FREQ=DAILY;INTERVAL=2',
+    ...nextEventLines,
+    // The shift crosses the daylight-saving change of 14 March.
+    'RECURRENCE-ID;RANGE=THISANDFUTURE;TZID=America/New_York:20270313T090000',
+    'DTSTART;TZID=America/New_York:20270314T100000',
+    'DURATION:PT30M',
+    'SUMMARY:Shifted',
+    ...nextEventLines,
+    'RECURRENCE-ID:20270317T130000Z',
+    'DTSTART:20270317T200000Z',
+    'SUMMARY:Single',
+    ...nextEventLines,
+    'RECURRENCE-ID;RANGE=THISANDFUTURE:20270321T130000Z',
+    'DTSTART:20270321T130000Z',
+    'STATUS:CANCELLED',
+  );
+  expect(describeEvents(result)).toEqual([
+    '03-09T14:00/14:00 Event',
+    '03-11T14:00/14:00 Event',
+    '03-14T14:00/14:30 Shifted',
+    '03-16T14:00/14:30 Shifted',
+    '03-17T20:00/20:00 Single',
+    '03-20T14:00/14:30 Shifted',
+  ]);
+});
+
 test('refuses a rule with too many occurrences', () => {
   expect(parseEvent('DTSTART:20270309T090000Z', 'RRULE:FREQ=SECONDLY')).toEqual({
     errorCode: 'CALENDAR_TOO_LARGE',

@@ -13,6 +13,7 @@ import {
 } from '@nowlane/core';
 import ICAL from 'ical.js';
 import type { CalendarContent, CalendarQuery } from './calendarProvider';
+import { listEventStarts, MAX_EVENT_COUNT, type ExpansionBounds } from './feedSeries';
 import {
   findTimeZone,
   getFeedDate,
@@ -22,10 +23,10 @@ import {
   type FeedTime,
 } from './feedTime';
 
-const MAX_EVENT_COUNT = 2_000;
-
 const USED_LINE_PATTERN =
   /^(BEGIN|END|UID|SUMMARY|STATUS|TRANSP|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZ\w+|X-WR-\w+|X-MICROSOFT-CDO-\w+)[:;]/i;
+
+const SERIES_PROPERTIES = ['rrule', 'rdate', 'recurrence-id'];
 
 // Accepts a date that lacks its VALUE=DATE parameter.
 ICAL.design.strict = false;
@@ -36,12 +37,9 @@ export type FeedParseRequest = CalendarQuery & { text: string };
 export type FeedParseResult =
   CalendarContent | { errorCode: 'CALENDAR_INVALID' | 'CALENDAR_TOO_LARGE' };
 
-type Expansion = {
-  defaultTimeZone: string;
-  startMs: number;
-  endMs: number;
-  /** The components with a RECURRENCE-ID, by UID. */
-  overrides: Map<string, ICAL.Component[]>;
+type Expansion = ExpansionBounds & {
+  /** The recurring components and their exceptions. */
+  seriesByUid: Map<string, ICAL.Component[]>;
 };
 
 function getText(component: ICAL.Component, propertyName: string, maxLength?: number): string {
@@ -59,62 +57,6 @@ function getDurationMs(event: ICAL.Component, start: FeedTime, defaultTimeZone: 
   return duration instanceof ICAL.Duration ? Math.max(0, duration.toSeconds() * SECOND_MS) : 0;
 }
 
-/** Returns the starts that `rule` yields from `startMs` to before `endMs`, up to one too many. */
-function listRuleStarts(
-  rule: ICAL.Recur,
-  first: FeedTime,
-  { startMs, endMs, defaultTimeZone }: Expansion,
-): FeedTime[] {
-  // ical.js would compare UNTIL with a time whose zone it may not know.
-  const endlessRule = rule.clone();
-  endlessRule.until = null;
-  const { until } = rule;
-  const untilZone =
-    until?.zone === ICAL.Timezone.utcTimezone ? null : (first.timeZone ?? defaultTimeZone);
-  const untilMs = until
-    ? getFeedEpochMs({ time: until, timeZone: untilZone }) + (until.isDate ? DAY_MS - 1 : 0)
-    : Infinity;
-  if (untilMs < startMs) return [];
-
-  const starts: FeedTime[] = [];
-  const iterator = endlessRule.iterator(first.time);
-  for (
-    let time = iterator.next();
-    time && starts.length <= MAX_EVENT_COUNT;
-    time = iterator.next()
-  ) {
-    const epochMs = getFeedEpochMs({ ...first, time });
-    if (epochMs >= endMs || epochMs > untilMs) break;
-    if (epochMs >= startMs) starts.push({ ...first, time: time.clone() });
-  }
-  return starts;
-}
-
-function listSeriesStarts(
-  event: ICAL.Component,
-  first: FeedTime,
-  expansion: Expansion,
-): FeedTime[] {
-  const { defaultTimeZone, overrides } = expansion;
-  const timeZone = first.timeZone ?? defaultTimeZone;
-  const exclusions = [
-    ...listFeedTimes(event, 'exdate', timeZone),
-    ...(overrides.get(getText(event, 'uid')) ?? []).flatMap((override) =>
-      listFeedTimes(override, 'recurrence-id', timeZone),
-    ),
-  ];
-  // Outlook excludes an occurrence of an all-day series by its local midnight.
-  const excludedKeys = new Set(exclusions.map(first.time.isDate ? getFeedDate : getOccurrenceKey));
-  const rule = event.getFirstPropertyValue('rrule');
-  return [
-    first,
-    ...listFeedTimes(event, 'rdate', timeZone),
-    ...(rule instanceof ICAL.Recur ? listRuleStarts(rule, first, expansion) : []),
-  ].filter(
-    (start) => !excludedKeys.has(getOccurrenceKey(start)) && !excludedKeys.has(getFeedDate(start)),
-  );
-}
-
 /** Returns a superset of the event's occurrences within the expansion's bounds. */
 function expandEvent(event: ICAL.Component, expansion: Expansion): CalendarEvent[] {
   const [first] = listFeedTimes(event, 'dtstart', expansion.defaultTimeZone);
@@ -123,9 +65,8 @@ function expandEvent(event: ICAL.Component, expansion: Expansion): CalendarEvent
   // The extra days cover all-day events, whose dates belong to no zone.
   const startMs = expansion.startMs - durationMs - 2 * DAY_MS;
   const endMs = expansion.endMs + DAY_MS;
-  const starts = event.hasProperty('recurrence-id')
-    ? [first]
-    : listSeriesStarts(event, first, { ...expansion, startMs, endMs });
+  const series = expansion.seriesByUid.get(getText(event, 'uid')) ?? [];
+  const starts = listEventStarts(event, first, series, { ...expansion, startMs, endMs });
   const title = getText(event, 'summary', LIMITS.titleLength);
   const isAllDay = first.time.isDate || getText(event, 'x-microsoft-cdo-alldayevent') === 'TRUE';
   const isBusy =
@@ -187,11 +128,12 @@ export function parseFeed({ text, range, zone }: FeedParseRequest): FeedParseRes
     defaultTimeZone: findTimeZone(getText(calendar, 'x-wr-timezone')) ?? zone.timeZone,
     startMs: toEpochMs(startAt),
     endMs: toEpochMs(endAt),
-    overrides: new Map(),
+    seriesByUid: new Map(),
   };
-  for (const override of components.filter((event) => event.hasProperty('recurrence-id'))) {
-    const uid = getText(override, 'uid');
-    expansion.overrides.set(uid, [...(expansion.overrides.get(uid) ?? []), override]);
+  for (const component of components) {
+    if (!SERIES_PROPERTIES.some((name) => component.hasProperty(name))) continue;
+    const uid = getText(component, 'uid');
+    expansion.seriesByUid.set(uid, [...(expansion.seriesByUid.get(uid) ?? []), component]);
   }
 
   const eventsById = new Map<string, CalendarEvent>();
