@@ -19,7 +19,7 @@ test('the defaults plan a day in four taps, and one Undo reverts all of it', asy
     { title: 'Stand-up', dueDate: TODAY, dueTime: '09:30', estimateMin: 30 },
     { title: 'Book flights', dueDate: TOMORROW, estimateMin: 45 },
   ]);
-  for (const name of ['Plan my day', 'Spread all 2 over this week', 'Continue', 'Start my day']) {
+  for (const name of ['Plan my day', 'Spread both over this week', 'Continue', 'Start my day']) {
     await getButton(page, name).waitFor();
     await expectAccessible(page);
     await getButton(page, name).tap();
@@ -113,6 +113,9 @@ test('warns of an overfull day and plans around calendar events, offline', async
   await getButton(page, 'Plan my day').tap();
   await getButton(page, '1h for Slides').tap();
   await expect(page.getByTestId('capacity')).toContainText('8h of 7h 30m freeToo much');
+  await getButton(page, 'Use the evening too').tap();
+  await expect(page.getByTestId('capacity')).toContainText('8h of 11h 30m freeFits well');
+  await getButton(page, 'Keep the evening free').tap();
   await page.getByRole('checkbox', { name: 'Garage' }).tap();
   await expect(page.getByTestId('capacity')).toContainText('4h of 7h 30m freeFits well');
   await getButton(page, 'Continue').tap();
@@ -236,6 +239,10 @@ test('a whole day: capture, plan, drag, focus, overrun, replan, wrap up, return 
     const hourHeight = 72;
     await dragByTouch(page, start, { x: start.x, y: start.y + (130 / 60) * hourHeight });
     await expect(getButton(page, /^Book flights, .*12:00–12:45/)).toBeVisible();
+    const { id } = (await fetchTasksByTitle(user))['Book flights'];
+    const handle = await getCenter(page.getByTestId(`resize-${id}`));
+    await dragByTouch(page, handle, { ...handle, y: handle.y + hourHeight / 2 });
+    await expect(getButton(page, /^Book flights, .*12:00–13:15/)).toBeVisible();
     await getButton(page, 'Start my day').tap();
     await expect(nowCard).toContainText('Draft the proposal');
   });

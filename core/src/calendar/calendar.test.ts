@@ -95,6 +95,28 @@ test('consecutive blocks keep the full width, and a block is split at the end of
   ]);
 });
 
+test('consecutive five-minute blocks are drawn one below the other', () => {
+  const items = [
+    ['09:00', 5],
+    ['09:10', 5],
+    ['09:20', 40],
+  ].map(([time, durationMin]) => createSpan(getInstant(time), durationMin));
+  expect(layOutDay(items, DATE, UTC)).toMatchObject([
+    { startMin: 540, laneCount: 1 },
+    { startMin: 555, laneCount: 1 },
+    { startMin: 570, endMin: 600, laneCount: 1 },
+  ]);
+});
+
+test('a deadline of 23:59 is an all-day entry that does not reach into the next day', () => {
+  const account = new TestAccount();
+  account.addTask({ dueAt: getInstant('23:59'), estimateMin: 60 });
+  const listEntries = (date) =>
+    listCalendarEntries(account.context, { firstDate: date, lastDate: date });
+  expect(listEntries(DATE)).toMatchObject([{ span: null, date: DATE }]);
+  expect(listEntries('2027-01-12')).toEqual([]);
+});
+
 test('grid minutes follow the wall clock and the start of the logical day', () => {
   const london = { ...UTC, timeZone: 'Europe/London' };
   expect(fromGridMinute('2027-03-28', 540, london)).toBe(getInstant('08:00', '2027-03-28'));

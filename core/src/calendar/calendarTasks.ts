@@ -16,8 +16,10 @@ import {
 import { foldText } from '../search';
 import {
   getAssigneeKey,
+  getDueDate,
   getNextTaskOccurrence,
   getOccurrenceDate,
+  getOccurrenceDueFields,
   getShownOccurrenceDate,
   isMine,
   isOpen,
@@ -27,13 +29,7 @@ import {
 } from '../tasks';
 import { addDays, type LocalDate } from '../time';
 import { getRangeSpan, type CalendarRange } from './calendarEvents';
-import {
-  createSpan,
-  getTaskDurationMin,
-  getTaskSpan,
-  intersectsSpan,
-  type TimeSpan,
-} from './timeSpan';
+import { getTaskSpan, intersectsSpan, type TimeSpan } from './timeSpan';
 
 /** A task on the calendar. A `preview` is a future occurrence that has no task row yet. */
 export type CalendarEntry = { id: string; task: Task; state: 'open' | 'done' | 'preview' } & (
@@ -78,7 +74,9 @@ function createEntry(task: Task, context: AccountContext): CalendarEntry {
     id: task.id,
     task,
     state: isOpen(task) ? 'open' : 'done',
-    ...(span ? { span, date: null } : { span, date: getUntimedDate(task) }),
+    ...(span
+      ? { span, date: null }
+      : { span, date: task.dueAt ? getDueDate(task, context) : getUntimedDate(task) }),
   };
 }
 
@@ -97,13 +95,17 @@ function listPreviews(task: Task, range: CalendarRange, context: AccountContext)
   return listOccurrencesBetween(rule, addDays(range.firstDate, -1), addDays(range.lastDate, 1))
     .filter((date) => date >= nextDate)
     .map((date) => {
-      const { dueAt } = getOccurrence(rule, date);
-      const durationMin = getTaskDurationMin({ ...task, blockMin: null }, context);
+      const occurrence = {
+        ...task,
+        scheduledStart: null,
+        blockMin: null,
+        ...getOccurrenceDueFields(getOccurrence(rule, date)),
+      };
       return {
+        ...createEntry(occurrence, context),
         id: `${task.id} ${date}`,
         task,
         state: 'preview',
-        ...(dueAt ? { span: createSpan(dueAt, durationMin), date: null } : { span: null, date }),
       };
     });
 }

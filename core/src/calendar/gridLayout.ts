@@ -14,7 +14,7 @@ import {
 } from '../time';
 import { intersectsSpan, type TimeSpan } from './timeSpan';
 
-/** The step of a drag, and the shortest length at which an item is drawn. */
+/** The step of a drag. */
 export const GRID_STEP_MIN = 15;
 
 /** The part of `item` within one day. Overlapping segments share the width as `laneCount` lanes. */
@@ -68,29 +68,51 @@ function assignLanes(segments: readonly GridSegment<unknown>[]): void {
   }
 }
 
+/**
+ * Extends each segment to `minLengthMin`. A segment that starts within the extension of the previous
+ * one is drawn after it, up to `minLengthMin` late, so consecutive short items keep the full width.
+ */
+function extendShortSegments(
+  segments: readonly GridSegment<unknown>[],
+  minLengthMin: number,
+): void {
+  let previous = { exactEndMin: 0, endMin: 0 };
+  for (const segment of segments) {
+    const { startMin, endMin } = segment;
+    const delayMin = previous.exactEndMin <= startMin ? Math.max(0, previous.endMin - startMin) : 0;
+    segment.startMin = Math.min(
+      startMin + (delayMin <= minLengthMin ? delayMin : 0),
+      MINUTES_PER_DAY - minLengthMin,
+    );
+    segment.endMin = Math.max(endMin, segment.startMin + minLengthMin);
+    previous = { exactEndMin: endMin, endMin: segment.endMin };
+  }
+}
+
+function compareSegments(a: GridSegment<unknown>, b: GridSegment<unknown>): number {
+  return a.startMin - b.startMin || b.endMin - a.endMin;
+}
+
 /** Returns the segments of `items` on the logical day `date`, by start. */
 export function layOutDay<T extends TimeSpan>(
   items: readonly T[],
   date: LocalDate,
   context: ZoneContext,
+  minLengthMin: number = GRID_STEP_MIN,
 ): GridSegment<T>[] {
   const day = getLogicalDayRange(date, context.timeZone, context.settings.dayStartHour);
   const segments = items
     .filter((item) => intersectsSpan(item, day))
-    .map((item) => {
-      const exactStartMin = item.startAt <= day.startAt ? 0 : toGridMinute(item.startAt, context);
-      const startMin = Math.min(exactStartMin, MINUTES_PER_DAY - GRID_STEP_MIN);
-      const endMin = item.endAt >= day.endAt ? MINUTES_PER_DAY : toGridMinute(item.endAt, context);
-      return {
-        item,
-        startMin,
-        endMin: Math.max(endMin, startMin + GRID_STEP_MIN),
-        laneIndex: 0,
-        laneCount: 1,
-        includesEnd: item.endAt <= day.endAt,
-      };
-    })
-    .sort((a, b) => a.startMin - b.startMin || b.endMin - a.endMin);
-  assignLanes(segments);
+    .map((item) => ({
+      item,
+      startMin: item.startAt <= day.startAt ? 0 : toGridMinute(item.startAt, context),
+      endMin: item.endAt >= day.endAt ? MINUTES_PER_DAY : toGridMinute(item.endAt, context),
+      laneIndex: 0,
+      laneCount: 1,
+      includesEnd: item.endAt <= day.endAt,
+    }))
+    .sort(compareSegments);
+  extendShortSegments(segments, minLengthMin);
+  assignLanes(segments.sort(compareSegments));
   return segments;
 }

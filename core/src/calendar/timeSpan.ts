@@ -1,11 +1,12 @@
 import type { Task } from '../model';
-import type { AccountContext } from '../rows';
-import { MINUTE_MS, toEpochMs, toInstant, type Instant } from '../time';
+import type { ZoneContext } from '../rows';
+import { MINUTE_MS, toEpochMs, toInstant, toLocalDateTime, type Instant } from '../time';
 
 /** `endAt` is exclusive. */
 export type TimeSpan = { startAt: Instant; endAt: Instant };
 
-type SettingsContext = Pick<AccountContext, 'settings'>;
+/** A due time from here on, such as 23:59, is a cut-off for work before it and not a start. */
+const CUTOFF_TIME = '23:55';
 
 export function createSpan(startAt: Instant, durationMin: number): TimeSpan {
   return { startAt, endAt: toInstant(toEpochMs(startAt) + durationMin * MINUTE_MS) };
@@ -25,13 +26,17 @@ export function intersectsSpan(span: TimeSpan, range: TimeSpan): boolean {
 /** Returns the length of the task's time block, or the length that a new block would have. */
 export function getTaskDurationMin(
   { blockMin, estimateMin }: Pick<Task, 'blockMin' | 'estimateMin'>,
-  { settings }: SettingsContext,
+  { settings }: Pick<ZoneContext, 'settings'>,
 ): number {
   return blockMin ?? estimateMin ?? settings.defaultEstimateMin;
 }
 
 /** Returns the time that a task occupies: from `scheduledStart` or, without a block, from `dueAt`. */
-export function getTaskSpan(task: Task, context: SettingsContext): TimeSpan | null {
-  const startAt = task.scheduledStart ?? task.dueAt;
-  return startAt ? createSpan(startAt, getTaskDurationMin(task, context)) : null;
+export function getTaskSpan(task: Task, context: ZoneContext): TimeSpan | null {
+  const { scheduledStart, dueAt } = task;
+  const startAt = scheduledStart ?? dueAt;
+  if (!startAt) return null;
+  const isCutoff =
+    !scheduledStart && toLocalDateTime(startAt, context.timeZone).time >= CUTOFF_TIME;
+  return isCutoff ? null : createSpan(startAt, getTaskDurationMin(task, context));
 }

@@ -185,6 +185,8 @@ describe('the Now task', () => {
       nextFixedItem: { title: 'workshop', startAt: getTestInstant('09:30') },
       projectedFinishAt: getTestInstant('15:40'),
     });
+    account.setTime('2027-01-11T10:00');
+    expect(getAgenda(account.context, { events }).currentEvent.title).toBe('workshop');
     account.setTime('2027-01-11T23:00');
     expect(getAgenda(account.context)).toMatchObject({ projectedFinishAt: null, remainingMin: 90 });
   });

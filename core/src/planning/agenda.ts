@@ -52,6 +52,8 @@ export type Agenda = Omit<DayTasks, 'current'> & {
   completed: Task[];
   undatedCount: number;
   progress: DayProgress;
+  /** The busy calendar event that is in progress. */
+  currentEvent: (Interval & { title: string }) | null;
   nextFixedItem: FixedItem | null;
   /** The work left in `nowTask` and `later`. */
   remainingMin: number;
@@ -218,6 +220,8 @@ export function getAgenda(
     completed,
     undatedCount: countUndatedTasks(context),
     progress: getDayProgress(context, [...entries.map(({ task }) => task), ...completed]),
+    currentEvent:
+      busyEvents.find(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs) ?? null,
     nextFixedItem: findNextFixedItem([...busyEvents, ...fixedTasks], nowMs),
     remainingMin: Math.round(
       workIntervals.reduce((totalMin, interval) => totalMin + getIntervalMin(interval), 0),

@@ -18,9 +18,9 @@ const TOMORROW = '2027-01-12';
 
 function buildDefaultPlan(
   { context },
-  { date = getDefaultPlanDate(context), events = [], ...selection } = {},
+  { date = getDefaultPlanDate(context), events = [], includesEvening = false, ...selection } = {},
 ) {
-  const commitments = getDayCommitments(context, date, events);
+  const commitments = getDayCommitments(context, date, events, includesEvening);
   const suggestedTasks = preselectSuggestions(context, commitments, listSuggestions(context, date));
   return buildDayPlan(context, commitments, {
     tasks: [...commitments.flexibleTasks, ...suggestedTasks],
@@ -44,6 +44,34 @@ describe('the plan', () => {
     expect(account.commit((context) => applyDayPlan(context, plan))).toMatchObject([
       { id, fields: { scheduledStart: getTestInstant('12:05'), blockMin: 45 } },
     ]);
+  });
+
+  test("starts with the day's high-priority task, ahead of chores and later deadlines", () => {
+    const account = new TestAccount();
+    account.addTask({ title: 'flights', dueDate: '2027-01-14' });
+    account.addTask({ title: 'plants', dueDate: TODAY });
+    account.addTask({ title: 'proposal', plannedDate: TODAY, priority: 3 });
+    expect(formatBlocks(buildDefaultPlan(account))).toEqual([
+      '09:00 proposal',
+      '09:30 plants',
+      '10:00 flights',
+    ]);
+  });
+
+  test('reserves time before a deadline of 23:59', () => {
+    const account = new TestAccount();
+    account.addTask({ dueAt: getTestInstant('23:59'), estimateMin: 60 });
+    expect(formatBlocks(buildDefaultPlan(account))).toEqual(['09:00 Task']);
+  });
+
+  test('continues into the evening on request', () => {
+    const account = new TestAccount({ now: `${TODAY}T16:20` });
+    account.addTask({ plannedDate: TODAY, estimateMin: 180 });
+    expect(buildDefaultPlan(account).load).toBe('overfull');
+    expect(buildDefaultPlan(account, { includesEvening: true })).toMatchObject({
+      load: 'light',
+      freeMin: 340,
+    });
   });
 
   test('stores a dragged block as manual and moves the others out of its way', () => {
@@ -189,6 +217,14 @@ describe('suggestions', () => {
     ];
     expect(suggestions.map(({ reason }) => reason)).toEqual(expectedReasons);
     expect(suggestions.map(({ task }) => task.title)).toEqual(expectedReasons);
+  });
+
+  test('a later appointment is not preselected, nor is work that can wait for Monday', () => {
+    const account = new TestAccount({ now: '2027-01-16T08:00' });
+    account.addTask({ title: 'call', dueAt: '2027-01-17T18:00:00.000Z' });
+    account.addTask({ title: 'essay', dueAt: '2027-01-17T23:59:00.000Z' });
+    account.addTask({ title: 'budget', priority: 3, projectId: account.workProjectId });
+    expect(formatBlocks(buildDefaultPlan(account))).toEqual(['09:00 essay']);
   });
 
   test('the best three that fit are preselected, and none in the evening', () => {

@@ -84,6 +84,7 @@ export function getDayCommitments(
   context: AccountContext,
   date: LocalDate,
   events: readonly CalendarEvent[],
+  includesEvening = false,
 ): DayCommitments {
   const fixedBlocks: PlanBlock[] = [];
   const flexibleTasks: Task[] = [];
@@ -97,7 +98,7 @@ export function getDayCommitments(
     if (isFixed) fixedBlocks.push({ ...interval, taskId: task.id, task, placement: 'fixed' });
     else flexibleTasks.push(task);
   }
-  const window = getPlanningWindow(context, date);
+  const window = getPlanningWindow(context, date, includesEvening);
   const reservedIntervals = listReservedIntervals(context, events, date, replanned);
   return {
     date,

@@ -2,13 +2,20 @@
 import { getTaskSpan, isBlockingEvent, listEventsOnDate } from '../calendar';
 import { getRunningSession, getTimerState, listTaskSessions, sumFocusSec } from '../focus';
 import type { CalendarEvent, Task } from '../model';
-import { getAccountDate, getVisibleTask, type AccountContext, type ZoneContext } from '../rows';
-import { getDueDate, isOpen } from '../tasks';
+import {
+  getAccountDate,
+  getRow,
+  getVisibleTask,
+  type AccountContext,
+  type ZoneContext,
+} from '../rows';
+import { getDueDate, getPlannedDate, isOpen } from '../tasks';
 import {
   addDays,
   DAY_MS,
   fromLocalDateTime,
   getLogicalDayRange,
+  getWeekday,
   HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
@@ -28,6 +35,10 @@ import {
 
 /** A deadline within this number of days outranks priority. */
 export const DUE_SOON_DAYS = 3;
+
+export const HIGH_PRIORITY = 3;
+
+const WEEKEND_DAYS = [0, 6];
 
 /** Working hours count as over when less than this remains. */
 const MIN_WORKING_TIME_MS = 15 * MINUTE_MS;
@@ -64,15 +75,29 @@ export function isAfterWorkingHours(context: AccountContext): boolean {
   return endMs - toEpochMs(context.now) < MIN_WORKING_TIME_MS;
 }
 
-/** Returns the rest of the working hours of `date` or, once today's are over, the evening. */
-export function getPlanningWindow(context: AccountContext, date: LocalDate): Interval {
+/** Returns the rest of the working hours of `date`. Once today's are over, it is the evening. */
+export function getPlanningWindow(
+  context: AccountContext,
+  date: LocalDate,
+  includesEvening = false,
+): Interval {
   const nowMs = roundUpToStep(truncateToMinute(context.now));
-  if (date === context.today && isAfterWorkingHours(context)) {
-    const endMs = Math.min(nowMs + MAX_EVENING_MS, getDayInterval(context, date).endMs);
-    return { startMs: nowMs, endMs };
-  }
-  const { startMs, endMs } = getWorkingInterval(context, date);
-  return { startMs: Math.max(startMs, nowMs), endMs };
+  const isEvening = date === context.today && isAfterWorkingHours(context);
+  const { startMs, endMs } = isEvening
+    ? { startMs: nowMs, endMs: nowMs }
+    : getWorkingInterval(context, date);
+  const eveningEndMs = Math.min(endMs + MAX_EVENING_MS, getDayInterval(context, date).endMs);
+  return {
+    startMs: Math.max(startMs, nowMs),
+    endMs: isEvening || includesEvening ? eveningEndMs : endMs,
+  };
+}
+
+export function isWorkOnWeekend(task: Task, { rows }: AccountContext, date: LocalDate): boolean {
+  return (
+    WEEKEND_DAYS.includes(getWeekday(date)) &&
+    getRow(rows, 'project', task.projectId)?.kind === 'work'
+  );
 }
 
 /** Returns the task's block or due time on `date`. A block from another day does not apply. */
@@ -121,20 +146,22 @@ export function listReservedIntervals(
   ];
 }
 
-/** Deadlines before `date` rank as the end of `date`, so that priority decides among them. */
-export function getTaskRank(task: Task, context: ZoneContext, date: LocalDate): TaskRank {
+/**
+ * An overdue task, and one of high priority that is planned for `date`, rank as due at the end of
+ * `date`, so that priority decides among the day's tasks.
+ */
+function getRankDeadlineMs(task: Task, context: ZoneContext, date: LocalDate): number | null {
   const dueDate = getDueDate(task, context);
-  const isDueSoon = dueDate !== null && dueDate <= addDays(date, DUE_SOON_DAYS);
-  const deadline =
-    task.dueAt && dueDate === date
-      ? task.dueAt
-      : isDueSoon && getDayInterval(context, dueDate < date ? date : dueDate).endMs;
-  return {
-    taskId: task.id,
-    deadlineMs: deadline === false ? null : toEpochMs(deadline),
-    priority: task.priority,
-    order: task.order,
-  };
+  if (task.dueAt && dueDate === date) return toEpochMs(task.dueAt);
+  const isMainTask = task.priority === HIGH_PRIORITY && getPlannedDate(task, context) === date;
+  const rankDate = isMainTask || (dueDate && dueDate < date) ? date : dueDate;
+  const isDueSoon = rankDate !== null && rankDate <= addDays(date, DUE_SOON_DAYS);
+  return isDueSoon ? getDayInterval(context, rankDate).endMs : null;
+}
+
+export function getTaskRank(task: Task, context: ZoneContext, date: LocalDate): TaskRank {
+  const { id, priority, order } = task;
+  return { taskId: id, deadlineMs: getRankDeadlineMs(task, context, date), priority, order };
 }
 
 export function sortTasksByRank(

@@ -1,6 +1,6 @@
 export * from './agenda';
 export * from './dayPlan';
-export { isAfterWorkingHours } from './dayTime';
+export { getPlanningWindow, isAfterWorkingHours } from './dayTime';
 export { getIntervalMin, toTimeSpan, type Interval } from './intervals';
 export * from './learnedEstimates';
 export * from './leftovers';

@@ -44,10 +44,11 @@ test('habits and tasks whose time is still ahead are neither wrapped up nor left
   const account = new TestAccount({ now: '2027-01-11T18:00' });
   account.addTask({ title: 'missed', dueAt: getTestInstant('14:00') });
   account.addTask({ title: 'dinner', dueAt: getTestInstant('20:00') });
+  account.addTask({ title: 'essay', dueAt: getTestInstant('23:59') });
   commitTask(account, { title: 'habit', isHabit: true, recurrence: buildRule() });
   expect(getWrapUpTasks(account.context)).toMatchObject({
     unfinished: [{ title: 'missed' }],
-    remaining: [{ title: 'dinner' }, { title: 'habit' }],
+    remaining: [{ title: 'dinner' }, { title: 'essay' }, { title: 'habit' }],
   });
   expect(listLeftoverTitles(account, '2027-01-12')).toEqual(['missed']);
 });

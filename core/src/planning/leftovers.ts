@@ -1,8 +1,8 @@
 // Decisions about unfinished tasks, in Plan my day and Wrap up.
 import type { CalendarEvent, Change, Task } from '../model';
-import { getRow, runActions, type AccountContext, type ActionContext } from '../rows';
+import { runActions, type AccountContext, type ActionContext } from '../rows';
 import { completeTask, getDueDate, setDeadline, setPlannedDate, skipOccurrence } from '../tasks';
-import { getWeekday, listDates, toEpochMs, type LocalDate } from '../time';
+import { listDates, toEpochMs, type LocalDate } from '../time';
 import { getDayCommitments, MAX_LIGHT_LOAD_RATIO } from './dayPlan';
 import { groupDayTasks } from './dayTasks';
 import {
@@ -10,6 +10,7 @@ import {
   getRemainingMin,
   getWorkingInterval,
   isAfterWorkingHours,
+  isWorkOnWeekend,
   sortTasksByRank,
 } from './dayTime';
 import { createDurationEstimator } from './learnedEstimates';
@@ -27,11 +28,13 @@ export type WrapUpTasks = {
 };
 
 export const SPREAD_DAY_COUNT = 7;
-const WEEKEND_DAYS = [0, 6];
 
 function isStillAhead(task: Task, context: AccountContext): boolean {
+  const nowMs = toEpochMs(context.now);
+  if (task.dueAt && getDueDate(task, context) === context.today && toEpochMs(task.dueAt) > nowMs)
+    return true;
   const interval = getIntervalOnDate(task, context, context.today);
-  return !task.isAutoScheduled && interval !== null && interval.endMs > toEpochMs(context.now);
+  return !task.isAutoScheduled && interval !== null && interval.endMs > nowMs;
 }
 
 /** Returns the tasks that were due or planned before `date` and have no later plan. */
@@ -115,11 +118,10 @@ export function spreadOverWeek(
   return sortTasksByRank(tasks, context, firstDate).map((task) => {
     const requiredMin = getRequiredMin(task);
     const dueDate = getDueDate(task, context);
-    const isWork = getRow(context.rows, 'project', task.projectId)?.kind === 'work';
     const timelyDays = preferMatching(days, ({ date }) => dueDate !== null && date <= dueDate);
     const allowedDays = preferMatching(
       timelyDays,
-      ({ date }) => !isWork || !WEEKEND_DAYS.includes(getWeekday(date)),
+      ({ date }) => !isWorkOnWeekend(task, context, date),
     );
     const fittingDays = allowedDays.filter(({ spareMin }) => spareMin >= requiredMin);
     // A recurring task takes the first day, because its occurrences until then are lost.

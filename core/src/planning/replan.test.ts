@@ -92,3 +92,21 @@ test('after working hours, replans the evening and leaves the day to Wrap up', (
   replanDay(account);
   expect(listStartTimes(account, ids)).toEqual(['09:00', '20:00']);
 });
+
+test('leaves out the least urgent task and keeps the order of the others', () => {
+  const account = new TestAccount({ now: '2027-01-11T16:00' });
+  const ids = [
+    addBlock(account, '13:00', 45),
+    addBlock(account, '14:00', 45),
+    addBlock(account, '15:00', 45, { dueDate: '2027-01-11' }),
+  ];
+  replanDay(account);
+  expect(listStartTimes(account, ids)).toEqual(['16:00', null, '16:50']);
+});
+
+test('a plan that includes the evening keeps it', () => {
+  const account = new TestAccount({ now: '2027-01-11T17:30' });
+  const ids = [addBlock(account, '16:00', 60), addBlock(account, '17:05', 90)];
+  replanDay(account);
+  expect(listStartTimes(account, ids)).toEqual(['17:30', '18:35']);
+});

@@ -10,6 +10,7 @@ import {
   getRunningBlock,
   getRunningWork,
   getIntervalOnDate,
+  getTaskRank,
   getWorkingInterval,
   isAfterWorkingHours,
   isBlockMovable,
@@ -22,6 +23,7 @@ import {
   type DaySchedule,
   type ScheduledBlock,
   type ScheduleItem,
+  type ScheduleRequest,
 } from './scheduleDay';
 
 /** After working hours, only evening blocks are replanned: the others are left to Wrap up. */
@@ -43,6 +45,22 @@ export function isRunningLate(context: AccountContext, todayTasks: readonly Task
   });
 }
 
+function scheduleByOrder(request: ScheduleRequest): DaySchedule {
+  const items = request.items.map((item) => ({ ...item, deadlineMs: null, priority: 0 }));
+  return scheduleDay({ ...request, items });
+}
+
+/** Keeps the items in `order` where possible. If some must be left out, their rank decides which. */
+function rescheduleItems(request: ScheduleRequest): DaySchedule {
+  const orderedSchedule = scheduleByOrder(request);
+  if (orderedSchedule.unscheduled.length === 0) return orderedSchedule;
+  const rankedSchedule = scheduleDay(request);
+  const keptTaskIds = new Set(rankedSchedule.blocks.map(({ taskId }) => taskId));
+  const items = request.items.filter(({ taskId }) => keptTaskIds.has(taskId));
+  const { blocks } = scheduleByOrder({ ...request, items });
+  return blocks.length === items.length ? { ...rankedSchedule, blocks } : rankedSchedule;
+}
+
 /** Reschedules today's movable blocks from now on, in their present order, after the running task. */
 export function computeReplan(
   context: AccountContext,
@@ -59,6 +77,7 @@ export function computeReplan(
   const cutoffMs = getCutoffMs(context);
   const runningBlocks: ScheduledBlock[] = [];
   const items: ScheduleItem[] = [];
+  let includesEvening = false;
   for (const task of current) {
     const interval = getIntervalOnDate(task, context, today);
     if (!interval) continue;
@@ -67,18 +86,17 @@ export function computeReplan(
     } else if (task.id === runningBlock?.taskId) {
       runningBlocks.push(runningBlock);
     } else {
+      includesEvening ||= interval.endMs > getWorkingInterval(context, today).endMs;
       items.push({
-        taskId: task.id,
+        ...getTaskRank(task, context, today),
         durationMin: getRemainingMin(context, task, estimateDuration),
-        deadlineMs: null,
-        priority: 0,
         order: interval.startMs,
       });
     }
   }
 
-  const window = getPlanningWindow(context, today);
-  const { blocks, unscheduled } = scheduleDay({
+  const window = getPlanningWindow(context, today, includesEvening);
+  const { blocks, unscheduled } = rescheduleItems({
     items,
     window,
     busyIntervals,

@@ -1,3 +1,4 @@
+import { getTaskSpan } from '../calendar';
 import type { Task } from '../model';
 import { compareByOrder, type AccountContext } from '../rows';
 import {
@@ -10,7 +11,7 @@ import {
 import { addDays, DAY_MS, toEpochMs, type LocalDate } from '../time';
 import { buildDayPlan, type DayCommitments } from './dayPlan';
 import { compareByDeadline } from './dayTasks';
-import { DUE_SOON_DAYS, isAfterWorkingHours } from './dayTime';
+import { DUE_SOON_DAYS, HIGH_PRIORITY, isAfterWorkingHours, isWorkOnWeekend } from './dayTime';
 import { listLeftovers } from './leftovers';
 
 /** In descending order of urgency. */
@@ -28,7 +29,6 @@ export type SuggestionReason = (typeof SUGGESTION_REASONS)[number];
 export type Suggestion = { task: Task; reason: SuggestionReason };
 
 const LOOKAHEAD_DAYS = 30;
-const MIN_HIGH_PRIORITY = 3;
 const MIN_WAITING_DAYS = 7;
 const MAX_SUGGESTION_COUNT = 50;
 const MAX_PRESELECTED_COUNT = 3;
@@ -40,7 +40,7 @@ export function countWaitingDays(task: Task, { now }: Pick<AccountContext, 'now'
 function getReason(task: Task, context: AccountContext, dueSoonDate: LocalDate): SuggestionReason {
   const dueDate = getDueDate(task, context);
   if (dueDate && dueDate <= dueSoonDate) return 'dueSoon';
-  if (task.priority >= MIN_HIGH_PRIORITY) return 'highPriority';
+  if (task.priority === HIGH_PRIORITY) return 'highPriority';
   if (task.status === 'doing') return 'started';
   if (dueDate) return 'dueLater';
   return countWaitingDays(task, context) >= MIN_WAITING_DAYS ? 'waitingLong' : 'undated';
@@ -77,6 +77,16 @@ export function listSuggestions(context: AccountContext, date: LocalDate): Sugge
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
+/** A later task with a time can be an appointment, which cannot be done in advance. */
+function canPreselect(
+  { task, reason }: Suggestion,
+  context: AccountContext,
+  date: LocalDate,
+): boolean {
+  if (reason !== 'leftOver' && task.status === 'todo' && getTaskSpan(task, context)) return false;
+  return reason === 'dueSoon' || !isWorkOnWeekend(task, context, date);
+}
+
 /** Returns the best few suggestions that keep the day light. An evening gets none. */
 export function preselectSuggestions(
   context: AccountContext,
@@ -85,7 +95,8 @@ export function preselectSuggestions(
 ): Task[] {
   if (commitments.date === context.today && isAfterWorkingHours(context)) return [];
   const selectedTasks: Task[] = [];
-  for (const { task, reason } of suggestions) {
+  const candidates = suggestions.filter((item) => canPreselect(item, context, commitments.date));
+  for (const { task, reason } of candidates) {
     if (selectedTasks.length === MAX_PRESELECTED_COUNT) break;
     const tasks = [...commitments.flexibleTasks, ...selectedTasks, task];
     // A task without urgency only fills a day that would otherwise be nearly empty.

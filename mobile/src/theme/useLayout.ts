@@ -1,6 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { BREAKPOINTS } from './tokens';
 
+/** At the default text size. */
+const MIN_REGULAR_HEIGHT = 640;
+
 export type Layout = {
   width: number;
   height: number;
@@ -9,6 +12,8 @@ export type Layout = {
   isWide: boolean;
   /** A sidebar replaces the tab bar. */
   hasSidebar: boolean;
+  /** Pinned content would leave too little room, on a small phone or with large text. */
+  isShort: boolean;
 };
 
 export function useLayout(): Layout {
@@ -19,5 +24,6 @@ export function useLayout(): Layout {
     fontScale,
     isWide: width >= BREAKPOINTS.wide,
     hasSidebar: width >= BREAKPOINTS.sidebar,
+    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
   };
 }

@@ -47,7 +47,7 @@ export function BlockSheets({
   const [picker, setPicker] = useState<'time' | 'length' | null>(null);
   if (!task) return null;
 
-  const span = getTaskSpan(task, { settings });
+  const span = getTaskSpan(task, { settings, timeZone });
   const durationMin = getTaskDurationMin(task, { settings });
   const duration = formatDuration(durationMin);
   const timeLabel = t(span ? 'calendar.move' : 'calendar.pickTime');

@@ -47,7 +47,7 @@ export function CalendarGrid({
   const entries = useCalendarEntries(firstDate, lastDate);
   const events = useCalendarEvents(firstDate, lastDate);
   const today = useToday();
-  const { isWide } = useLayout();
+  const isCompact = !useLayout().isWide && dayCount > 3;
   const openTask = useOpenTask();
   const { moveBlock, resizeBlock, removeBlock } = useBlockActions();
   // The target outlives its sheet's visibility, so that the content stays during the exit animation.
@@ -81,7 +81,8 @@ export function CalendarGrid({
         dates={dates}
         blocks={blocks}
         events={events}
-        margins={dayCount > 3 && !isWide ? NARROW_MARGINS : MARGINS}
+        isCompact={isCompact}
+        margins={isCompact ? NARROW_MARGINS : MARGINS}
         onMove={moveBlock}
         onResize={resizeBlock}
         onRemove={removeBlock}

@@ -1,35 +1,18 @@
 import { addDays, getWeekStart, type LocalDate } from '@nowlane/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { t, useFormatter } from '../../i18n';
 import { useDeviceValue } from '../../store/hooks';
 import { useQuickAddDefaults } from '../quickAdd/useQuickAdd';
-import { CALENDAR_CACHE } from './calendarCache';
 import { CalendarGrid } from './CalendarGrid';
+import { CalendarNotice } from './CalendarNotice';
 import { CalendarOptions } from './CalendarOptions';
 import { CALENDAR_PREFERENCES, PERIOD_DAY_COUNTS, type Period } from './calendarPreferences';
 import { PeriodBar } from './PeriodBar';
 import type { TimeGridHandle } from './TimeGrid';
-
-function ExpiredCalendarBanner(): ReactNode {
-  const navigation = useNavigation();
-  const [calendars] = useDeviceValue(CALENDAR_CACHE);
-  const calendar = calendars.find(({ integration }) => integration.status === 'expired');
-  if (!calendar) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="alert-circle"
-      message={t('calendar.connectionExpired', { name: calendar.integration.externalTarget })}
-      actionLabel={t('integrations.reconnect')}
-      onAction={() => navigation.navigate('Integrations')}
-    />
-  );
-}
 
 export function CalendarScreen(): ReactNode {
   const navigation = useNavigation();
@@ -80,7 +63,7 @@ export function CalendarScreen(): ReactNode {
           </>
         }
       />
-      <ExpiredCalendarBanner />
+      <CalendarNotice firstDate={firstDate} lastDate={addDays(firstDate, dayCount - 1)} />
       <PeriodBar
         period={period}
         onChangePeriod={setPeriod}

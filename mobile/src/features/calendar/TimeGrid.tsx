@@ -48,6 +48,8 @@ type TimeGridProps = GridDropHandlers & {
   onSwipe?: (direction: -1 | 1) => void;
   /** The default is the current time. */
   initialScrollAt?: Instant;
+  /** Lowers the hours, so that a working day fits on a phone. */
+  isCompact?: boolean;
   /** Horizontal margins of the header and the hours; the footer has the full width. */
   margins?: { marginLeft: number; marginRight: number };
   /** The header and the footer do not scroll, and can contain a `GridDraggable`. */
@@ -77,6 +79,7 @@ export function TimeGrid({
   onRemove,
   onSwipe,
   initialScrollAt,
+  isCompact = false,
   margins,
   header,
   footer,
@@ -85,7 +88,7 @@ export function TimeGrid({
 }: TimeGridProps): ReactNode {
   const account = useAccount();
   const zone = useAccountQuery(({ timeZone, settings }) => ({ timeZone, settings }));
-  const { scale, minuteHeight, gutterWidth } = useGridMetrics();
+  const { scale, minuteHeight, minLengthMin, gutterWidth } = useGridMetrics(isCompact);
   const rootRef = useRef<View>(null);
   const viewportRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
@@ -94,8 +97,8 @@ export function TimeGrid({
   const isMeasured = width > 0;
   const columnWidth = Math.max(0, width - gutterWidth) / dates.length;
   const layout = useMemo(
-    () => ({ scale, minuteHeight, gutterWidth, width, columnWidth, zone }),
-    [scale, minuteHeight, gutterWidth, width, columnWidth, zone],
+    () => ({ scale, minuteHeight, minLengthMin, gutterWidth, width, columnWidth, zone }),
+    [scale, minuteHeight, minLengthMin, gutterWidth, width, columnWidth, zone],
   );
   const options = { ...layout, dates, onMove, onResize, onRemove };
   const [controller] = useState(() => new GridController(options));

@@ -58,7 +58,7 @@ const TrayCard = memo(function TrayCard({ task, onPress }: TrayProps & { task: T
 /** The tasks that need a time, and the target on which a block is dropped to unschedule it. */
 export function UnscheduledTray({ onPress }: TrayProps): ReactNode {
   const { colors } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const tasks = useAccountQuery((context) => listUnscheduledTasks(context, limit));
   const taskCount = useAccountQuery(countUnscheduledTasks);
@@ -66,7 +66,8 @@ export function UnscheduledTray({ onPress }: TrayProps): ReactNode {
     (state) => state?.item.mode === 'move' && 'origin' in state.item,
   );
   const isDropTarget = useDragState((state) => acceptsDrop && state?.isOverFooter);
-  const [isCollapsed, setIsCollapsed] = useDeviceValue(IS_TRAY_COLLAPSED);
+  const [prefersCollapsed, setIsCollapsed] = useDeviceValue(IS_TRAY_COLLAPSED);
+  const isCollapsed = prefersCollapsed ?? isShort;
   const idleHint = taskCount > 0 && !isCollapsed ? t('calendar.trayHint') : undefined;
   const trayStyle = {
     paddingBottom: useBottomInset(),

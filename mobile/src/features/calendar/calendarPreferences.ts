@@ -17,7 +17,8 @@ export const CALENDAR_PREFERENCES: DeviceValue<CalendarPreferences> = {
   defaultValue: { period: 'week', showsCompleted: true, showsPreviews: true },
 };
 
-export const IS_TRAY_COLLAPSED: DeviceValue<boolean> = {
+/** `null` until the user chooses: the tray is then collapsed in a short window. */
+export const IS_TRAY_COLLAPSED: DeviceValue<boolean | null> = {
   key: 'calendarTrayCollapsed',
-  defaultValue: false,
+  defaultValue: null,
 };

@@ -80,6 +80,35 @@ export function useCalendarRefresh(): UseQueryResult<null> {
   });
 }
 
+type MonthResults = {
+  results?: CalendarResult[];
+  /** Whether the dates are outside `CALENDAR_CACHE` and their events cannot be fetched. */
+  isUnavailable: boolean;
+};
+
+/** Fetches the month of `firstDate`, if `CALENDAR_CACHE` does not cover the dates. */
+export function useMonthResults(firstDate: LocalDate, lastDate: LocalDate): MonthResults {
+  const { http } = useAccount();
+  const isOnline = useIsOnline();
+  const canFetch = useAccountState(selectHasPro) && isOnline;
+  const [cache] = useDeviceValue(CALENDAR_CACHE);
+  const cachedRange = getCachedRange(useToday());
+  const needsFetch =
+    cache.length > 0 && (firstDate < cachedRange.firstDate || lastDate > cachedRange.lastDate);
+  const monthRange = getMonthRange(firstDate);
+  const { data, isError } = useQuery({
+    queryKey: [...CALENDAR_QUERY_KEY, 'month', monthRange],
+    queryFn: ({ signal }) => fetchCalendars(http, monthRange, signal),
+    enabled: canFetch && needsFetch,
+    staleTime: STALE_TIME_MS,
+  });
+  if (!needsFetch) return { isUnavailable: false };
+  return {
+    results: data,
+    isUnavailable: data?.some(({ events }) => !events) ?? (isError || !canFetch),
+  };
+}
+
 /**
  * Returns the events of an inclusive range of up to seven logical dates. The weeks around today come
  * from `CALENDAR_CACHE` and work offline; other dates are fetched on demand.
@@ -88,21 +117,9 @@ export function useCalendarEvents(
   firstDate: LocalDate,
   lastDate: LocalDate = firstDate,
 ): readonly CalendarEvent[] {
-  const { http } = useAccount();
-  const hasPro = useAccountState(selectHasPro);
   const [cache] = useDeviceValue(CALENDAR_CACHE);
-  const cachedRange = getCachedRange(useToday());
-  const needsFetch =
-    cache.length > 0 && (firstDate < cachedRange.firstDate || lastDate > cachedRange.lastDate);
-  const monthRange = getMonthRange(firstDate);
+  const { results } = useMonthResults(firstDate, lastDate);
   useCalendarRefresh();
-  const { data } = useQuery({
-    queryKey: [...CALENDAR_QUERY_KEY, 'month', monthRange],
-    queryFn: ({ signal }) => fetchCalendars(http, monthRange, signal),
-    enabled: useIsOnline() && hasPro && needsFetch,
-    staleTime: STALE_TIME_MS,
-  });
-  const results = needsFetch ? data : undefined;
 
   return useAccountQuery(
     useCallback(

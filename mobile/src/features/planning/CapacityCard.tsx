@@ -1,21 +1,20 @@
-import { getRow, type DayPlan } from '@nowlane/core';
+import { getRow } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { InlineButton } from '../../components/InlineButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { t, useFormatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
 import { SPACING, useTheme } from '../../theme';
+import type { PlanDraft } from './usePlanDraft';
+
+type CapacityCardProps = { draft: PlanDraft; children?: ReactNode };
 
 /** Planned against free time, by project. `children` are notes below the bar. */
-export function CapacityCard({
-  plan,
-  children,
-}: {
-  plan: DayPlan;
-  children?: ReactNode;
-}): ReactNode {
+export function CapacityCard({ draft, children }: CapacityCardProps): ReactNode {
+  const { plan, canIncludeEvening, includesEvening, setIncludesEvening } = draft;
   const { plannedMin, plannedMinByProject, freeMin, load } = plan;
   const { formatDuration } = useFormatter();
   const { colors } = useTheme();
@@ -40,12 +39,20 @@ export function CapacityCard({
       </View>
       <ProgressBar label={t('planning.capacity.label')} segments={segments} />
       {children}
+      {canIncludeEvening && (includesEvening || load === 'overfull') && (
+        <InlineButton
+          label={t(`planning.capacity.${includesEvening ? 'excludeEvening' : 'includeEvening'}`)}
+          onPress={() => setIncludesEvening(!includesEvening)}
+          style={styles.button}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  button: { alignSelf: 'flex-start', marginTop: -SPACING.sm, marginBottom: -SPACING.md },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

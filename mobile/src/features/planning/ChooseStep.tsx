@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
 import { t, useFormatter } from '../../i18n';
 import { useAccount } from '../../store/hooks';
-import { SPACING } from '../../theme';
+import { SPACING, useLayout } from '../../theme';
 import { useQuickAdd } from '../quickAdd/useQuickAdd';
 import {
   formatCommittedCaption,
@@ -18,7 +18,6 @@ import { CapacityCard } from './CapacityCard';
 import { PlanNotices } from './PlanNotices';
 import { PlanStepScreen, StepTitle } from './PlanStepScreen';
 import { StepButtons } from './StepButtons';
-import { useIsLowWindow } from './useIsLowWindow';
 import type { PlanDraft } from './usePlanDraft';
 import type { PlanFlow } from './usePlanFlow';
 
@@ -30,7 +29,7 @@ export function ChooseStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft }
   const navigation = useNavigation();
   const context = useAccount().getContext();
   const formatter = useFormatter();
-  const isLowWindow = useIsLowWindow();
+  const { isShort } = useLayout();
   const { openQuickAdd } = useQuickAdd();
   const suggestedTaskIds = suggestions.map(({ task }) => task.id);
   const addButton = (
@@ -77,7 +76,7 @@ export function ChooseStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft }
   }
 
   const capacityCard = (
-    <CapacityCard plan={plan}>
+    <CapacityCard draft={draft}>
       {plan.load !== 'light' && (
         <Text variant="caption" color="textSecondary">
           {t(`planning.capacity.${plan.load}Hint`)}
@@ -92,7 +91,7 @@ export function ChooseStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft }
       onSkip={skipSuggestions}
       footer={
         <>
-          {!isLowWindow && capacityCard}
+          {!isShort && capacityCard}
           <StepButtons
             label={t('common.continue')}
             onPress={openSchedule}
@@ -106,7 +105,7 @@ export function ChooseStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft }
         subtitle={t('planning.choose.subtitle')}
       />
       <PlanNotices flow={flow} />
-      {isLowWindow && capacityCard}
+      {isShort && capacityCard}
       <CandidateSection
         title={t(`planning.choose.committed.${dayName}`)}
         candidates={commitments.flexibleTasks.map((task) => ({

@@ -7,7 +7,7 @@ import { InlineButton } from '../../components/InlineButton';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
-import { SPACING } from '../../theme';
+import { SPACING, useLayout } from '../../theme';
 import { TaskSummary } from '../tasks/TaskSummary';
 import { BreakDownSheet } from './BreakDownSheet';
 
@@ -36,13 +36,14 @@ function BreakDownOffer({ task }: { task: Task }): ReactNode {
 }
 
 export function LeftoverCard({ task, hasNext }: { task: Task; hasNext: boolean }): ReactNode {
+  const { isShort } = useLayout();
   return (
     <View>
       {hasNext && <Card style={styles.nextCard} />}
       <Card variant="accent" testID="leftover-card" aria-live="polite" style={styles.card}>
         <EnterTransition key={task.id} offsetY={SPACING.md} style={styles.content}>
           <TaskSummary taskId={task.id} />
-          <Text variant="heading" numberOfLines={4} style={styles.title}>
+          <Text variant="heading" numberOfLines={isShort ? 2 : 4} style={styles.title}>
             {task.title}
           </Text>
           {task.deferCount >= BREAK_DOWN_DEFER_COUNT && <BreakDownOffer task={task} />}

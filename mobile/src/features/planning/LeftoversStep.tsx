@@ -13,14 +13,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { t, useFormatter, type Formatter } from '../../i18n';
 import { useAccount } from '../../store/hooks';
-import { SPACING } from '../../theme';
+import { SPACING, useLayout } from '../../theme';
 import { useCalendarEvents } from '../calendar/useCalendarEvents';
 import { abbreviateTitle } from '../tasks/taskLabels';
 import { DecisionButtons } from './DecisionButtons';
 import { LeftoverCard } from './LeftoverCard';
 import { PlanNotices } from './PlanNotices';
 import { PlanStepScreen, StepTitle } from './PlanStepScreen';
-import { useIsLowWindow } from './useIsLowWindow';
 import type { PlanFlow } from './usePlanFlow';
 
 /** Returns "Today: 2 · Tomorrow: 1". */
@@ -39,7 +38,7 @@ export function LeftoversStep({ flow, task }: { flow: PlanFlow; task: Task }): R
   const count = leftovers.length;
   const account = useAccount();
   const formatter = useFormatter();
-  const isLowWindow = useIsLowWindow();
+  const { isShort } = useLayout();
   const events = useCalendarEvents(date, addDays(date, SPREAD_DAY_COUNT - 1));
 
   function decideTask(decision: LeftoverDecision): void {
@@ -65,7 +64,11 @@ export function LeftoversStep({ flow, task }: { flow: PlanFlow; task: Task }): R
       <DecisionButtons task={task} date={date} onDecide={decideTask} />
       <Button
         variant="text"
-        label={t('planning.leftovers.spread', { count })}
+        label={
+          count === 2
+            ? t('planning.leftovers.spreadBoth')
+            : t('planning.leftovers.spread', { count })
+        }
         onPress={spreadTasks}
       />
     </View>
@@ -75,7 +78,7 @@ export function LeftoversStep({ flow, task }: { flow: PlanFlow; task: Task }): R
     <PlanStepScreen
       step="leftovers"
       onSkip={() => flow.setStep('choose')}
-      footer={!isLowWindow && actions}
+      footer={!isShort && actions}
     >
       <StepTitle
         title={t('planning.leftovers.title')}
@@ -85,7 +88,7 @@ export function LeftoversStep({ flow, task }: { flow: PlanFlow; task: Task }): R
       <View style={styles.cardArea}>
         <LeftoverCard task={task} hasNext={count > 1} />
       </View>
-      {isLowWindow && actions}
+      {isShort && actions}
     </PlanStepScreen>
   );
 }

@@ -55,5 +55,5 @@ export function ScheduleNotes({ plan: { factors, unscheduled } }: { plan: DayPla
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginVertical: -SPACING.md },
+  button: { alignSelf: 'flex-start', marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
 });

@@ -16,7 +16,7 @@ import { StyleSheet, View } from 'react-native';
 import { TimeSheet } from '../../components/TimeSheet';
 import { t, useFormatter, type Formatter } from '../../i18n';
 import { useAccountQuery, useSettings } from '../../store/hooks';
-import { SPACING } from '../../theme';
+import { SPACING, useLayout } from '../../theme';
 import { TimeGrid, type GridBlock } from '../calendar/TimeGrid';
 import { useCalendarEvents } from '../calendar/useCalendarEvents';
 import { abbreviateTitle } from '../tasks/taskLabels';
@@ -24,7 +24,6 @@ import { CapacityCard } from './CapacityCard';
 import { PlanStepScreen, StepTitle } from './PlanStepScreen';
 import { ScheduleNotes } from './ScheduleNotes';
 import { StepButtons } from './StepButtons';
-import { useIsLowWindow } from './useIsLowWindow';
 import type { PlanDraft } from './usePlanDraft';
 import type { PlanFlow } from './usePlanFlow';
 
@@ -51,7 +50,7 @@ export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft
   const { plan, commitments } = draft;
   const formatter = useFormatter();
   const { dayStartHour } = useSettings();
-  const isLowWindow = useIsLowWindow();
+  const { isShort } = useLayout();
   const rows = useAccountQuery((context) => context.rows);
   const events = useCalendarEvents(date);
   const [editedBlock, setEditedBlock] = useState<PlanBlock>();
@@ -69,14 +68,14 @@ export function ScheduleStep({ flow, draft }: { flow: PlanFlow; draft: PlanDraft
         />
       }
     >
-      {!isLowWindow && (
+      {!isShort && (
         <StepTitle
           title={t(`planning.schedule.title.${dayName}`)}
           subtitle={t('planning.schedule.subtitle')}
         />
       )}
       <View style={styles.capacity}>
-        <CapacityCard plan={plan}>
+        <CapacityCard draft={draft}>
           <ScheduleNotes plan={plan} />
         </CapacityCard>
       </View>

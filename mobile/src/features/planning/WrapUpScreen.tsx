@@ -42,6 +42,8 @@ export function WrapUpScreen({ navigation }: ScreenProps<'WrapUp'>): ReactNode {
   const [decisions, setDecisions] = useState<Record<string, LeftoverDecision>>({});
   const tomorrow = addDays(formatter.today, 1);
   const count = unfinished.length;
+  const moveLabel =
+    count === 2 ? t('planning.wrapUp.moveBoth') : t('planning.wrapUp.moveAll', { count });
 
   function getDecision(taskId: string): LeftoverDecision {
     return decisions[taskId] ?? { type: 'plan', date: tomorrow };
@@ -78,11 +80,7 @@ export function WrapUpScreen({ navigation }: ScreenProps<'WrapUp'>): ReactNode {
       footer={
         <Button
           icon="moon"
-          label={
-            movesAllToTomorrow
-              ? t('planning.wrapUp.moveAll', { count })
-              : t('planning.wrapUp.finish')
-          }
+          label={movesAllToTomorrow ? moveLabel : t('planning.wrapUp.finish')}
           onPress={finishDay}
         />
       }

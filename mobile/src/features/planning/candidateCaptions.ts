@@ -10,11 +10,13 @@ import {
 } from '@nowlane/core';
 import { t, type Formatter } from '../../i18n';
 
-function formatDueDay(task: Task, context: AccountContext, formatter: Formatter): string | null {
+function formatDeadline(task: Task, context: AccountContext, formatter: Formatter): string | null {
   const dueDate = getDueDate(task, context);
-  return (
-    dueDate && formatter.formatRelativeDay(dueDate, dueDate < context.today ? 'past' : 'future')
-  );
+  if (!dueDate) return null;
+  const day = formatter.formatRelativeDay(dueDate, dueDate < context.today ? 'past' : 'future');
+  return task.dueAt
+    ? t('planning.choose.dayAndTime', { day, time: formatter.formatTime(task.dueAt) })
+    : day;
 }
 
 /** Says why a task belongs to the day. */
@@ -24,7 +26,7 @@ export function formatCommittedCaption(
   formatter: Formatter,
 ): string {
   if (task.isHabit) return t('planning.choose.reasons.habit');
-  const day = formatDueDay(task, context, formatter);
+  const day = formatDeadline(task, context, formatter);
   if (!day) return t('planning.choose.reasons.planned');
   return t(`planning.choose.reasons.${isOverdue(task, context) ? 'wasDue' : 'dueLater'}`, { day });
 }
@@ -42,7 +44,7 @@ export function formatSuggestionCaption(
   formatter: Formatter,
 ): string {
   return t(`planning.choose.reasons.${reason}`, {
-    day: formatDueDay(task, context, formatter) ?? '',
+    day: formatDeadline(task, context, formatter) ?? '',
     count: countWaitingDays(task, context),
   });
 }

@@ -1,6 +1,7 @@
 import {
   buildDayPlan,
   getDayCommitments,
+  getPlanningWindow,
   listSuggestions,
   preselectSuggestions,
   roundUpToStep,
@@ -24,6 +25,10 @@ export type PlanDraft = {
   suggestions: readonly Suggestion[];
   selectedTaskIds: ReadonlySet<string>;
   plan: DayPlan;
+  /** Whether time remains between the end of the default window and the end of the day. */
+  canIncludeEvening: boolean;
+  includesEvening: boolean;
+  setIncludesEvening: (includesEvening: boolean) => void;
   setSelected: (taskIds: readonly string[], isSelected: boolean) => void;
   /** A start in the past becomes the next possible start. */
   pinBlock: (taskId: string, startAt: Instant) => void;
@@ -39,9 +44,10 @@ function selectContext(context: AccountContext): AccountContext {
 export function usePlanDraft({ date, decisions, commitStep }: PlanFlow): PlanDraft {
   const context = useAccountQuery(selectContext);
   const events = useCalendarEvents(date);
+  const [includesEvening, setIncludesEvening] = useState(false);
   const commitments = useMemo(
-    () => getDayCommitments(context, date, events),
-    [context, date, events],
+    () => getDayCommitments(context, date, events, includesEvening),
+    [context, date, events, includesEvening],
   );
   const suggestions = useMemo(
     // A task that was just put off until someday must not come back as a suggestion.
@@ -75,6 +81,10 @@ export function usePlanDraft({ date, decisions, commitStep }: PlanFlow): PlanDra
     suggestions,
     selectedTaskIds: new Set(tasks.map(({ id }) => id)),
     plan,
+    canIncludeEvening:
+      getPlanningWindow(context, date, true).endMs > getPlanningWindow(context, date).endMs,
+    includesEvening,
+    setIncludesEvening,
     setSelected(taskIds, isSelected) {
       setSelection({ ...selection, ...Object.fromEntries(taskIds.map((id) => [id, isSelected])) });
     },

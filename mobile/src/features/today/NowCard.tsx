@@ -2,6 +2,7 @@ import {
   MINUTE_MS,
   SHORT_START_MIN,
   toEpochMs,
+  toInstant,
   type Agenda,
   type Instant,
   type Task,
@@ -18,6 +19,7 @@ import { useAccountQuery } from '../../store/hooks';
 import { SPACING } from '../../theme';
 import { useStartFocus } from '../focus/useStartFocus';
 import { TaskSelectionContext, useTaskActions } from '../tasks/taskActionsContext';
+import { abbreviateTitle } from '../tasks/taskLabels';
 import { TaskRow } from '../tasks/TaskRow';
 import { NowTask } from './NowTask';
 
@@ -29,7 +31,7 @@ type NowCardProps = {
 };
 
 function getCountdownText(
-  { nowStartAt, nextFixedItem }: Agenda,
+  { nowStartAt, currentEvent, nextFixedItem }: Agenda,
   now: Date,
   formatter: Formatter,
 ): string | null {
@@ -39,9 +41,16 @@ function getCountdownText(
     );
   }
 
+  if (currentEvent) {
+    const title = abbreviateTitle(currentEvent.title || t('calendar.untitledEvent'));
+    return t('today.now.eventUntil', {
+      title,
+      time: formatter.formatTime(toInstant(currentEvent.endMs)),
+    });
+  }
   if (nextFixedItem && (!nowStartAt || nextFixedItem.startAt < nowStartAt)) {
-    const { title, startAt } = nextFixedItem;
-    return t('today.now.timeUntil', { title, duration: formatTimeUntil(startAt) });
+    const title = nextFixedItem.title || t('calendar.untitledEvent');
+    return t('today.now.timeUntil', { title, duration: formatTimeUntil(nextFixedItem.startAt) });
   }
   return nowStartAt && t('today.now.startsIn', { duration: formatTimeUntil(nowStartAt) });
 }

@@ -10,7 +10,9 @@ export const calendar = {
   showCompleted: 'Show completed tasks',
   showPreviews: 'Show future repeats',
   connectedCalendars: 'Connected calendars',
-  connectionExpired: '{{name}} has stopped updating',
+  stoppedUpdating: '{{name}} has stopped updating',
+  showReason: 'See why',
+  eventsUnavailable: 'Events for these dates could not be loaded',
 
   grid: 'Hours of the day',
   addOnDay: 'Add to {{date}}',

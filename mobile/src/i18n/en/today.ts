@@ -13,6 +13,7 @@ export const today = {
     upNext: 'Up next',
     startsIn: 'Starts in {{duration}}',
     timeUntil: '{{duration}} until {{title}}',
+    eventUntil: '{{title}} until {{time}}',
     nextSubtask: 'Next: {{title}}',
     startFocus: 'Start focus',
     startFocusOn: 'Start focus on {{title}}',

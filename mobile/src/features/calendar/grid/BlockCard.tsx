@@ -7,10 +7,11 @@ import { useGrid } from './gridContext';
 import { BLOCK_RADIUS } from './gridMetrics';
 import { GridText } from './GridText';
 import type { BlockVariant, GridBlock } from './gridTypes';
+import { NARROW_LINE_HEIGHT, NarrowTitle } from './NarrowTitle';
 
 const NARROW_WIDTH = 72;
 const LINE_HEIGHT = 15;
-const NARROW_LINE_HEIGHT = 13;
+const NARROW_PADDING = 2;
 const MAX_VERTICAL_PADDING = 4;
 
 type BlockCardProps = Pick<GridBlock, 'title' | 'color' | 'variant'> & {
@@ -76,21 +77,13 @@ export function BlockCard({
       ]}
     >
       {isNarrow ? (
-        // A clipped word is easier to recognise than one that is broken across lines.
-        <View style={[styles.words, { maxHeight: visibleLineCount * lineHeight }]}>
-          {(visibleLineCount > 1 ? title.split(' ', visibleLineCount * 3) : [title]).map(
-            (word, index) => (
-              <GridText
-                key={index}
-                {...textProps}
-                ellipsizeMode="clip"
-                style={[styles.word, doneStyle]}
-              >
-                {word}
-              </GridText>
-            ),
-          )}
-        </View>
+        <NarrowTitle
+          {...textProps}
+          title={title}
+          width={width - 2 * BORDER_WIDTH - NARROW_PADDING}
+          height={innerHeight - paddingTop}
+          style={doneStyle}
+        />
       ) : (
         <GridText
           {...textProps}
@@ -121,17 +114,8 @@ export function BlockCard({
 
 const styles = StyleSheet.create({
   card: { flex: 1, borderWidth: BORDER_WIDTH, paddingHorizontal: 7, overflow: 'hidden' },
-  narrowCard: { paddingLeft: 2, paddingRight: 0 },
+  narrowCard: { paddingLeft: NARROW_PADDING, paddingRight: 0 },
   title: { fontSize: 12, lineHeight: LINE_HEIGHT },
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, overflow: 'hidden' },
-  // The maximum width exceeds the card's, so the browser clips the word and adds no ellipsis.
-  word: {
-    flexShrink: 0,
-    fontSize: 10,
-    lineHeight: NARROW_LINE_HEIGHT,
-    letterSpacing: -0.2,
-    maxWidth: 2 * NARROW_WIDTH,
-  },
   doneTitle: { textDecorationLine: 'line-through' },
   // `textSecondary` has too little contrast on a project tint.
   tintedCaption: { opacity: 0.72 },

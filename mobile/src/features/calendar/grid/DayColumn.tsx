@@ -51,7 +51,7 @@ export function DayColumn({
   onPressEvent,
   onPressSlot,
 }: DayColumnProps): ReactNode {
-  const { controller, zone } = useGrid();
+  const { controller, zone, minLengthMin } = useGrid();
   const { colors } = useTheme();
   const { formatLongDate, today } = useFormatter();
 
@@ -73,7 +73,7 @@ export function DayColumn({
           onPress={(event) => onPressSlot(getPressedInstant(event))}
         />
       )}
-      {layOutDay(blocks, date, zone).map((segment) => {
+      {layOutDay(blocks, date, zone, minLengthMin).map((segment) => {
         const { id, variant } = segment.item;
         const handlePress = variant === 'event' ? onPressEvent : onPress;
         return (

@@ -70,8 +70,11 @@ export class GridController {
     this.options = options;
   }
 
+  /** A new `minuteHeight` keeps the time at the top of the viewport. */
   setOptions(options: GridOptions): void {
+    const heightRatio = options.minuteHeight / this.options.minuteHeight;
     this.options = options;
+    if (heightRatio !== 1) this.scrollToOffset(this.scrollOffset * heightRatio);
   }
 
   attachViews(root: View | null, viewport: View | null, scrollView: ScrollView | null): void {

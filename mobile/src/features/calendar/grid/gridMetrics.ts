@@ -8,13 +8,25 @@ export const GRID_PADDING = 10;
 
 export const BLOCK_RADIUS = 8;
 
-/** At this height, a 15-minute block holds one line of text. */
-const HOUR_HEIGHT = 72;
+/** A block of `minLengthMin` holds one line of text. */
+const REGULAR_DENSITY = { hourHeight: 72, minLengthMin: 15 };
+const COMPACT_DENSITY = { hourHeight: 51, minLengthMin: 20 };
 const GUTTER_WIDTH = 40;
 
-export type GridMetrics = { scale: number; minuteHeight: number; gutterWidth: number };
+export type GridMetrics = {
+  scale: number;
+  minuteHeight: number;
+  minLengthMin: number;
+  gutterWidth: number;
+};
 
-export function useGridMetrics(): GridMetrics {
+export function useGridMetrics(isCompact: boolean): GridMetrics {
   const scale = Math.max(1, Math.min(useLayout().fontScale, MAX_GRID_FONT_SCALE));
-  return { scale, minuteHeight: (HOUR_HEIGHT * scale) / 60, gutterWidth: GUTTER_WIDTH * scale };
+  const { hourHeight, minLengthMin } = isCompact ? COMPACT_DENSITY : REGULAR_DENSITY;
+  return {
+    scale,
+    minuteHeight: (hourHeight * scale) / 60,
+    minLengthMin,
+    gutterWidth: GUTTER_WIDTH * scale,
+  };
 }
