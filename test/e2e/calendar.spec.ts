@@ -4,13 +4,10 @@ import { buildRule } from '@nowlane/core/testing';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
+import { getButton } from './support/locators';
 
 /** A Wednesday on which London time equals UTC. */
 const NOW = '2026-01-14T10:00:00Z';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function addTask(user, draft) {
   const id = randomUUID();

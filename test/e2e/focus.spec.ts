@@ -8,6 +8,7 @@ import {
 } from '@nowlane/core';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const START_TIME = '2026-03-11T10:00:00Z';
 const TITLE = 'Draft the proposal';
@@ -18,10 +19,6 @@ async function addTask(user, draft = {}) {
     createTask(context, { id, title: TITLE, plannedDate: START_TIME.slice(0, 10), ...draft }),
   );
   return id;
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Sets the browser's clock to `time` (UTC) on the day of `START_TIME`, without running timeouts. */

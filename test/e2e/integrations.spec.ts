@@ -3,12 +3,9 @@ import { getFakeCalendarAddress } from '../../dev/demo/fakeCalendarAddress';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { dragByMouse, getCenter } from './support/gestures';
+import { getButton } from './support/locators';
 
 const EVENT_NAME = 'Team sync, 11:00–11:45, Wed 14 Jan, calendar event, read-only';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function connectSampleCalendar(page) {
   await getButton(page, 'Calendar options').click();

@@ -3,7 +3,8 @@ import { buildUpdate, createTask, HOUR_MS } from '@nowlane/core';
 import { expectAccessible } from './support/accessibility';
 import { expect } from './support/fixtures';
 import { dragByTouch, getCenter } from './support/gestures';
-import { fetchTasksByTitle, getButton, getHeading, test, TODAY, TOMORROW } from './support/today';
+import { getButton, getHeading } from './support/locators';
+import { fetchTasksByTitle, test, TODAY, TOMORROW } from './support/today';
 
 const MONDAY = '2024-03-04';
 const NO_PLAN = { plannedDate: null, scheduledStart: null };

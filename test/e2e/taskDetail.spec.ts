@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { test as base, expect } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
+import { getButton } from './support/locators';
 import { createTasks, fetchTask, getProjectId } from './support/taskData';
 
 const TITLE = 'Plan the trip';
@@ -18,10 +19,6 @@ const test = base.extend<{ openTask: (draft?: Partial<TaskDraft>) => Promise<str
     });
   },
 });
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });

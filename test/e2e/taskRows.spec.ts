@@ -4,12 +4,9 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect, test, type TestUser } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
+import { getButton } from './support/locators';
 import { selectTab } from './support/tabBar';
 import { createTasks, fetchTask } from './support/taskData';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getRow(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title} `) });

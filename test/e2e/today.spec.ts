@@ -1,7 +1,8 @@
 import { createTask, listProjects } from '@nowlane/core';
 import { expectAccessible } from './support/accessibility';
 import { expect } from './support/fixtures';
-import { getButton, getHeading, test, TODAY, TOMORROW } from './support/today';
+import { getButton, getHeading } from './support/locators';
+import { test, TODAY, TOMORROW } from './support/today';
 
 const DAY_TASKS = [
   {

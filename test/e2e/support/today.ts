@@ -1,5 +1,4 @@
 import { createTasks, listOpenTasks, type TaskDraft } from '@nowlane/core';
-import type { Page } from '@playwright/test';
 import { test as base, type TestUser } from './fixtures';
 
 /** A Wednesday on which London time is UTC. */
@@ -20,14 +19,6 @@ export const test = base.extend<Fixtures>({
     });
   },
 });
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string | RegExp) {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 /** Returns the open tasks on the server, by title. */
 export async function fetchTasksByTitle(user: TestUser) {
