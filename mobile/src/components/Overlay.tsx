@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { BORDER_WIDTH, RADII, SCREEN_PADDING, SPACING, useTheme } from '../theme';
 import { EnterTransition } from './EnterTransition';
+import { GestureRoot } from './GestureRoot';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ModalPathContext, useModalLayer } from './modalStack';
 import { SnackbarHost } from './SnackbarHost';
@@ -55,7 +55,7 @@ export function Overlay({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root}>
+      <GestureRoot style={styles.root}>
         <KeyboardAvoidingArea bottomInset={isBottom ? insets.bottom : 0} style={styles.foreground}>
           <View
             style={[
@@ -85,7 +85,7 @@ export function Overlay({
             style={styles.scrim}
           />
         </EnterTransition>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

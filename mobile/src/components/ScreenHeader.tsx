@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** True for a screen that the visible sidebar lists. Its header has no back button. */
+export const TopLevelScreenContext = createContext(false);
 
 type ScreenHeaderProps = {
   title?: string;
@@ -28,9 +31,11 @@ export function ScreenHeader({
   actions,
   children,
 }: ScreenHeaderProps): ReactNode {
+  const isTopLevel = useContext(TopLevelScreenContext);
+  const hasBackButton = onBack !== undefined && !isTopLevel;
   return (
-    <View style={[styles.header, onBack && styles.inlineHeader]}>
-      {onBack && <IconButton icon={backIcon} label={backLabel} onPress={onBack} />}
+    <View style={[styles.header, hasBackButton && styles.inlineHeader]}>
+      {hasBackButton && <IconButton icon={backIcon} label={backLabel} onPress={onBack} />}
       <View style={styles.center}>
         {eyebrow ? (
           <Text variant="caption" color="textSecondary">
@@ -40,7 +45,7 @@ export function ScreenHeader({
         {title ? (
           <Text
             role="heading"
-            variant={onBack ? 'heading' : 'title'}
+            variant={hasBackButton ? 'heading' : 'title'}
             numberOfLines={2}
             maxFontSizeMultiplier={1.5}
           >

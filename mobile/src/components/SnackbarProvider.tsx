@@ -11,6 +11,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useBottomInset } from './BottomInsetContext';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { useHasOpenModal } from './modalStack';
+import { SideInsetsContext } from './SideInsetsContext';
 import {
   ActiveSnackbarContext,
   SnackbarOffsetContext,
@@ -33,9 +34,10 @@ const SnackbarControlsContext = createContext<SnackbarControls | null>(null);
 /** While a modal is open, the top modal renders the snackbar instead. */
 function RootSnackbarHost({ offset }: { offset: number }): ReactNode {
   const bottomInset = useBottomInset();
+  const sideInsets = useContext(SideInsetsContext);
   const hasOpenModal = useHasOpenModal();
   return (
-    <KeyboardAvoidingArea bottomInset={bottomInset} style={styles.window}>
+    <KeyboardAvoidingArea bottomInset={bottomInset} style={[styles.window, sideInsets]}>
       <View style={styles.visibleArea}>
         {!hasOpenModal && <SnackbarHost edge="bottom" offset={bottomInset + offset} />}
       </View>
@@ -96,6 +98,6 @@ export function useSnackbar(): SnackbarControls {
 }
 
 const styles = StyleSheet.create({
-  window: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  window: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   visibleArea: { flex: 1, pointerEvents: 'box-none' },
 });

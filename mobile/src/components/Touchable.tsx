@@ -71,7 +71,7 @@ export function Touchable({
 const styles = StyleSheet.create({
   // A pointer can rest on a control, so hovering must not lower its contrast as opacity would.
   lightHovered: { filter: 'brightness(0.96)' },
-  darkHovered: { filter: 'brightness(1.12)' },
+  darkHovered: { filter: 'brightness(1.04)' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.35 },
 });

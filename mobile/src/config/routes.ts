@@ -38,6 +38,21 @@ export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenPr
   Name
 >;
 
+export type NamedRoute = { name: string; params?: object };
+
+/** Returns the params of `route` if it is the screen `name`. */
+export function getRouteParams<Name extends keyof StackParamList>(
+  route: NamedRoute | undefined,
+  name: Name,
+): StackParamList[Name] | undefined {
+  return route?.name === name ? (route.params as StackParamList[Name]) : undefined;
+}
+
+/** Returns whether a wide window shows `route` in the detail pane. */
+export function isDetailRoute({ name }: NamedRoute): boolean {
+  return name === 'TaskDetail';
+}
+
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's declaration merging
   namespace ReactNavigation {

@@ -1,22 +1,22 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { SnackbarProvider } from '../components/SnackbarProvider';
-import { navigationRef, useCurrentRouteName } from '../config/navigationRef';
+import { navigationRef } from '../config/navigationRef';
 import { StartFocusProvider } from '../features/focus/StartFocusProvider';
+import { KeyboardShortcuts } from '../features/keyboard/KeyboardShortcuts';
 import { QuickAddProvider } from '../features/quickAdd/QuickAddProvider';
 import { AlertHost } from '../features/reminders/AlertHost';
 import { SyncBannerLayout } from '../features/sync/SyncBannerLayout';
 import { TaskActionsProvider } from '../features/tasks/TaskActionsProvider';
-import { t } from '../i18n';
 import { useTheme } from '../theme';
 import { DeferredScreenPreloader } from './deferScreen';
-import { FloatingBarInset, FloatingTimerPill } from './FloatingBarInset';
+import { DocumentTitle } from './DocumentTitle';
+import { FloatingTimerPill } from './FloatingBarInset';
 import { linking } from './linking';
+import { SidebarLayout } from './sidebar/SidebarLayout';
 import { StackNavigator } from './StackNavigator';
-
-function CurrentRouteInset({ children }: { children: ReactNode }): ReactNode {
-  return <FloatingBarInset routeName={useCurrentRouteName()}>{children}</FloatingBarInset>;
-}
+import { WindowInsets } from './WindowInsets';
 
 /** The navigators, and the providers and overlays that all screens share. */
 export function AppShell(): ReactNode {
@@ -31,24 +31,28 @@ export function AppShell(): ReactNode {
       ref={navigationRef}
       linking={linking}
       theme={navigationTheme}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ enabled: false }}
     >
-      <CurrentRouteInset>
+      <WindowInsets>
         <SnackbarProvider>
           <QuickAddProvider>
             <StartFocusProvider>
               <TaskActionsProvider>
-                <AlertHost />
-                <SyncBannerLayout>
-                  <StackNavigator />
-                </SyncBannerLayout>
+                <SidebarLayout>
+                  <AlertHost />
+                  <SyncBannerLayout>
+                    <StackNavigator />
+                  </SyncBannerLayout>
+                </SidebarLayout>
                 <FloatingTimerPill />
+                {Platform.OS === 'web' && <KeyboardShortcuts />}
+                {Platform.OS === 'web' && <DocumentTitle />}
               </TaskActionsProvider>
               <DeferredScreenPreloader />
             </StartFocusProvider>
           </QuickAddProvider>
         </SnackbarProvider>
-      </CurrentRouteInset>
+      </WindowInsets>
     </NavigationContainer>
   );
 }

@@ -1,12 +1,14 @@
 import { getRunningSession } from '@nowlane/core';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomInsetContext } from '../components/BottomInsetContext';
+import { SideInsetsContext } from '../components/SideInsetsContext';
 import { useCurrentRouteName } from '../config/navigationRef';
 import { TIMER_PILL_HEIGHT, TimerPill } from '../features/focus/TimerPill';
 import { useAccountQuery } from '../store/hooks';
-import { SPACING } from '../theme';
+import { SPACING, useLayout } from '../theme';
+import { BottomFade } from './BottomFade';
 import { TAB_ICONS } from './tabs';
 
 export const TAB_BAR_HEIGHT = 64;
@@ -16,21 +18,23 @@ export function useTabBarOffset(): number {
   return Math.max(useSafeAreaInsets().bottom, SPACING.lg);
 }
 
-/** Both values are distances from the bottom edge of the window. */
+/** The numbers are distances from the bottom edge of the window. */
 type FloatingBarLayout = {
   /** `null` while the timer pill is hidden. */
   pillOffset: number | null;
   inset: number;
+  hasTabBar: boolean;
 };
 
-function useFloatingBarLayout(routeName = 'Today'): FloatingBarLayout {
+export function useFloatingBarLayout(routeName = 'Today'): FloatingBarLayout {
   const tabBarOffset = useTabBarOffset();
   const hasSession = useAccountQuery(({ rows }) => getRunningSession(rows) !== undefined);
-  const hasTabBar = routeName in TAB_ICONS;
+  const hasTabBar = !useLayout().hasSidebar && routeName in TAB_ICONS;
   const tabBarInset = hasTabBar ? tabBarOffset + TAB_BAR_HEIGHT : 0;
-  if (!hasSession || routeName === 'Focus') return { pillOffset: null, inset: tabBarInset };
+  if (!hasSession || routeName === 'Focus')
+    return { pillOffset: null, inset: tabBarInset, hasTabBar };
   const pillOffset = hasTabBar ? tabBarInset + SPACING.md : tabBarOffset;
-  return { pillOffset, inset: pillOffset + TIMER_PILL_HEIGHT };
+  return { pillOffset, inset: pillOffset + TIMER_PILL_HEIGHT, hasTabBar };
 }
 
 type FloatingBarInsetProps = { routeName: string | undefined; children: ReactNode };
@@ -44,21 +48,24 @@ export function FloatingBarInset({ routeName, children }: FloatingBarInsetProps)
 /** Shows the running timer above the tab bar or, on a screen without one, in its position. */
 export function FloatingTimerPill(): ReactNode {
   const routeName = useCurrentRouteName();
-  const { pillOffset } = useFloatingBarLayout(routeName);
+  const { pillOffset, inset, hasTabBar } = useFloatingBarLayout(routeName);
+  const sideInsets = useContext(SideInsetsContext);
   const session = useAccountQuery(({ rows }) => getRunningSession(rows));
   if (!session || pillOffset === null) return null;
   return (
-    <View style={[styles.pillContainer, { bottom: pillOffset }]}>
-      <TimerPill session={session} />
-    </View>
+    <>
+      {!hasTabBar && <BottomFade inset={inset} style={sideInsets} />}
+      <View style={[styles.pillContainer, sideInsets, { bottom: pillOffset }]}>
+        <TimerPill session={session} />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   pillContainer: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -1,15 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { ErrorBoundary } from '../components/ErrorBoundary';
-import type { StackParamList } from '../config/routes';
+import { isDetailRoute } from '../config/routes';
+import { useLayout } from '../theme';
 import { deferScreen } from './deferScreen';
-import { FloatingBarInset } from './FloatingBarInset';
-import { Scene } from './Scene';
+import { PausableStore } from './PausableStore';
+import { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
+import { SplitStack as Stack } from './SplitStack';
 import { TabNavigator } from './TabNavigator';
-
-const Stack = createNativeStackNavigator<StackParamList>();
 
 // No screen uses a modal presentation: iOS cannot present the app's sheets from beneath one.
 const SCREENS = (
@@ -39,24 +36,27 @@ const SCREENS = (
   </>
 );
 
-// In a browser, any other presentation applies `display: none` to the screens beneath.
-const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
-
-function StackScene({ children }: { children: ReactNode }): ReactNode {
-  return <Scene isVisible={useIsFocused()}>{children}</Scene>;
+function StackScene({ route, children }: ScreenLayoutProps): ReactNode {
+  // The screen directly beneath the top one stays current, because a back gesture reveals it.
+  const isPaused = useNavigationState(({ routes }) =>
+    routes
+      .filter((other) => !isDetailRoute(other))
+      .slice(0, -2)
+      .some(({ key }) => key === route.key),
+  );
+  return (
+    <PausableStore isPaused={isPaused}>
+      <ScreenLayout route={route}>{children}</ScreenLayout>
+    </PausableStore>
+  );
 }
 
 export function StackNavigator(): ReactNode {
+  const { hasSidebar } = useLayout();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, presentation: PRESENTATION }}
-      screenLayout={({ route, children }) => (
-        <FloatingBarInset routeName={route.name}>
-          <StackScene>
-            <ErrorBoundary>{children}</ErrorBoundary>
-          </StackScene>
-        </FloatingBarInset>
-      )}
+      screenOptions={{ headerShown: false, animation: hasSidebar ? 'fade' : 'default' }}
+      screenLayout={({ route, children }) => <StackScene route={route}>{children}</StackScene>}
     >
       {SCREENS}
     </Stack.Navigator>

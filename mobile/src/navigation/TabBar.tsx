@@ -8,7 +8,8 @@ import type { TabParamList } from '../config/routes';
 import { useQuickAdd } from '../features/quickAdd/useQuickAdd';
 import { t } from '../i18n';
 import { BORDER_WIDTH, RADII, SPACING, useTheme } from '../theme';
-import { TAB_BAR_HEIGHT, useTabBarOffset } from './FloatingBarInset';
+import { BottomFade } from './BottomFade';
+import { TAB_BAR_HEIGHT, useFloatingBarLayout, useTabBarOffset } from './FloatingBarInset';
 import { TAB_ICONS } from './tabs';
 
 const ADD_BUTTON_SIZE = 56;
@@ -54,6 +55,7 @@ function AddTaskButton(): ReactNode {
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { colors, floatingShadow } = useTheme();
   const bottom = useTabBarOffset();
+  const { inset } = useFloatingBarLayout();
   const buttons = state.routes.map(({ key, name }, index) => (
     <TabButton
       key={key}
@@ -68,7 +70,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const middleIndex = Math.floor(buttons.length / 2);
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom: bottom }]}>
+      <BottomFade inset={inset} />
       <View
         role="navigation"
         aria-label={t('navigation.mainNavigation')}
@@ -92,8 +95,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

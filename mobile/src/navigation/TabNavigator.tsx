@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ErrorBoundary } from '../components/ErrorBoundary';
 import type { TabParamList } from '../config/routes';
 import { TodayScreen } from '../features/today/TodayScreen';
+import { useLayout } from '../theme';
 import { deferScreen } from './deferScreen';
-import { FloatingBarInset } from './FloatingBarInset';
-import { PausedWhenHidden } from './PausedWhenHidden';
+import { PausableStore } from './PausableStore';
+import { Scene } from './Scene';
+import { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -19,19 +21,25 @@ const SCREENS = (
   </>
 );
 
+function TabScene({ route, children }: ScreenLayoutProps): ReactNode {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
+  return (
+    <PausableStore isPaused={!isSelected}>
+      <Scene isVisible={isSelected}>
+        <ScreenLayout route={route}>{children}</ScreenLayout>
+      </Scene>
+    </PausableStore>
+  );
+}
+
 export function TabNavigator(): ReactNode {
+  const { hasSidebar } = useLayout();
   return (
     <Tab.Navigator
       backBehavior="history"
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => !hasSidebar && <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => (
-        <PausedWhenHidden routeKey={route.key}>
-          <FloatingBarInset routeName={route.name}>
-            <ErrorBoundary>{children}</ErrorBoundary>
-          </FloatingBarInset>
-        </PausedWhenHidden>
-      )}
+      screenLayout={({ route, children }) => <TabScene route={route}>{children}</TabScene>}
     >
       {SCREENS}
     </Tab.Navigator>

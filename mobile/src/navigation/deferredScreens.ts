@@ -16,6 +16,7 @@ export { RemindersScreen } from '../features/reminders/RemindersScreen';
 export { SettingsScreen } from '../features/settings/SettingsScreen';
 export { ViewsScreen } from '../features/views/ViewsScreen';
 export { TaskDetailScreen } from '../features/taskDetail/TaskDetailScreen';
+export { TaskDetailView } from '../features/taskDetail/TaskDetailView';
 export { TemplatesScreen } from '../features/templates/TemplatesScreen';
 export { PlanDayScreen } from '../features/planning/PlanDayScreen';
 export { WrapUpScreen } from '../features/planning/WrapUpScreen';

@@ -1,8 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { GestureRoot } from '../components/GestureRoot';
 import { SignInScreen } from '../features/auth/SignInScreen';
 import { StorageLockedScreen } from '../features/sync/StorageLockedScreen';
 import { StorageUnreadableScreen } from '../features/sync/StorageUnreadableScreen';
@@ -38,7 +38,7 @@ export function App({ services, accountManager }: AppProps): ReactNode {
   }, [isReady]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ErrorBoundary>
           <ServicesContext value={services}>
@@ -48,6 +48,6 @@ export function App({ services, accountManager }: AppProps): ReactNode {
           </ServicesContext>
         </ErrorBoundary>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,13 +1,9 @@
 import type { QuickAddDefaults } from '@nowlane/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSnackbar } from '../../components/SnackbarProvider';
-import { navigationRef } from '../../config/navigationRef';
+import { getMainRoute } from '../../config/navigationRef';
 import { QuickAddSheet } from './QuickAddSheet';
 import { QuickAddContext, type QuickAddControls } from './useQuickAdd';
-
-function getCurrentRouteKey(): string {
-  return (navigationRef.isReady() && navigationRef.getCurrentRoute()?.key) || '';
-}
 
 export function QuickAddProvider({ children }: { children: ReactNode }): ReactNode {
   const { hideSnackbar } = useSnackbar();
@@ -17,7 +13,7 @@ export function QuickAddProvider({ children }: { children: ReactNode }): ReactNo
   const controls = useMemo((): QuickAddControls => {
     const defaultsByRouteKey = new Map<string, QuickAddDefaults>();
     return {
-      openQuickAdd(defaults = defaultsByRouteKey.get(getCurrentRouteKey()) ?? {}) {
+      openQuickAdd(defaults = defaultsByRouteKey.get(getMainRoute()?.key ?? '') ?? {}) {
         // With the keyboard open, a snackbar would cover the field.
         hideSnackbar();
         setRequest((previous) => ({ id: (previous?.id ?? 0) + 1, defaults }));

@@ -5,8 +5,9 @@ import { Icon, type IconName } from '../../components/Icon';
 import { SegmentedText } from '../../components/SegmentedText';
 import { Touchable } from '../../components/Touchable';
 import { useAccountQuery } from '../../store/hooks';
-import { ROW_PADDING } from '../../theme';
+import { ROW_PADDING, useTheme } from '../../theme';
 import { TaskSummary } from '../tasks/TaskSummary';
+import { useTaskRowState } from '../tasks/useOpenTask';
 
 const FIELD_ICONS: Record<SearchExcerpt['field'], IconName> = {
   tags: 'tag',
@@ -21,14 +22,17 @@ type SearchResultRowProps = {
 };
 
 export function SearchResultRow({ task, terms, onPress }: SearchResultRowProps): ReactNode {
+  const { colors } = useTheme();
+  const { isOpen, rowProps } = useTaskRowState(task.id);
   const excerpt = useAccountQuery(({ rows }) => getSearchExcerpt(rows, task, terms));
   const isDone = task.status === 'done';
   return (
     <Touchable
+      {...rowProps}
       testID="search-result"
       feedback="highlight"
       onPress={() => onPress(task.id)}
-      style={styles.row}
+      style={[styles.row, isOpen && { backgroundColor: colors.accentBackground }]}
     >
       <SegmentedText
         segments={splitMatchSegments(task.title, terms)}

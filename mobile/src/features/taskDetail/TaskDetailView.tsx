@@ -1,10 +1,13 @@
 import { getVisibleTask, isOpen } from '@nowlane/core';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { t } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
+import { SPACING, useLayout } from '../../theme';
 import { FocusTimeSection } from '../focus/FocusTimeSection';
 import { useStartFocus } from '../focus/useStartFocus';
 import { useCompleteTask } from '../tasks/useCompleteTask';
@@ -17,11 +20,16 @@ import { TaskStateBanner } from './TaskStateBanner';
 import { TaskTitle } from './TaskTitle';
 import { UnavailableTask } from './UnavailableTask';
 
-type TaskDetailViewProps = { taskId: string; onClose: () => void };
+type TaskDetailViewProps = {
+  taskId: string;
+  /** Absent when the detail pane shows the task by default. */
+  onClose?: () => void;
+};
 
 /** Every field of a task, saved as it is edited. */
 export function TaskDetailView({ taskId, onClose }: TaskDetailViewProps): ReactNode {
   const task = useAccountQuery(({ rows }) => getVisibleTask(rows, taskId));
+  const { hasSidebar: isPane } = useLayout();
   const startFocus = useStartFocus();
   const toggleCompletion = useCompleteTask();
 
@@ -33,43 +41,48 @@ export function TaskDetailView({ taskId, onClose }: TaskDetailViewProps): ReactN
     );
   }
 
+  const menu = <TaskDetailMenu task={task} onDeleted={() => onClose?.()} />;
+  const mainButton = isOpen(task) ? (
+    <Button icon="play" label={t('taskDetail.startFocus')} onPress={() => startFocus({ taskId })} />
+  ) : (
+    <Button
+      variant="secondary"
+      icon="rotate-ccw"
+      label={t('taskDetail.reopen')}
+      onPress={() => toggleCompletion(taskId)}
+    />
+  );
+
   return (
     <Screen
       key={taskId}
       testID="task-detail"
       scrollable={false}
       padded={false}
-      header={
-        <ScreenHeader
-          onBack={onClose}
-          actions={<TaskDetailMenu task={task} onDeleted={onClose} />}
-        />
-      }
-      footer={
-        isOpen(task) ? (
-          <Button
-            icon="play"
-            label={t('taskDetail.startFocus')}
-            onPress={() => startFocus({ taskId })}
-          />
-        ) : (
-          <Button
-            variant="secondary"
-            icon="rotate-ccw"
-            label={t('taskDetail.reopen')}
-            onPress={() => toggleCompletion(taskId)}
-          />
-        )
-      }
+      header={!isPane && <ScreenHeader onBack={onClose} actions={menu} />}
+      footer={!isPane && mainButton}
     >
       <DetailScrollView>
-        <TaskTitle task={task} />
+        <View style={styles.titleRow}>
+          <View style={styles.title}>
+            <TaskTitle task={task} />
+          </View>
+          {isPane && menu}
+          {isPane && onClose && <IconButton icon="x" label={t('common.close')} onPress={onClose} />}
+        </View>
         <TaskStateBanner task={task} />
         <TaskFieldChips task={task} />
         <SubtaskSection taskId={taskId} />
         <NotesSection task={task} />
         <FocusTimeSection taskId={taskId} />
+        {isPane && <View style={styles.mainButton}>{mainButton}</View>}
       </DetailScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  title: { flex: 1 },
+  mainButton: { marginTop: SPACING.xl },
+});

@@ -7,6 +7,7 @@ import { EnterTransition } from '../../components/EnterTransition';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { SnackbarOffsetContext } from '../../components/snackbarContext';
+import { SideInsetsContext } from '../../components/SideInsetsContext';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { t } from '../../i18n';
@@ -41,6 +42,7 @@ function BarButton({ icon, label, color = 'text', ...props }: BarButtonProps): R
 /** Covers the floating bars while tasks are selected. */
 export function SelectionBar({ selection }: { selection: ReadonlySet<string> }): ReactNode {
   const { colors, floatingShadow } = useTheme();
+  const sideInsets = useContext(SideInsetsContext);
   const { openSheet, clearSelection } = useTaskActions();
   const { completeTasks, deleteTasks } = useTaskCommands();
   const tasks = useAccountQuery(({ rows }) =>
@@ -68,7 +70,7 @@ export function SelectionBar({ selection }: { selection: ReadonlySet<string> }):
     boxShadow: floatingShadow,
   };
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, sideInsets]}>
       <EnterTransition
         role="toolbar"
         aria-label={t('tasks.selection')}
@@ -122,8 +124,6 @@ export function SelectionBar({ selection }: { selection: ReadonlySet<string> }):
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     bottom: 0,
     zIndex: 1,
     alignItems: 'center',

@@ -1,21 +1,12 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { useBrowserDragGuard } from '../../components/drag/useBrowserDragGuard';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { DURATIONS_MS, getToneColors, playHaptic, SPACING, useTheme } from '../../theme';
+import { getToneColors, playHaptic, SPACING, useTheme } from '../../theme';
+import { SwipeGesture } from './SwipeGesture';
+import { TRIGGER_DISTANCE, type SwipeDirection, type SwipeState } from './swipeState';
 
-const ACTIVATION_DISTANCE = 12;
-const TRIGGER_DISTANCE = 88;
-
-export type SwipeDirection = 'left' | 'right';
 export type SwipeAction = { icon: IconName; label: string; tone: 'accent' | 'success' };
-
-/** `isArmed` is true while releasing would run the action. */
-type SwipeState = { direction: SwipeDirection; isArmed: boolean };
 
 type SwipeableRowProps = {
   disabled: boolean;
@@ -23,14 +14,6 @@ type SwipeableRowProps = {
   onSwipe: (direction: SwipeDirection) => void;
   children: ReactNode;
 };
-
-function getSwipeState(offsetX: number): SwipeState {
-  'worklet';
-  return {
-    direction: offsetX > 0 ? 'right' : 'left',
-    isArmed: Math.abs(offsetX) >= TRIGGER_DISTANCE,
-  };
-}
 
 function SwipeBackground({
   icon,
@@ -63,53 +46,31 @@ export function SwipeableRow({
   children,
 }: SwipeableRowProps): ReactNode {
   const { colors } = useTheme();
-  const viewRef = useRef<View>(null);
-  const offsetX = useSharedValue(0);
-  const hasSwipeStarted = useSharedValue(false);
   const [swipe, setSwipe] = useState<SwipeState | null>(null);
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  useBrowserDragGuard(viewRef, hasSwipeStarted);
 
-  const gesture = useMemo(() => {
-    function showSwipeState(state: SwipeState): void {
-      if (state.isArmed) playHaptic('light');
-      setSwipe(state);
-    }
+  const showSwipeState = useCallback((state: SwipeState | null) => {
+    if (state?.isArmed) playHaptic('light');
+    setSwipe(state);
+  }, []);
 
-    return Gesture.Pan()
-      .enabled(!disabled)
-      .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-      .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-      .onStart(() => hasSwipeStarted.set(true))
-      .onUpdate(({ translationX }) => {
-        const previous = offsetX.get() === 0 ? null : getSwipeState(offsetX.get());
-        const next = getSwipeState(translationX);
-        offsetX.set(translationX);
-        if (next.direction !== previous?.direction || next.isArmed !== previous.isArmed)
-          scheduleOnRN(showSwipeState, next);
-      })
-      .onEnd(({ translationX }, success) => {
-        const { direction, isArmed } = getSwipeState(translationX);
-        if (success && isArmed) scheduleOnRN(onSwipe, direction);
-        offsetX.set(
-          withTiming(0, { duration: DURATIONS_MS.short }, (isFinished) => {
-            if (!isFinished) return;
-            hasSwipeStarted.set(false);
-            scheduleOnRN(setSwipe, null);
-          }),
-        );
-      });
-  }, [disabled, hasSwipeStarted, offsetX, onSwipe]);
+  const runArmedAction = useCallback(
+    ({ direction, isArmed }: SwipeState) => {
+      if (isArmed) onSwipe(direction);
+    },
+    [onSwipe],
+  );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View ref={viewRef} collapsable={false}>
-        {swipe && <SwipeBackground {...getAction(swipe.direction)} {...swipe} />}
-        <Animated.View style={[swipe && { backgroundColor: colors.surface }, offsetStyle]}>
-          {children}
-        </Animated.View>
+    <SwipeGesture
+      disabled={disabled}
+      background={swipe && <SwipeBackground {...getAction(swipe.direction)} {...swipe} />}
+      onStateChange={showSwipeState}
+      onRelease={runArmedAction}
+    >
+      <View collapsable={false} style={swipe && { backgroundColor: colors.surface }}>
+        {children}
       </View>
-    </GestureDetector>
+    </SwipeGesture>
   );
 }
 

@@ -12,11 +12,12 @@ import { MIN_TOUCH_SIZE, ROW_PADDING, SPACING, useTheme } from '../../theme';
 import { useStartFocus } from '../focus/useStartFocus';
 import { getMenuTriggerProps } from './menuTrigger';
 import { PRIORITY_STYLES } from './priorityStyles';
-import { SwipeableRow, type SwipeAction, type SwipeDirection } from './SwipeableRow';
+import { SwipeableRow, type SwipeAction } from './SwipeableRow';
+import type { SwipeDirection } from './swipeState';
 import { TaskSelectionContext, useTaskActions } from './taskActionsContext';
 import { TaskSummary, type TaskSummaryOptions } from './TaskSummary';
 import { useCompleteTask } from './useCompleteTask';
-import { useOpenTask } from './useOpenTask';
+import { useOpenTask, useTaskRowState } from './useOpenTask';
 
 type TaskRowProps = TaskSummaryOptions & {
   taskId: string;
@@ -43,6 +44,7 @@ export const TaskRow = memo(function TaskRow({
   const selection = useContext(TaskSelectionContext);
   const { openSheet, setSelected } = useTaskActions();
   const openTask = useOpenTask();
+  const { isOpen, rowProps } = useTaskRowState(taskId);
   const completeTask = useCompleteTask();
   const startFocus = useStartFocus();
 
@@ -63,6 +65,7 @@ export const TaskRow = memo(function TaskRow({
   const isDone = task.status === 'done';
   const isSelecting = selection.size > 0;
   const isSelected = selection.has(taskId);
+  const isMarked = isSelecting ? isSelected : isOpen;
   const bodyProps: TouchableProps = isSelecting
     ? {
         role: 'checkbox',
@@ -81,7 +84,7 @@ export const TaskRow = memo(function TaskRow({
       getAction={(direction) => getSwipeAction(direction, isDone)}
       onSwipe={runSwipeAction}
     >
-      <View style={[styles.row, isSelected && { backgroundColor: colors.accentBackground }]}>
+      <View style={[styles.row, isMarked && { backgroundColor: colors.accentBackground }]}>
         {isSelecting ? (
           <Icon
             name={isSelected ? 'check-circle' : 'circle'}
@@ -98,7 +101,7 @@ export const TaskRow = memo(function TaskRow({
             style={styles.leading}
           />
         )}
-        <Touchable {...bodyProps} feedback="highlight" style={styles.body}>
+        <Touchable {...rowProps} {...bodyProps} feedback="highlight" style={styles.body}>
           <Text
             variant="row"
             color={isDone ? 'textSecondary' : 'text'}

@@ -13,7 +13,7 @@ import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 import { useTaskActions } from '../tasks/taskActionsContext';
 import { TaskSummary } from '../tasks/TaskSummary';
 import { useCompleteTask } from '../tasks/useCompleteTask';
-import { useOpenTask } from '../tasks/useOpenTask';
+import { useOpenTask, useTaskRowState } from '../tasks/useOpenTask';
 
 type NowTaskProps = { task: Task; onBeforeComplete: () => void };
 
@@ -23,6 +23,7 @@ export function NowTask({
 }: NowTaskProps): ReactNode {
   const today = useToday();
   const openTask = useOpenTask();
+  const { rowProps } = useTaskRowState(id);
   const completeTask = useCompleteTask();
   const { openSheet } = useTaskActions();
   const isDone = useRow('task', id)?.status === 'done';
@@ -44,6 +45,7 @@ export function NowTask({
         }}
       />
       <Touchable
+        {...rowProps}
         {...getMenuTriggerProps(() => openSheet('menu', [id]))}
         onPress={() => openTask(id)}
         style={styles.body}

@@ -19,6 +19,7 @@ import { TimeZoneBanner } from '../settings/TimeZoneBanner';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { PendingInvitations } from '../sharing/PendingInvitations';
 import { TaskList, type TaskSection } from '../tasks/TaskList';
+import { useDefaultTask } from '../tasks/useOpenTask';
 import { EmptyDay } from './EmptyDay';
 import { NowCard } from './NowCard';
 import { ProgressRings } from './ProgressRings';
@@ -55,6 +56,7 @@ function TodayList(): ReactNode {
   const updateSettings = useUpdateSettings();
   const { agenda, projectId, setProjectId, skipTask, retainAgenda } = useAgenda();
   const { nowTask, undatedCount } = agenda;
+  useDefaultTask(nowTask?.id ?? null);
   useQuickAddDefaults(useMemo(() => ({ plannedDate: today, projectId }), [today, projectId]));
 
   // The undated backlog can be very long, so it is listed only on request.

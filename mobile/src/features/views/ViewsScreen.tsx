@@ -7,7 +7,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { t } from '../../i18n';
-import type { DeviceValue } from '../../store/deviceValues';
 import { useAccountQuery, useDeviceValue } from '../../store/hooks';
 import { SPACING, useLayout } from '../../theme';
 import { BoardView } from '../board/BoardView';
@@ -18,12 +17,7 @@ import { DateListView } from './DateListView';
 import { FilterBar } from './FilterBar';
 import { ProjectListView } from './ProjectListView';
 import { useTaskFilter } from './useTaskFilter';
-
-const VIEW_MODES = ['list', 'board', 'project'] as const;
-
-type ViewMode = (typeof VIEW_MODES)[number];
-
-const VIEW_MODE: DeviceValue<ViewMode> = { key: 'viewMode', defaultValue: 'list' };
+import { VIEW_MODE, VIEW_MODES, type ViewMode } from './viewMode';
 
 export function ViewsScreen(): ReactNode {
   const navigation = useNavigation();

@@ -9,6 +9,7 @@ export { format } from './format';
 export { habits } from './habits';
 export { insights } from './insights';
 export { integrations } from './integrations';
+export { keyboard } from './keyboard';
 export { locationReminders } from './locationReminders';
 export { navigation } from './navigation';
 export { paywall } from './paywall';

@@ -1,9 +1,8 @@
-import { useNavigationState } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { Provider } from 'react-redux';
+import { Provider, useStore } from 'react-redux';
 import type { AccountStore } from '../store/accountStore';
-import { useAccount } from '../store/hooks';
-import { Scene } from './Scene';
+
+const useAccountStore = useStore.withTypes<AccountStore>();
 
 type StoreView = AccountStore & { refreshState: () => void };
 
@@ -25,23 +24,18 @@ function createStoreView(store: AccountStore): StoreView {
   };
 }
 
-type PausedWhenHiddenProps = { routeKey: string; children: ReactNode };
+type PausableStoreProps = { isPaused: boolean; children: ReactNode };
 
-/** Unselected tabs stay mounted. This stops their queries, so they add nothing to an edit's cost. */
-export function PausedWhenHidden({ routeKey, children }: PausedWhenHiddenProps): ReactNode {
-  const { store } = useAccount();
+/** Hidden screens stay mounted. This stops their queries, so they add nothing to an edit's cost. */
+export function PausableStore({ isPaused, children }: PausableStoreProps): ReactNode {
+  const store = useAccountStore();
   const [view] = useState(() => createStoreView(store));
-  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
 
   useLayoutEffect(() => {
-    if (!isSelected) return;
+    if (isPaused) return;
     view.refreshState();
     return store.subscribe(view.refreshState);
-  }, [isSelected, store, view]);
+  }, [isPaused, store, view]);
 
-  return (
-    <Provider store={view}>
-      <Scene isVisible={isSelected}>{children}</Scene>
-    </Provider>
-  );
+  return <Provider store={view}>{children}</Provider>;
 }
