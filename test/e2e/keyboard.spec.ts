@@ -1,6 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { expect } from './support/fixtures';
-import { fetchTasksByTitle, getButton, getTaskRow, test, TODAY } from './support/today';
+import { getButton, getTaskRow } from './support/locators';
+import { fetchTasksByTitle, test, TODAY } from './support/today';
 
 const TITLES = ['Draft proposal', 'Send invoice', 'Call dentist'];
 const DRAFTS = TITLES.map((title) => ({ title, plannedDate: TODAY }));

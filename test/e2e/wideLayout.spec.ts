@@ -2,9 +2,10 @@ import { updateTask } from '@nowlane/core';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect } from './support/fixtures';
+import { getButton, getHeading, getTaskRow } from './support/locators';
 import { selectTab } from './support/tabBar';
 import { fetchTask, getProjectId } from './support/taskData';
-import { getButton, getHeading, getTaskRow, test, TODAY } from './support/today';
+import { test, TODAY } from './support/today';
 
 const LANDSCAPE = { width: 1180, height: 820 };
 const PORTRAIT = { width: 820, height: 1180 };

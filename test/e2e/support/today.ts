@@ -27,8 +27,3 @@ export async function fetchTasksByTitle(user: TestUser) {
     listOpenTasks(user.getContext().rows).map((task) => [task.title, task]),
   );
 }
-
-/** Returns the control that opens the task whose title starts with `title`. */
-export function getTaskRow(page: Page, title: string) {
-  return getButton(page, new RegExp(`^${title}`));
-}
