@@ -1,4 +1,5 @@
 import type { EntityName, Row } from '../model';
+import { findInsertionIndex, type Comparator } from './ordering';
 import { diffTables, EMPTY_TABLE, type Rows, type RowTable } from './rowTables';
 
 export type RowIndex<R> = {
@@ -8,8 +9,6 @@ export type RowIndex<R> = {
   /** Returns the keys in ascending order; the same array until a key is added or removed. */
   getKeys: (rows: Rows) => readonly string[];
 };
-
-type Comparator<R> = (a: R, b: R) => number;
 
 type Group<R> = {
   rowsById: Map<string, R>;
@@ -29,17 +28,6 @@ function setGroupRow<R>(group: Group<R>, id: string, nextRow?: R): void {
   if (group.list) group.edits.push({ previousRow: group.rowsById.get(id), nextRow });
   if (nextRow) group.rowsById.set(id, nextRow);
   else group.rowsById.delete(id);
-}
-
-function findInsertionIndex<R>(list: readonly R[], row: R, compareRows: Comparator<R>): number {
-  let low = 0;
-  let high = list.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (compareRows(list[middle] as R, row) <= 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 function buildGroupList<R>(group: Group<R>, compareRows?: Comparator<R>): R[] {

@@ -14,7 +14,11 @@ export type Rows = { readonly [E in EntityName]: RowTable<Row<E>> };
 export type RowLists = { [E in EntityName]?: readonly Row<E>[] };
 export type RowKey = { entity: EntityName; id: string };
 
-export const EMPTY_TABLE: RowTable<never> = new Array<RowBucket<never>>(BUCKET_COUNT).fill({});
+const EMPTY_BUCKET: RowBucket<never> = {};
+
+export const EMPTY_TABLE: RowTable<never> = new Array<RowBucket<never>>(BUCKET_COUNT).fill(
+  EMPTY_BUCKET,
+);
 
 export const EMPTY_ROWS: Rows = Object.fromEntries(
   ENTITY_NAMES.map((entity) => [entity, EMPTY_TABLE]),
@@ -76,6 +80,15 @@ export function putRows(rows: Rows, lists: RowLists, removals: readonly RowKey[]
   return writer.rows;
 }
 
+const rowsByBucket = new WeakMap<RowBucket<unknown>, unknown[]>();
+
+/** Enumerating an object is slow, and the first read of each index enumerates every bucket. */
+function listBucketRows<R>(bucket: RowBucket<R>): readonly R[] {
+  let rows = rowsByBucket.get(bucket);
+  if (!rows) rowsByBucket.set(bucket, (rows = Object.values(bucket)));
+  return rows as R[];
+}
+
 /** Calls `visitRow` for each row whose identity differs; skips buckets that are identical. */
 export function diffTables<R>(
   previousTable: RowTable<R>,
@@ -84,8 +97,11 @@ export function diffTables<R>(
 ): void {
   if (previousTable === nextTable) return;
   nextTable.forEach((nextBucket, index) => {
-    const previousBucket = previousTable[index] ?? {};
+    const previousBucket = previousTable[index] ?? EMPTY_BUCKET;
     if (previousBucket === nextBucket) return;
+    if (previousBucket === EMPTY_BUCKET) {
+      return listBucketRows(nextBucket).forEach((row) => visitRow(undefined, row));
+    }
     for (const id in nextBucket) {
       if (previousBucket[id] !== nextBucket[id]) visitRow(previousBucket[id], nextBucket[id]);
     }

@@ -3,6 +3,7 @@ import {
   compareByCompletion,
   compareByOrder,
   listProjects,
+  selectFirst,
   type RowBucket,
   type Rows,
   type RowTable,
@@ -106,7 +107,6 @@ function compareOpenMatches(a: Task, b: Task): number {
   return a.title.length - b.title.length || compareByOrder(b, a);
 }
 
-/** Sorts only the tiers that reach the first `limit` results. */
 function takeBestMatches(
   tiers: ScoreTiers,
   limit: number,
@@ -117,9 +117,10 @@ function takeBestMatches(
   for (const tier of tiers.reverse()) {
     if (!tier) continue;
     totalCount += tier.length;
-    if (tasks.length < limit) tasks = tasks.concat(tier.sort(compareTasks));
+    if (tasks.length < limit)
+      tasks = tasks.concat(selectFirst(tier, limit - tasks.length, compareTasks));
   }
-  return { tasks: tasks.slice(0, limit), totalCount };
+  return { tasks, totalCount };
 }
 
 /** Folds all text in advance, so that the first query is as fast as later ones. */
