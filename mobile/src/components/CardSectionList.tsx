@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { CardSegment } from './CardSegment';
 import { SectionHeader } from './SectionHeader';
 import { getSegmentPosition, type SegmentPosition } from './segmentPosition';
-import { PAGED_LIST_PROPS } from './usePagedList';
 import { useScrollContentStyle } from './useScrollContentStyle';
+import { VirtualList } from './VirtualList';
 
 export type CardSection<Row> = { title?: string; count?: number; rows: readonly Row[] };
 
@@ -54,8 +54,7 @@ export function CardSectionList<Row extends { id: string }>({
   useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
   return (
-    <FlashList
-      {...PAGED_LIST_PROPS}
+    <VirtualList
       ref={listRef}
       data={sections.flatMap(buildSectionItems)}
       renderItem={({ item }) =>

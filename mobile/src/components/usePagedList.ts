@@ -2,14 +2,6 @@ import { useCallback, useState } from 'react';
 
 const INITIAL_ITEM_COUNT = 100;
 
-/** FlashList props for a list that is paged with `usePagedList`. */
-export const PAGED_LIST_PROPS = {
-  onEndReachedThreshold: 3,
-  // Anchoring would hide an item that is inserted above the first visible one.
-  maintainVisibleContentPosition: { disabled: true },
-  keyboardShouldPersistTaps: 'handled',
-} as const;
-
 type PagedList = {
   maxItemCount: number;
   /** For `onEndReached`. Raises `maxItemCount` if the `loadedCount` items have reached it. */

@@ -5,7 +5,7 @@ import {
   type TaskFilter,
   type TaskStatus,
 } from '@nowlane/core';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import {
   memo,
   useCallback,
@@ -22,8 +22,9 @@ import type { Point } from '../../components/drag/geometry';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SectionIconButton } from '../../components/SectionIconButton';
 import { Text } from '../../components/Text';
-import { PAGED_LIST_PROPS, usePagedList } from '../../components/usePagedList';
+import { usePagedList } from '../../components/usePagedList';
 import { useScrollContentStyle } from '../../components/useScrollContentStyle';
+import { VirtualList } from '../../components/VirtualList';
 import { t } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
 import { BORDER_WIDTH, RADII, SPACING, useTheme } from '../../theme';
@@ -108,8 +109,7 @@ export const BoardColumn = memo(function BoardColumn({
           onDragEnd={drag.onDragEnd}
           style={styles.fill}
         >
-          <FlashList
-            {...PAGED_LIST_PROPS}
+          <VirtualList
             ref={listRef}
             data={loadedTasks}
             renderItem={renderCard}

@@ -1,5 +1,4 @@
 import { getSeriesId } from '@nowlane/core';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useScrollContentStyle } from '../../components/useScrollContentStyle';
+import { VirtualList } from '../../components/VirtualList';
 import type { ScreenProps } from '../../config/routes';
 import { t } from '../../i18n';
 import { useQuickAdd, useQuickAddDefaults } from '../quickAdd/useQuickAdd';
@@ -83,11 +83,10 @@ export function HabitsScreen({ navigation }: ScreenProps<'Habits'>): ReactNode {
       {isEmpty ? (
         <HabitsEmptyState />
       ) : (
-        <FlashList
+        <VirtualList
           data={entries}
           keyExtractor={({ habit }) => getSeriesId(habit)}
           renderItem={({ item }) => <HabitCard {...item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={contentStyle}
           ListHeaderComponent={
             <>

@@ -7,7 +7,6 @@ import {
   type Alert,
 } from '@nowlane/core';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { CardSegment } from '../../components/CardSegment';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useScrollContentStyle } from '../../components/useScrollContentStyle';
+import { VirtualList } from '../../components/VirtualList';
 import type { ScreenProps } from '../../config/routes';
 import { t } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
@@ -28,8 +28,6 @@ import { NotesConflictSheet } from './NotesConflictSheet';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 import { listReminderItems, type ReminderListItem } from './reminderListItems';
 import { SnoozeSheet } from './SnoozeSheet';
-
-const NO_POSITION_ANCHOR = { disabled: true };
 
 /** Marks the inbox as read, and returns the ids of the entries that were new during this visit. */
 function useNewEntryIds(): ReadonlySet<string> {
@@ -97,12 +95,11 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
       padded={false}
       header={<ScreenHeader title={t('reminders.title')} onBack={navigation.goBack} />}
     >
-      <FlashList
+      <VirtualList
         data={items}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
-        maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         contentContainerStyle={useScrollContentStyle()}
         ListHeaderComponent={
           <>

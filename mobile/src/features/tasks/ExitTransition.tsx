@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { Animated, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { Animated, StyleSheet, type View } from 'react-native';
+import { measureView } from '../../components/drag/geometry';
 import { DURATIONS_MS, EASE_OUT, useTheme } from '../../theme';
 
 /** Leaves time to see the checkmark and the struck-through title. */
@@ -13,14 +14,16 @@ type ExitTransitionProps = { isExiting: boolean; children: ReactNode };
 /** Fades and collapses a row. An exiting row ignores presses, so a double tap cannot reopen it. */
 export function ExitTransition({ isExiting, children }: ExitTransitionProps): ReactNode {
   const { reduceMotion } = useTheme();
-  const heightRef = useRef(0);
+  const viewRef = useRef<View>(null);
   const progress = useMemo(() => (isExiting ? new Animated.Value(1) : null), [isExiting]);
   const exitStyle = useMemo(
     () =>
       progress && [
         styles.exiting,
         { opacity: progress },
-        !reduceMotion && { height: Animated.multiply(progress, heightRef.current) },
+        !reduceMotion && {
+          height: Animated.multiply(progress, measureView(viewRef.current).height),
+        },
       ],
     [progress, reduceMotion],
   );
@@ -38,12 +41,8 @@ export function ExitTransition({ isExiting, children }: ExitTransitionProps): Re
     return () => animation.stop();
   }, [progress]);
 
-  function recordHeight({ nativeEvent }: LayoutChangeEvent): void {
-    if (!isExiting) heightRef.current = nativeEvent.layout.height;
-  }
-
   return (
-    <Animated.View onLayout={recordHeight} style={exitStyle}>
+    <Animated.View ref={viewRef} style={exitStyle}>
       {children}
     </Animated.View>
   );

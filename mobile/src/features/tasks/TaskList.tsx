@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import {
   useCallback,
   useContext,
@@ -11,13 +11,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/CardSegment';
 import { Text } from '../../components/Text';
-import { PAGED_LIST_PROPS, usePagedList } from '../../components/usePagedList';
+import { usePagedList } from '../../components/usePagedList';
 import { useScrollContentStyle } from '../../components/useScrollContentStyle';
+import { VirtualList } from '../../components/VirtualList';
 import { t } from '../../i18n';
 import { ROW_PADDING } from '../../theme';
-import { ExitTransition } from './ExitTransition';
 import { SELECTION_BAR_HEIGHT } from './SelectionBar';
 import { TaskSelectionContext } from './taskActionsContext';
+import { TaskCell } from './TaskCell';
 import {
   buildListItems,
   type SectionState,
@@ -25,7 +26,6 @@ import {
   type TaskListItem,
   type TaskSection,
 } from './taskListItems';
-import { TaskRow } from './TaskRow';
 import { TaskSectionHeader } from './TaskSectionHeader';
 import { useRetainedItems } from './useRetainedItems';
 
@@ -81,16 +81,14 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
           );
         case 'task':
           return (
-            <CardSegment position={item.position}>
-              <ExitTransition isExiting={item.isExiting ?? false}>
-                <TaskRow
-                  onBeforeToggle={retainItems}
-                  taskId={item.taskId}
-                  impliedDate={section.impliedDate}
-                  hideProjectName={section.hideProjectName}
-                />
-              </ExitTransition>
-            </CardSegment>
+            <TaskCell
+              position={item.position}
+              isExiting={item.isExiting ?? false}
+              onBeforeToggle={retainItems}
+              taskId={item.taskId}
+              impliedDate={section.impliedDate}
+              hideProjectName={section.hideProjectName}
+            />
           );
         case 'limit':
           return (
@@ -119,8 +117,7 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
   );
 
   return (
-    <FlashList
-      {...PAGED_LIST_PROPS}
+    <VirtualList
       testID={testID}
       data={items}
       renderItem={renderItem}
