@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { createFeedProvider } from './calendar/feedProvider';
@@ -8,6 +7,7 @@ import { createLogger } from './config/logger';
 import type { ServerContext, ServerDependencies } from './context';
 import { migrateDatabase } from './database/migrate';
 import { createPool } from './database/pool';
+import { createHttpServer, drainRequests } from './httpServer';
 import { createIdentityProviders } from './identity/identityProviders';
 import { JOBS } from './jobs';
 import { startJobs } from './jobs/scheduler';
@@ -17,11 +17,6 @@ import { createCodeHasher } from './services/codeHasher';
 import { createSmtpMailer } from './services/mailer';
 import { pushNotifications } from './services/push.service';
 import { createLivePushSender } from './services/pushSender';
-
-const SHUTDOWN_TIMEOUT_MS = 10_000;
-const IDLE_CHECK_INTERVAL_MS = 50;
-/** Longer than the 60 s of common proxies, so the proxy closes an idle connection first. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export type RunningServer = {
   url: string;
@@ -62,21 +57,13 @@ export async function closeContext(context: ServerContext): Promise<void> {
   ]);
 }
 
-async function drainRequests(server: Server): Promise<void> {
-  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await once(server.close(), 'close');
-  clearInterval(idleTimer);
-  clearTimeout(deadlineTimer);
-}
-
 async function serveContext(context: ServerContext): Promise<RunningServer> {
   const { HOST, PORT } = context.config;
   await context.liveRelay.connect();
   context.commitListeners.add(({ newNotifications }) =>
     pushNotifications(context, newNotifications),
   );
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
+  const server = createHttpServer(createApp(context));
   const closeLiveChannel = attachLiveChannel(context, server);
   await once(server.listen(PORT, HOST), 'listening');
   const stopJobs = startJobs(context, context.jobs ?? JOBS);
