@@ -45,6 +45,7 @@ function isRelationName(name: LookupName): name is RelationName {
  */
 export class RowSnapshot implements RowReader {
   private readonly source: RowSource;
+  private readonly base: RowSnapshot | undefined;
   private readonly rows = new StoredRowSet();
   private readonly quotas = new Map<string, AccountQuota | undefined>();
   private readonly knownRecurrences = new Set<string>();
@@ -52,8 +53,10 @@ export class RowSnapshot implements RowReader {
   private readonly missingKeys = new Map<LookupName, Set<string>>();
   readonly loadedKeys: RowKey[] = [];
 
-  constructor(source: RowSource) {
+  /** @param base A snapshot of the same state, whose loaded rows are read in place of `source`. */
+  constructor(source: RowSource, base?: RowSnapshot) {
     this.source = source;
+    this.base = base;
   }
 
   /** False while a read is waiting to be loaded; any result computed so far is provisional. */
@@ -63,8 +66,11 @@ export class RowSnapshot implements RowReader {
 
   getStored<E extends EntityName>(entity: E, id: string): StoredRow<E> | undefined {
     const stored = this.rows.get(entity, id);
-    if (!stored) this.recordRead(entity, id);
-    return stored;
+    if (stored) return stored;
+    const baseRow = this.base?.rows.get(entity, id);
+    if (baseRow) this.addRows(entity, [baseRow]);
+    else if (!this.base?.loadedLookups.has(entity + id)) this.recordRead(entity, id);
+    return baseRow;
   }
 
   getRow<E extends EntityName>(entity: E, id: string): Row<E> | undefined {

@@ -22,15 +22,20 @@ export async function runTransaction<T>(
   const client = await pool.connect();
   const statementErrors: unknown[] = [];
   let isBroken = false;
+  let isOpen = true;
+
+  /** A concurrent branch of failed `work` must not reach a connection that the pool has reused. */
+  const query: Database['query'] = (config) =>
+    isOpen ? client.query(config) : Promise.reject(new Error('The transaction has ended'));
 
   function sendStatement(text: string, values?: unknown[]): void {
     if (statementErrors.length > 0) throw statementErrors[0];
-    queryRows(client, text, values).catch((error: unknown) => statementErrors.push(error));
+    queryRows({ query }, text, values).catch((error: unknown) => statementErrors.push(error));
   }
 
   try {
     sendStatement(BEGIN_STATEMENTS[mode]);
-    const result = await work({ query: (config) => client.query(config), sendStatement });
+    const result = await work({ query, sendStatement }).finally(() => (isOpen = false));
     // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
     const { command } = await client.query('COMMIT');
     if (command !== 'COMMIT') throw new Error('The transaction was rolled back');

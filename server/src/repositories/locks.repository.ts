@@ -1,5 +1,6 @@
 import type { EntityName, RowKey } from '@nowlane/core';
 import { queryRows, type Database } from '../database/statement';
+import type { Transaction } from '../database/transaction';
 
 const LOCK_PROJECTS_SQL = `
   SELECT 'project' AS entity, id FROM projects
@@ -14,6 +15,15 @@ const LOCK_USERS_SQL = `
 
 const PROJECT_ENTITIES: readonly EntityName[] = ['project', 'task', 'subtask', 'reminder'];
 
+/** Reports whether a write to the row locks its user, and not a project. */
+export function isLockedByUser({ entity }: RowKey): boolean {
+  return entity !== 'recurrence' && !PROJECT_ENTITIES.includes(entity);
+}
+
+export function setLockTimeout(transaction: Transaction, timeoutMs: number): void {
+  transaction.sendStatement("SELECT FROM set_config('lock_timeout', $1, true)", [timeoutMs]);
+}
+
 /**
  * Locks the projects that contain `keys` and then the users, each set in id order, and returns the
  * locked rows. A key of any other per-user entity is taken to belong to `actorId`.
@@ -27,7 +37,7 @@ export async function lockOwners(
     keys.filter((key) => key.entity === entity).map(({ id }) => id),
   );
   const userIds = keys
-    .filter(({ entity }) => entity !== 'recurrence' && !PROJECT_ENTITIES.includes(entity))
+    .filter(isLockedByUser)
     .map(({ entity, id }) => (entity === 'user' ? id : actorId));
 
   const lockedKeys = await Promise.all([

@@ -1,5 +1,5 @@
 import type { Instant, SyncHead } from '@nowlane/core';
-import { queryRow, queryRows, type Database } from '../database/statement';
+import { queryRows, type Database } from '../database/statement';
 
 /** `syncHead` is read with the session, so a pull with no changes needs no other query. */
 export type Session = { id: string; userId: string; syncHead: SyncHead };
@@ -17,14 +17,22 @@ export async function insertSession(
   );
 }
 
-export function findSession(database: Database, tokenHash: Buffer): Promise<Session | undefined> {
-  return queryRow(
+/** Returns the session of each token hash, in order, or `undefined` where there is none. */
+export async function findSessions(
+  database: Database,
+  tokenHashes: readonly Buffer[],
+): Promise<(Session | undefined)[]> {
+  const rows = await queryRows<{ session: Session | null }>(
     database,
-    `SELECT id, user_id AS "userId",
-       json_build_object('epoch', (SELECT epoch FROM sync_epoch), 'version', version) AS "syncHead"
-     FROM sessions JOIN sync_counters USING (user_id) WHERE token_hash = $1`,
-    [tokenHash],
+    `SELECT (
+       SELECT json_build_object('id', id, 'userId', user_id, 'syncHead', json_build_object(
+         'epoch', (SELECT epoch FROM sync_epoch),
+         'version', (SELECT version FROM sync_counters WHERE user_id = sessions.user_id)))
+       FROM sessions WHERE token_hash = input.token_hash) AS session
+     FROM unnest($1::bytea[]) WITH ORDINALITY AS input (token_hash, ordinal) ORDER BY ordinal`,
+    [tokenHashes],
   );
+  return rows.map(({ session }) => session ?? undefined);
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {

@@ -3,12 +3,13 @@ import { ServiceError, type AccountProfile, type SignInResponse } from '@nowlane
 import type { ServerContext } from '../context';
 import {
   deleteSession,
-  findSession,
+  findSessions,
   insertSession,
   type Session,
 } from '../repositories/session.repository';
 import { findRestoreInstant } from '../repositories/syncIndex.repository';
 import { findOrCreateAccount } from './account.service';
+import { createBatchedCall } from './batchedCall';
 
 const TOKEN_BYTE_COUNT = 32;
 
@@ -38,11 +39,15 @@ export async function signInAccount(
   return { token: await createSession(context, user.id), user, restoredAt };
 }
 
+const findSession = createBatchedCall(({ pool }, tokenHashes: readonly Buffer[]) =>
+  findSessions(pool, tokenHashes),
+);
+
 export async function authenticateToken(
   context: ServerContext,
   token: string | undefined,
 ): Promise<Session> {
-  const session = token && (await findSession(context.pool, hashToken(token)));
+  const session = token && (await findSession(context, hashToken(token)));
   if (!session) {
     throw new ServiceError('UNAUTHORIZED', 'The bearer token is missing, unknown or revoked');
   }

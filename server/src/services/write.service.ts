@@ -10,7 +10,7 @@ import {
 } from '@nowlane/core';
 import type { ServerContext } from '../context';
 import { isWriteConflict, runTransaction, type Transaction } from '../database/transaction';
-import { lockOwners } from '../repositories/locks.repository';
+import { lockOwners, setLockTimeout } from '../repositories/locks.repository';
 import { createRowSource, saveWrites } from '../repositories/rows.repository';
 import { saveIndexUpdates } from '../repositories/syncIndex.repository';
 
@@ -29,11 +29,16 @@ export type WriteOptions = {
    * with SKIP LOCKED: a lock that never waits cannot break the lock order.
    */
   claimKeys?: (database: Transaction) => Promise<RowKey[]>;
-  /** The id of the client's mutation. */
-  writeId?: string;
+  /** The write fails if it waits longer for a lock. */
+  lockTimeoutMs?: number;
+};
+
+export type SessionPlan = WritePlan & {
   /** A session that needs no live hint, because it pulls after its own push. */
   sourceSessionId?: string;
 };
+
+type Edit = (draft: WriteDraft) => void;
 
 export type WriteTransaction = {
   /** For tables that are not synced. */
@@ -42,7 +47,10 @@ export type WriteTransaction = {
   /** The rows that were locked and loaded, including the result of `claimKeys`. */
   keys: readonly RowKey[];
   /** Runs the pure function `edit` and the rules that span rows, and saves the result. */
-  editRows: (edit: (draft: WriteDraft) => void) => Promise<void>;
+  editRows: (edit: Edit) => Promise<void>;
+  /** The two steps of `editRows`, for independent edits that are saved together. */
+  planEdit: (origin: WriteOrigin, edit: Edit) => Promise<WritePlan>;
+  savePlans: (plans: SessionPlan[]) => void;
 };
 
 class MissingLocksError extends Error {
@@ -59,44 +67,65 @@ async function attemptWrite<T>(
   origin: WriteOrigin,
   keys: readonly RowKey[],
   work: (transaction: WriteTransaction) => Promise<T>,
-): Promise<{ result: T; plans: WritePlan[] }> {
+): Promise<{ result: T; plans: SessionPlan[] }> {
   const locks = new Set<string>();
-  const plans: WritePlan[] = [];
+  const savedPlans: SessionPlan[] = [];
   const source = createRowSource(database);
-  let snapshot = new RowSnapshot(source);
+  let preloadedRows: RowSnapshot | undefined;
 
-  // Statements run in the order sent, so these share a round trip with the first one of `work`.
-  const preparation = Promise.all([
-    lockOwners(database, keys, origin.actorId),
-    snapshot.loadKeys(keys),
-  ]);
-
-  async function editRows(edit: (draft: WriteDraft) => void): Promise<void> {
-    const [lockedKeys] = await preparation;
+  async function lockAndLoadRows(): Promise<void> {
+    const snapshot = new RowSnapshot(source);
+    // Statements run in the order sent, so these share a round trip with the first one of `work`.
+    const [lockedKeys] = await Promise.all([
+      lockOwners(database, keys, origin.actorId),
+      snapshot.loadKeys(keys),
+    ]);
     for (const { entity, id } of lockedKeys) locks.add(entity + id);
     await snapshot.loadKeys(lockedKeys.filter(({ entity }) => entity === 'project'));
-    const plan = await planWrite(snapshot, origin, edit);
+    preloadedRows = snapshot;
+  }
+  const preparation = lockAndLoadRows();
+
+  async function planEdit(editOrigin: WriteOrigin, edit: Edit): Promise<WritePlan> {
+    await preparation;
+    const plan = await planWrite(new RowSnapshot(source, preloadedRows), editOrigin, edit);
     const missingKeys = plan.requiredLocks.filter(({ entity, id }) => !locks.has(entity + id));
     if (missingKeys.length > 0) throw new MissingLocksError(missingKeys);
-    saveWrites(database, plan.writes);
-    // No other transaction can see an inserted row, which is equivalent to a lock.
-    for (const { entity, id, before } of plan.writes) if (!before) locks.add(entity + id);
-    plans.push(plan);
-    snapshot = new RowSnapshot(source);
+    return plan;
   }
 
-  const [, result] = await Promise.all([preparation, work({ database, origin, keys, editRows })]);
+  function savePlans(plans: SessionPlan[]): void {
+    const writes = plans.flatMap((plan) => plan.writes);
+    saveWrites(database, writes);
+    // No other transaction can see an inserted row, which is equivalent to a lock.
+    for (const { entity, id, before } of writes) if (!before) locks.add(entity + id);
+    savedPlans.push(...plans);
+    preloadedRows = undefined;
+  }
+
+  async function editRows(edit: Edit): Promise<void> {
+    savePlans([await planEdit(origin, edit)]);
+  }
+
+  const transaction = { database, origin, keys, editRows, planEdit, savePlans };
+  const [, result] = await Promise.all([preparation, work(transaction)]);
   saveIndexUpdates(
     database,
-    plans.flatMap((plan) => plan.indexUpdates),
+    savedPlans.flatMap((plan) => plan.indexUpdates),
   );
-  return { result, plans };
+  return { result, plans: savedPlans };
 }
 
-function publishCommit(context: ServerContext, plans: WritePlan[], exceptSessionId?: string): void {
-  const userIds = plans.flatMap((plan) => plan.indexUpdates.map(({ userId }) => userId));
-  for (const userId of new Set(userIds)) {
-    context.liveRelay.publish({ type: 'send', userId, exceptSessionId, message: { type: 'pull' } });
+function publishCommit(context: ServerContext, plans: SessionPlan[]): void {
+  for (const { indexUpdates, sourceSessionId: exceptSessionId } of plans) {
+    for (const userId of new Set(indexUpdates.map((update) => update.userId))) {
+      context.liveRelay.publish({
+        type: 'send',
+        userId,
+        exceptSessionId,
+        message: { type: 'pull' },
+      });
+    }
   }
 
   const writes = plans.flatMap((plan) => plan.writes);
@@ -117,18 +146,19 @@ function publishCommit(context: ServerContext, plans: WritePlan[], exceptSession
  */
 export async function runWrite<T>(
   context: ServerContext,
-  { actorId, keys = [], claimKeys, writeId = randomUUID(), sourceSessionId }: WriteOptions,
+  { actorId, keys = [], claimKeys, lockTimeoutMs }: WriteOptions,
   work: (transaction: WriteTransaction) => Promise<T>,
 ): Promise<T> {
   let lockKeys = keys;
   for (let attemptCount = 1; ; attemptCount++) {
-    const origin = { id: writeId, actorId, now: context.getNow() };
+    const origin = { id: randomUUID(), actorId, now: context.getNow() };
     try {
       const { result, plans } = await runTransaction(context.pool, 'write', async (database) => {
+        if (lockTimeoutMs) setLockTimeout(database, lockTimeoutMs);
         const claimedKeys = claimKeys ? await claimKeys(database) : [];
         return attemptWrite(database, origin, [...lockKeys, ...claimedKeys], work);
       });
-      publishCommit(context, plans, sourceSessionId);
+      publishCommit(context, plans);
       return result;
     } catch (error) {
       if (attemptCount === MAX_ATTEMPT_COUNT) throw error;
