@@ -1,4 +1,4 @@
-import { buildCreate, LIMITS, type Change, type RecurrenceRule, type UpdateFields } from '../model';
+import { buildCreate, type Change, type RecurrenceRule, type UpdateFields } from '../model';
 import { createProject, getTargetProject } from '../projects';
 import { getFirstOccurrence, getUpcomingOccurrence } from '../recurrence';
 import { addDefaultReminder, addRelativeReminder } from '../reminders';
@@ -9,10 +9,9 @@ import {
   getBlockFields,
   getDeadlineDueFields,
   getOccurrenceDueFields,
-  joinParagraphs,
   normalizeTags,
   resolveAssigneeId,
-  splitTitle,
+  splitTaskText,
 } from './taskFields';
 import { getNextOrder } from './taskOrder';
 import { isMine } from './taskProperties';
@@ -82,18 +81,14 @@ function createTaskRows(
   projectId: string,
   draft: TaskDraft,
 ): Change[] {
-  const { title, overflow } = splitTitle(draft.title);
+  const { title, notes, subtaskTitles } = splitTaskText(draft);
   const { ruleChanges, fields } = resolveSchedule(context, taskId, draft);
-  const subtaskTexts = (draft.subtasks ?? []).map((text) => text.trim()).filter(Boolean);
-  const subtaskOverflow = subtaskTexts.filter(
-    (text, index) => text.length > LIMITS.titleLength || index >= LIMITS.subtasksPerTask,
-  );
   return [
     ...ruleChanges,
     buildCreate('task', taskId, {
       projectId,
       title,
-      notes: joinParagraphs([overflow, draft.notes, subtaskOverflow.join('\n')]),
+      notes,
       assigneeId: resolveAssigneeId(context.rows, projectId, draft.assigneeId ?? null),
       priority: draft.priority ?? 0,
       tags: normalizeTags(draft.tags ?? []),
@@ -103,12 +98,8 @@ function createTaskRows(
       ...(draft.scheduledStart && getBlockFields(draft.scheduledStart, context)),
       ...fields,
     }),
-    ...subtaskTexts.slice(0, LIMITS.subtasksPerTask).map((text, position) =>
-      buildCreate('subtask', context.createId(), {
-        taskId,
-        title: splitTitle(text).title,
-        position,
-      }),
+    ...subtaskTitles.map((subtaskTitle, position) =>
+      buildCreate('subtask', context.createId(), { taskId, title: subtaskTitle, position }),
     ),
   ];
 }

@@ -18,7 +18,7 @@ export type PlanFields = Pick<
 >;
 
 /** Returns at most `maxLength` UTF-16 code units, without splitting a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
+export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }
 
@@ -30,6 +30,30 @@ export function splitTitle(text: string): { title: string; overflow: string } {
 
 export function joinParagraphs(paragraphs: readonly (string | undefined)[]): string {
   return paragraphs.filter(Boolean).join('\n\n');
+}
+
+/** Moves title and subtask text beyond `LIMITS` to the notes. Blank subtasks are left out. */
+export function splitTaskText(text: {
+  title: string;
+  notes?: string;
+  subtasks?: readonly string[];
+}): {
+  title: string;
+  notes: string;
+  subtaskTitles: string[];
+} {
+  const { title, overflow } = splitTitle(text.title);
+  const subtasks = (text.subtasks ?? []).map((subtask) => subtask.trim()).filter(Boolean);
+  const subtaskOverflow = subtasks.filter(
+    (subtask, index) => subtask.length > LIMITS.titleLength || index >= LIMITS.subtasksPerTask,
+  );
+  return {
+    title,
+    notes: joinParagraphs([overflow, text.notes, subtaskOverflow.join('\n')]),
+    subtaskTitles: subtasks
+      .slice(0, LIMITS.subtasksPerTask)
+      .map((subtask) => splitTitle(subtask).title),
+  };
 }
 
 export function normalizeTags(tags: readonly string[]): string[] {
