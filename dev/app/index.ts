@@ -5,6 +5,7 @@ import { DemoSignIn } from './DemoSignIn';
 import { DevPanel } from './DevPanel';
 import { createFakeBilling } from './fakeBilling';
 import { SampleCalendarControls } from './SampleCalendarControls';
+import { SampleNotionControls } from './SampleNotionControls';
 import { createFakePush } from './fakePush';
 import { createFakeSignInSheets } from './fakeSignInSheets';
 
@@ -20,5 +21,6 @@ registerApp({
     SignInFooter: DemoSignIn,
     MoreFooter: DevPanel,
     CalendarIntegrationFooter: SampleCalendarControls,
+    NotionIntegrationFooter: SampleNotionControls,
   },
 });

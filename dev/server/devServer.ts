@@ -9,9 +9,11 @@ import { Router } from 'express';
 import { createBillingRouter } from './billingRouter';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier';
 import { createFakeCalendar } from '../../test/fakes/fakeCalendar';
+import { createFakeNotion } from '../../test/fakes/fakeNotion';
 import { createCalendarControlRouter } from './calendarControl';
 import { createIdentityRouter, startIdentityIssuer } from './identityIssuer';
 import { startMailInbox, type MailInbox, type MailListener } from './mailInbox';
+import { createNotionControlRouter } from './notionControl';
 
 function createDevRouter(inbox: MailInbox): Router {
   return Router().get('/dev/mail', (request, response) => {
@@ -40,14 +42,17 @@ export async function startDevServer(
       SMTP_URL: inbox.smtpUrl,
     });
     const calendarProvider = createFakeCalendar(createFeedProvider());
+    const notionProvider = createFakeNotion();
     const server = await startServer(config, {
       identityEndpoints: identityIssuer.endpoints,
       receiptVerifier: fakeReceiptVerifier,
       calendarProvider,
+      notionProvider,
       createExtraRouter: (context) =>
         createDevRouter(inbox)
           .use(createBillingRouter(context))
           .use(createCalendarControlRouter(calendarProvider))
+          .use(createNotionControlRouter(notionProvider))
           .use(createIdentityRouter(identityIssuer)),
     });
     return { ...server, close: () => server.close().then(closeFakes) };

@@ -7,6 +7,7 @@ import type { Config } from './config/environment';
 import type { IdentityEndpoints } from './identity/endpoints';
 import type { IdentityProviders } from './identity/identityProviders';
 import type { LiveRelay } from './live/liveRelay';
+import type { NotionProvider } from './notion/notionProvider';
 import type { CodeHasher } from './services/codeHasher';
 import type { Mailer } from './services/mailer';
 import type { ReceiptVerifier } from './services/receiptVerifier';
@@ -28,6 +29,8 @@ export type Job = {
 /** What an entry point may pass to `startServer`. External providers belong here. */
 export type ServerDependencies = {
   calendarProvider?: CalendarProvider;
+  /** Without it, the app offers Notion's CSV export instead of a connection. */
+  notionProvider?: NotionProvider;
   logger?: Logger;
   mailer?: Mailer;
   identityEndpoints?: IdentityEndpoints;

@@ -8,6 +8,7 @@ export type { IdentityEndpoints } from './identity/endpoints';
 export { purgeExpiredData } from './jobs/purge.job';
 export { createSessionGuard, getSession } from './middleware/authentication';
 export { dispatchReminders } from './jobs/reminder.job';
+export type { NotionProvider } from './notion/notionProvider';
 export { saveEntitlement } from './repositories/entitlement.repository';
 export { findUserByEmail } from './repositories/rows.repository';
 export { rotateEpoch } from './repositories/syncIndex.repository';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildUpdate, ENTITY_NAMES } from '@nowlane/core';
 import { expect, test } from 'vitest';
 import { getFakeCalendarAddress } from '../../dev/demo/fakeCalendarAddress';
+import { getFakeNotionToken } from '../../dev/demo/fakeNotionToken';
 import { createEmail } from '../support/protocolClient';
 import { listRegisteredRoutes } from '../support/registeredRoutes';
 import { createSharedAccount, setUpBackendWithProviders } from './sharedAccount';
@@ -73,6 +74,18 @@ const ROUTE_PERMISSIONS = {
   },
   'GET /integrations': { statuses: allowSignedIn(200) },
   'DELETE /integrations/:integrationId': { statuses: allowSignedIn(204) },
+  'GET /notion/connection': { statuses: allowSignedIn(200) },
+  'POST /notion/connection': {
+    statuses: allowSignedIn(200),
+    buildBody: () => ({ token: getFakeNotionToken(randomUUID()) }),
+  },
+  'GET /notion/databases': { statuses: [401, 404, 404, 404, 200] },
+  'POST /notion/pages': {
+    statuses: [401, 404, 404, 404, 200],
+    buildBody: async ({ owner }) => ({
+      databaseId: (await owner.sendRequest('GET', '/notion/databases')).body[0].id,
+    }),
+  },
   'POST /calendar/connections': {
     statuses: allowSignedIn(200),
     buildBody: () => ({ address: getFakeCalendarAddress(randomUUID()) }),

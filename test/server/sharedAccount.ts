@@ -3,9 +3,11 @@ import type { EntityName } from '@nowlane/core';
 import { createFeedProvider } from '@nowlane/server';
 import { afterAll } from 'vitest';
 import { getFakeCalendarAddress } from '../../dev/demo/fakeCalendarAddress';
+import { getFakeNotionToken } from '../../dev/demo/fakeNotionToken';
 import { fakeReceiptVerifier } from '../../dev/server/fakeReceiptVerifier';
 import { startIdentityIssuer } from '../../dev/server/identityIssuer';
 import { createFakeCalendar } from '../fakes/fakeCalendar';
+import { createFakeNotion } from '../fakes/fakeNotion';
 import type { ServerBackend } from '../support/backends';
 import { ProtocolClient } from '../support/protocolClient';
 import { inviteToWork, setUpServerBackend } from './fixtures';
@@ -20,13 +22,14 @@ export async function setUpBackendWithProviders() {
       identityEndpoints: issuer.endpoints,
       receiptVerifier: fakeReceiptVerifier,
       calendarProvider: createFakeCalendar(createFeedProvider()),
+      notionProvider: createFakeNotion(),
     },
   );
   return { issuer, getBackend };
 }
 
 /**
- * Creates an owner with one row of every entity, an integration and a pending invite. Their Work
+ * Creates an owner with one row of every entity, both integrations and a pending invite. Their Work
  * project has a member and had another, who created a task in it.
  */
 export async function createSharedAccount(backend: ServerBackend) {
@@ -65,6 +68,9 @@ export async function createSharedAccount(backend: ServerBackend) {
   await removedMember.pull();
   await owner.sendRequest('DELETE', `/projects/${projectId}/members/${removedMember.userId}`);
 
+  await owner.sendRequest('POST', '/notion/connection', {
+    token: getFakeNotionToken(owner.userId),
+  });
   await owner.sendRequest('POST', '/calendar/connections', {
     address: getFakeCalendarAddress(owner.userId),
   });

@@ -5,6 +5,7 @@ import { createTable, toKey, type Table } from './table';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 30;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
+const MARKDOWN_FENCE = '```';
 
 /** Receives `toKey` of each cell of a candidate row. */
 export type HeaderPredicate = (keys: string[]) => boolean;
@@ -42,7 +43,7 @@ export function parseCsv(name: string, text: string, isHeader: HeaderPredicate):
   const rows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(rowIndex + 1)
-    .filter(({ cells }) => cells.some(Boolean))
+    .filter(({ cells }) => cells.some((cell) => cell && cell !== MARKDOWN_FENCE))
     .filter(({ cells }) => columnNames.some((columnName, index) => columnName !== cells[index]));
   return createTable(name, columnNames, rows);
 }

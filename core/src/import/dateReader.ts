@@ -3,7 +3,15 @@ import { parseDatePhrase, type DatePhraseOptions, type ParsedSchedule } from '..
 import type { AccountContext } from '../rows';
 import type { DueFields } from '../tasks';
 import { getDeadlineDueFields } from '../tasks/taskFields';
-import { addMonths, fromLocalDateTime, MINUTE_MS, toEpochMs, toInstant } from '../time';
+import {
+  addMonths,
+  fromLocalDateTime,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  toEpochMs,
+  toInstant,
+  toLocalDateTime,
+} from '../time';
 import { expandYear, reorderNumericDate, type DateOrder } from './numericDates';
 
 export type DateValue = {
@@ -41,6 +49,10 @@ const MAX_CELL_LENGTH = 200;
 const MIN_DATE = '1900-01-01';
 const MAX_DATE = '2999-12-31';
 
+/** A spreadsheet's day numbers for the years 1982 to 2064. */
+const SERIAL_DATE_PATTERN = /^[345]\d{4}([.,]\d+)?$/;
+const EPOCH_SERIAL_NUMBER = 25_569;
+
 function splitZoneOffset(cell: string): { text: string; offsetMin: number | null } {
   const [, text = '', zoneName, sign, hours = 0, minutes = 0] =
     ZONE_SUFFIX_PATTERN.exec(cell) ?? [];
@@ -53,8 +65,17 @@ function splitZoneOffset(cell: string): { text: string; offsetMin: number | null
   };
 }
 
+function formatSerialDate(text: string): string {
+  const minuteCount = Math.round(
+    (Number(text.replace(',', '.')) - EPOCH_SERIAL_NUMBER) * MINUTES_PER_DAY,
+  );
+  const { date, time } = toLocalDateTime(minuteCount * MINUTE_MS, 'UTC');
+  return time === '00:00' ? date : `${date} ${time}`;
+}
+
 /** Rewrites the spellings of programs and spreadsheets into those that people type. */
 function normalizeSpelling(text: string, dateOrder: DateOrder): string {
+  if (SERIAL_DATE_PATTERN.test(text)) return formatSerialDate(text);
   return reorderNumericDate(text, dateOrder)
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(
@@ -85,7 +106,9 @@ export function createDateReader(context: AccountContext, dateOrder: DateOrder):
   const lastUpcomingDate = addMonths(context.today, 6);
 
   function parseCell(cell: string, timeZone: string): DateValue | null {
-    const { text: localText, offsetMin } = splitZoneOffset(cell.replace(/\s+/g, ' '));
+    const { text: localText, offsetMin } = splitZoneOffset(
+      cell.normalize('NFKC').replace(/\s+/g, ' '),
+    );
     const text = normalizeSpelling(localText, dateOrder);
     const schedule = parseSchedule(text, { now: context.now, timeZone, dateOrder });
     if (!schedule?.dueDate || schedule.dueDate < MIN_DATE || schedule.dueDate > MAX_DATE)

@@ -17,7 +17,10 @@ export type Table = {
 
 /** Reduces a column name or an enumerated value to its lowercase letters and digits. */
 export function toKey(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 export function createTable(name: string, columnNames: string[], rows: TableRow[]): Table {
@@ -55,9 +58,11 @@ export function describeOtherCells(
   });
 }
 
-/** Also reads the "3.0" and "3,00" of a spreadsheet. Returns `NaN` for any other text. */
+/** Also reads the "3,0" and "-7.6E+14" of a spreadsheet. Returns `NaN` for the ambiguous "1.000". */
 export function parseInteger(cell: string): number {
-  return Number(/^([+-]?\d+)(?:[.,]00?)?$/.exec(cell.replace('−', '-'))?.[1]);
+  const text = cell.normalize('NFKC').replace('−', '-').replace(',', '.');
+  const value = /^[+-]?\d+(\.00?|(\.\d+)?e\+?\d+)?$/i.test(text) ? Number(text) : NaN;
+  return Number.isInteger(value) ? value : NaN;
 }
 
 export function parseBoolean(cell: string): boolean | null {

@@ -22,6 +22,7 @@ export const taskFieldsSchema = z.object({
   title: titleSchema,
   notes: textSchema.max(LIMITS.notesLength),
   status: z.enum(TASK_STATUSES),
+  /** Also `null` for a task that was imported as done from a source that records no time. */
   completedAt: instantSchema.nullable(),
   /** 0 is none and 3 is highest. */
   priority: z.int().min(0).max(3),

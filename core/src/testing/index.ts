@@ -1,2 +1,3 @@
+export * from './importHelpers';
 export * from './taskBuilders';
 export * from './testAccount';

@@ -26,6 +26,7 @@ const SCREENS = (
     <Stack.Screen name="Projects" component={deferScreen('ProjectsScreen')} />
     <Stack.Screen name="ProjectDetail" component={deferScreen('ProjectDetailScreen')} />
     <Stack.Screen name="Integrations" component={deferScreen('IntegrationsScreen')} />
+    <Stack.Screen name="ImportExport" component={deferScreen('ImportExportScreen')} />
     <Stack.Screen name="RecentlyDeleted" component={deferScreen('RecentlyDeletedScreen')} />
     <Stack.Screen name="Paywall" component={deferScreen('PaywallScreen')} />
     <Stack.Screen name="Reminders" component={deferScreen('RemindersScreen')} />

@@ -2,6 +2,7 @@
 export { CalendarScreen } from '../features/calendar/CalendarScreen';
 export { FocusScreen } from '../features/focus/FocusScreen';
 export { HabitsScreen } from '../features/habits/HabitsScreen';
+export { ImportExportScreen } from '../features/importExport/ImportExportScreen';
 export { InsightsScreen } from '../features/insights/InsightsScreen';
 export { PaywallScreen } from '../features/paywall/PaywallScreen';
 export { IntegrationsScreen } from '../features/integrations/IntegrationsScreen';

@@ -3,6 +3,7 @@ import { getConfiguredApiUrl, validateApiUrl } from '../config/apiUrl';
 import { createApiBilling } from './billing';
 import { backgroundSync } from './backgroundSync';
 import { credentialStore } from './credentialStore';
+import { deviceFiles } from './deviceFiles';
 import { geofencing } from './location/geofencing';
 import { locator } from './location/locator';
 import { bundledPlaces } from './location/places';
@@ -31,6 +32,7 @@ export function createProductionServices(apiUrl = validateApiUrl(getConfiguredAp
     places: bundledPlaces,
     locator,
     geofencing,
+    files: deviceFiles,
     slots: {},
   };
 }

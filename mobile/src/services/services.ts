@@ -4,6 +4,7 @@ import type { Account } from '../store/account';
 import type { AccountManagerOptions } from '../store/accountManager';
 import type { BackgroundSync } from './backgroundSync';
 import type { Billing } from './billing';
+import type { Files } from './files';
 import type { Geofencing } from './location/geofencing';
 import type { Locator } from './location/locator';
 import type { Places } from './location/places';
@@ -25,11 +26,13 @@ export type Services = AccountManagerOptions & {
   places: Places;
   locator: Locator;
   geofencing: Geofencing | null;
+  files: Files;
   /** Components that the entry point adds to the end of a screen. */
   slots: {
     SignInFooter?: ComponentType;
     MoreFooter?: ComponentType;
     CalendarIntegrationFooter?: ComponentType;
+    NotionIntegrationFooter?: ComponentType;
   };
 };
 

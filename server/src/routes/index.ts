@@ -8,6 +8,7 @@ import { createCalendarRouter } from './calendar.routes';
 import { createDeviceRouter } from './device.routes';
 import { createEntitlementRouter } from './entitlement.routes';
 import { createIntegrationRouter } from './integration.routes';
+import { createNotionRouter } from './notion.routes';
 import { createInviteRouter, createProjectRouter } from './sharing.routes';
 import { createSyncRouter } from './sync.routes';
 import { createWebRouter } from './web.routes';
@@ -27,6 +28,7 @@ export function createRootRouter(context: ServerContext): Router {
   router.use('/projects', requireSession, createProjectRouter(context));
   router.use('/calendar', requireSession, createCalendarRouter(context));
   router.use('/integrations', requireSession, createIntegrationRouter(context));
+  router.use('/notion', requireSession, createNotionRouter(context));
   router.use('/invites', requireSession, createInviteRouter(context));
   router.use('/devices', requireSession, createDeviceRouter(context));
   router.use('/entitlement', requireSession, createEntitlementRouter(context));

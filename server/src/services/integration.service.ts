@@ -84,11 +84,34 @@ export async function callProvider<T>(
   return result;
 }
 
-/** Erases one integration of the user or, without `integrationId`, all of them. Needs no plan. */
+/** A failure is only logged: a provider that is down must not block disconnecting or account deletion. */
+export async function revokeCredential(
+  { notionProvider, logger }: ServerContext,
+  { integration, credential }: Connection,
+): Promise<void> {
+  // A calendar's address has no revocation call.
+  if (integration.provider !== 'notion' || !credential) return;
+  try {
+    await notionProvider?.revokeToken(credential);
+  } catch (error) {
+    // Only the code, because the error of an HTTP client contains the request and its token.
+    const code = error instanceof ServiceError ? error.code : 'INTERNAL_ERROR';
+    if (code !== 'INTEGRATION_REFUSED')
+      logger.warn({ code, integrationId: integration.id }, 'revokeToken failed');
+  }
+}
+
+/** Revokes and erases one integration or, without `integrationId`, all of the user's. Needs no plan. */
 export async function revokeIntegrations(
   context: ServerContext,
   userId: string,
   integrationId?: string,
 ): Promise<void> {
+  const connections = await listConnections(context, userId);
+  await Promise.all(
+    connections
+      .filter(({ integration }) => !integrationId || integration.id === integrationId)
+      .map((connection) => revokeCredential(context, connection)),
+  );
   await deleteIntegrations(context.pool, userId, integrationId);
 }

@@ -63,6 +63,7 @@ const COLUMNS = Object.keys(COLUMN_NAMES) as Column[];
 const STATUS_NAMES = { todo: 'To do', doing: 'Doing', done: 'Done' };
 const PRIORITY_NAMES = ['', 'Low', 'Medium', 'High'];
 const SUBTASK_PATTERN = /^(?:\[([ x])\] )?(.+)$/gim;
+const TOTAL_ROW_PATTERN = /^(grand )?(total|sum):?$/i;
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -164,11 +165,17 @@ function readTask(context: ReadContext, cells: Cells, rowNumber?: number): Impor
 
 export function readNowlaneTable(context: ReadContext, table: Table): ReadResult {
   const knownIndexes = getColumnIndexes(table, COLUMNS);
-  const tasks = table.rows.map((row) => {
+  const result: ReadResult = { tasks: [], warnings: [] };
+  for (const row of table.rows) {
+    const { rowNumber } = row;
     const cells = getCells(table, { cells: row.cells.map(unescapeFormula) }, COLUMNS);
-    const task = readTask(context, cells, row.rowNumber);
+    if (TOTAL_ROW_PATTERN.test(cells.title) && !cells.project && !cells.nowlaneid) {
+      result.warnings.push({ code: 'rowSkipped', title: cells.title, rowNumber });
+      continue;
+    }
+    const task = readTask(context, cells, rowNumber);
     keepInNotes(task, describeOtherCells(table, row, knownIndexes));
-    return task;
-  });
-  return { tasks, warnings: [] };
+    result.tasks.push(task);
+  }
+  return result;
 }

@@ -2,14 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { calendarConnectionSchema } from '@nowlane/core';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessage';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
+import { NumberedSteps } from '../../components/NumberedSteps';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { SPACING } from '../../theme';
 import { useConnectCalendar } from './useCalendarConnection';
@@ -73,20 +72,15 @@ export function CalendarAddressSheet({
         value={source}
         onChange={setSource}
       />
-      {STEPS.map((step, index) => (
-        <View key={step} style={styles.step}>
-          <Badge tone="accent" label={index + 1} style={styles.stepNumber} />
-          <Text style={styles.stepText}>
-            {t(`integrations.calendar.sources.${source}.${step}`)}
-          </Text>
-        </View>
-      ))}
+      <NumberedSteps
+        steps={STEPS.map((step) => t(`integrations.calendar.sources.${source}.${step}`))}
+      />
       <FormTextField
         control={control}
         name="address"
         label={t('integrations.calendar.address')}
         placeholder={t('integrations.calendar.addressPlaceholder')}
-        hint={t('integrations.calendar.addressHint')}
+        hint={t('integrations.credentialHint')}
         inputMode="url"
         autoComplete="off"
         autoCapitalize="none"
@@ -100,7 +94,4 @@ export function CalendarAddressSheet({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  stepNumber: { minWidth: 24, justifyContent: 'center' },
-  stepText: { flex: 1 },
 });

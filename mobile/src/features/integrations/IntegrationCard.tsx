@@ -14,6 +14,8 @@ type IntegrationCardProps = {
   title: string;
   subtitle: string;
   description: string;
+  /** Hides the Pro badge. */
+  isFree?: boolean;
   /** The provider's `ConnectionRow` elements and buttons. */
   children: ReactNode;
 };
@@ -24,6 +26,7 @@ export function IntegrationCard({
   title,
   subtitle,
   description,
+  isFree = false,
   children,
 }: IntegrationCardProps): ReactNode {
   const { hasPro } = useProGate();
@@ -39,7 +42,7 @@ export function IntegrationCard({
             {subtitle}
           </Text>
         </View>
-        {!hasPro && <Badge tone="accent" label={t('entitlement.pro')} />}
+        {!hasPro && !isFree && <Badge tone="accent" label={t('entitlement.pro')} />}
       </View>
       <Text color="textSecondary">{description}</Text>
       {children}

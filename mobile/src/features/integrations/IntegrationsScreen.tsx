@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../config/routes';
 import { t } from '../../i18n';
 import { SPACING } from '../../theme';
 import { CalendarIntegration } from './CalendarIntegration';
+import { NotionIntegration } from './NotionIntegration';
 
 export function IntegrationsScreen({ navigation }: ScreenProps<'Integrations'>): ReactNode {
   return (
@@ -15,6 +16,7 @@ export function IntegrationsScreen({ navigation }: ScreenProps<'Integrations'>):
       contentStyle={styles.content}
     >
       <CalendarIntegration />
+      <NotionIntegration />
       <Text variant="caption" color="textSecondary" align="center">
         {t('integrations.planned')}
       </Text>

@@ -17,7 +17,7 @@ export function TaskStateBanner({ task }: { task: Task }): ReactNode {
     ({ rows }) => getVisibleTask(rows, getSuccessorId(task.id))?.id,
   );
 
-  if (task.completedAt) {
+  if (task.status === 'done') {
     const member = project?.members.find(({ id }) => id === task.completedById && id !== userId);
     return (
       <Banner
@@ -28,7 +28,7 @@ export function TaskStateBanner({ task }: { task: Task }): ReactNode {
             ? t('taskDetail.completedBy', { name: member.displayName })
             : t('taskDetail.completed')
         }
-        detail={formatDateTime(task.completedAt)}
+        detail={task.completedAt ? formatDateTime(task.completedAt) : undefined}
         actionLabel={successorId && t('taskDetail.openNext')}
         onAction={() => successorId && openTask(successorId)}
         style={styles.banner}

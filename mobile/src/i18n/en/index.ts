@@ -7,6 +7,7 @@ export { errors } from './errors';
 export { focus } from './focus';
 export { format } from './format';
 export { habits } from './habits';
+export { importExport } from './importExport';
 export { insights } from './insights';
 export { integrations } from './integrations';
 export { keyboard } from './keyboard';

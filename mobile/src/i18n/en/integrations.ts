@@ -9,10 +9,39 @@ export const integrations = {
   statuses: {
     connected: 'Updated: {{time}}',
     expired: 'Access was refused, so it has stopped updating.',
-    error: 'It could not be read just now. We will keep trying.',
+    error: 'It could not be read the last time we tried.',
     paused: 'Paused. It updates again with Nowlane Pro.',
   },
   planned: 'More connections are planned.',
+  credentialHint: 'It is stored encrypted and never shown again.',
+
+  notion: {
+    title: 'Notion',
+    subtitle: 'Turn a database into tasks',
+    description:
+      'Import a database as a project. Import it again at any time to pick up changes, without duplicates. Nowlane only reads from Notion.',
+    fileDescription:
+      'In Notion, open your database and export it as “Markdown & CSV”. Import a newer export at any time to pick up changes, without duplicates.',
+    chooseFile: 'Choose a Notion export',
+    connect: 'Connect Notion',
+    workspace: 'Notion workspace',
+    disconnectMessage: 'Nowlane gives up its access. Tasks that you imported stay.',
+    steps: {
+      create:
+        'Open notion.so/profile/integrations and create an internal integration that can read content.',
+      share: 'Give it access to the databases that you want to import.',
+      copy: 'Copy its secret.',
+    },
+    token: 'Integration secret',
+    tokenPlaceholder: 'Paste the secret here',
+    invalidToken: 'Paste the secret of your Notion integration.',
+    chooseDatabase: 'Choose a database',
+    noDatabases:
+      'No database is shared with Nowlane yet. In Notion, give the integration access to one.',
+    lastChosen: 'Chosen last time',
+    progress_one: 'Reading… {{count}} page so far',
+    progress_other: 'Reading… {{count, number}} pages so far',
+  },
 
   calendar: {
     title: 'Google Calendar',
@@ -27,7 +56,6 @@ export const integrations = {
     source: 'Calendar app',
     address: 'Calendar address',
     addressPlaceholder: 'Paste the address here',
-    addressHint: 'It is stored encrypted and never shown again.',
     invalidAddress: 'Paste the whole address. It starts with https:// or webcal://.',
     sources: {
       google: {

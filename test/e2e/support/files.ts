@@ -1,0 +1,15 @@
+import type { FileChooser, Page } from '@playwright/test';
+
+export const IMPORT_FIXTURE_DIRECTORY = 'core/src/import/fixtures';
+
+export async function chooseFile(
+  page: Page,
+  file: Parameters<FileChooser['setFiles']>[0],
+  buttonName = 'Choose a file',
+): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: buttonName }).click(),
+  ]);
+  await chooser.setFiles(file);
+}
