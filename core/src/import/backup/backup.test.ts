@@ -112,14 +112,12 @@ const seriesArbitrary = fc.record({
     dueTime: fc.constantFrom(null, '02:30'),
     reminderOffsetMin: fc.constantFrom(null, 30),
     recurrence: fc.option(
-      fc
-        .constantFrom('daily', 'monthly')
-        .map((rule) => ({
-          ...RECURRENCE_DEFAULTS,
-          rule,
-          startDate: '2027-01-31',
-          timeZone: 'Europe/Berlin',
-        })),
+      fc.constantFrom('daily', 'monthly').map((rule) => ({
+        ...RECURRENCE_DEFAULTS,
+        rule,
+        startDate: '2027-01-31',
+        timeZone: 'Europe/Berlin',
+      })),
     ),
   }),
   completionCount: fc.nat(3),
