@@ -54,3 +54,11 @@ jest.mock('react-native-maps', () => ({
   Circle: 'MapCircle',
   Marker: 'MapMarker',
 }));
+
+jest.mock('expo-widgets', () => require('./mocks/expoWidgets').expoWidgets);
+jest.mock('react-native-android-widget', () =>
+  require('./mocks/androidWidget').loadAndroidWidget(),
+);
+jest.mock('expo-linking', () => require('./mocks/externalEntries').expoLinking);
+jest.mock('expo-sharing', () => require('./mocks/externalEntries').expoSharing);
+jest.mock('expo-quick-actions', () => require('./mocks/externalEntries').expoQuickActions);

@@ -4,25 +4,28 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import axios, { type InternalAxiosRequestConfig } from 'axios';
 import type { ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { Provider } from 'react-redux';
 import { FakeApi } from '../../test/fakes/fakeApi';
 import { fakePlaces } from '../../test/fakes/fakePlaces';
 import { MemoryStorage } from '../../test/fakes/memoryStorage';
 import { openHeadlessAccount, type HeadlessAccount } from '../../test/support/headlessAccount';
-import { startAlerts } from '../src/features/reminders/startAlerts';
+import { startRuntime } from '../src/root/startRuntime';
 import { backgroundSync } from '../src/services/backgroundSync';
+import { createApiBilling } from '../src/services/billing';
+import { listenForEntries } from '../src/services/entryListener';
 import { geofencing } from '../src/services/location/geofencing';
 import { locator } from '../src/services/location/locator';
 import { createNotifier } from '../src/services/notifications/notifier';
 import { createLivePush } from '../src/services/push';
 import { ServicesContext, type Services } from '../src/services/services';
 import type { Account, Credentials } from '../src/store/account';
-import { AccountManager } from '../src/store/accountManager';
+import type { AccountManager } from '../src/store/accountManager';
 import { CurrentAccountContext } from '../src/store/hooks';
 import { locationManager } from './mocks/expoLocation';
 import { notificationCenter } from './mocks/expoNotifications';
 import { taskExecutors, taskRegistrations } from './mocks/expoTaskManager';
+import { entrySource } from './mocks/externalEntries';
 import { renderComponent } from './renderComponent';
 
 const API_URL = 'https://api.invalid';
@@ -54,7 +57,7 @@ export async function runUntilIdle(operation?: () => unknown, durationMs = 500) 
 }
 
 /**
- * The app's store, alert runtime and Expo adapters on the mocked OS, with fake timers and the
+ * The app's store, runtime and Expo adapters on the mocked OS, with fake timers and the
  * in-memory API. Storage and the state of the OS survive `terminateApp`.
  */
 export class TestPhone {
@@ -63,19 +66,27 @@ export class TestPhone {
   accountManager!: AccountManager;
   /** Another device of the same user. */
   tablet!: HeadlessAccount;
-  private services!: Services;
+  services!: Services;
+  private serviceOverrides: Partial<Services> = {};
+  private readonly appStateListeners = new Set<(appState: AppStateStatus) => void>();
   private credentials: Credentials | null = null;
   private readonly storage = new MemoryStorage();
 
-  /** Starts at 08:00 UTC on 2027-01-11. */
-  static async signIn({ notificationPermission = 'granted' } = {}) {
+  /** Starts at 08:00 UTC on 2027-01-11. `services` overrides the default services. */
+  static async signIn({ notificationPermission = 'granted', services = {} } = {}) {
     jest.useFakeTimers({ now: parseTime('08:00') });
     notificationCenter.resetState();
     notificationCenter.permission = notificationPermission;
     locationManager.resetState();
+    entrySource.resetState();
     taskRegistrations.clear();
 
     const phone = new TestPhone();
+    phone.serviceOverrides = services;
+    jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+      phone.appStateListeners.add(listener);
+      return { remove: () => phone.appStateListeners.delete(listener) };
+    });
     Object.assign(globalThis, { WebSocket: FakeWebSocket });
     axios.defaults.adapter = (config) => phone.sendRequest(config);
     const { token, user } = await phone.api.signIn(EMAIL);
@@ -87,7 +98,7 @@ export class TestPhone {
     return phone;
   }
 
-  async launchApp(appState: typeof AppState.currentState = 'active') {
+  async launchApp(appState: AppStateStatus = 'active') {
     AppState.currentState = appState;
     this.services = {
       apiUrl: API_URL,
@@ -105,13 +116,27 @@ export class TestPhone {
       locator,
       geofencing,
       soundPlayer: { playSound: jest.fn() },
+      acquireWakeLock: () => jest.fn(),
+      signInSheets: { apple: null, google: null },
+      createBilling: createApiBilling,
+      homeWidgets: null,
+      liveActivity: null,
+      listenForEntries,
+      slots: {},
+      ...this.serviceOverrides,
     } as Services;
-    this.accountManager = new AccountManager(this.services);
-    startAlerts(this.accountManager, this.services);
-    await this.accountManager.restoreSession();
-    this.account = (await this.accountManager.waitForAccount())!;
-    this.account.liveChannel.connect();
-    await this.syncRows();
+    this.accountManager = startRuntime(this.services);
+    await this.waitForFirstSync();
+  }
+
+  async signInAgain() {
+    await act(async () => this.accountManager.signIn(await this.api.signIn(EMAIL)));
+    await this.waitForFirstSync();
+  }
+
+  setAppState(appState: AppStateStatus) {
+    AppState.currentState = appState;
+    return runUntilIdle(() => this.appStateListeners.forEach((listener) => listener(appState)));
   }
 
   /** Ends the process as the OS does, without running any cleanup. */
@@ -122,6 +147,8 @@ export class TestPhone {
     jest.setSystemTime(nowMs);
     notificationCenter.endProcess();
     taskExecutors.clear();
+    this.appStateListeners.clear();
+    entrySource.resetState();
     AppState.currentState = 'background';
   }
 
@@ -157,6 +184,11 @@ export class TestPhone {
       { today: '2027-01-11', timeZone: 'UTC' },
     );
     await runUntilIdle();
+  }
+
+  private async waitForFirstSync() {
+    this.account = (await this.accountManager.waitForAccount())!;
+    await this.syncRows();
   }
 
   private async sendRequest(config: InternalAxiosRequestConfig) {

@@ -65,7 +65,7 @@ class NotificationCenter {
   async deliverRequest(request: Request) {
     if (AppState.currentState === 'active') {
       const behavior = await this.handler?.handleNotification({ request });
-      if (!behavior?.shouldShowBanner) return;
+      if (!behavior?.shouldShowList) return;
     }
     this.delivered.set(request.identifier, request);
     this.history.push(request);

@@ -1,3 +1,4 @@
+import type { AccountContext } from '@nowlane/core';
 import { getCalendars, getLocales } from 'expo-localization';
 import { createFormatter, type Formatter, type FormatterOptions } from './formatter';
 
@@ -16,4 +17,10 @@ export function createDeviceFormatter(options: DeviceFormatterOptions): Formatte
     locale: options.locale ?? getLocales()[0].languageTag,
     clockFormat: options.clockFormat === 'system' ? getDeviceClockFormat() : options.clockFormat,
   });
+}
+
+/** For code outside React. Components use `useFormatter`. */
+export function createAccountFormatter({ timeZone, today, settings }: AccountContext): Formatter {
+  const { clockFormat, weekStart } = settings;
+  return createDeviceFormatter({ timeZone, today, clockFormat, weekStart });
 }

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SnackbarProvider } from '../components/SnackbarProvider';
 import { navigationRef } from '../config/navigationRef';
+import { PendingQuickAddOpener } from '../features/externalEntry/PendingQuickAddOpener';
 import { StartFocusProvider } from '../features/focus/StartFocusProvider';
 import { KeyboardShortcuts } from '../features/keyboard/KeyboardShortcuts';
 import { QuickAddProvider } from '../features/quickAdd/QuickAddProvider';
@@ -49,6 +50,7 @@ export function AppShell(): ReactNode {
                 {Platform.OS === 'web' && <DocumentTitle />}
               </TaskActionsProvider>
               <DeferredScreenPreloader />
+              <PendingQuickAddOpener />
             </StartFocusProvider>
           </QuickAddProvider>
         </SnackbarProvider>

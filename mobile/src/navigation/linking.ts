@@ -1,9 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { APP_LINK_PREFIX } from '../config/appLinks';
 import type { StackParamList } from '../config/routes';
+import { subscribeToLinks, takePendingLink } from '../features/externalEntry/pendingEntries';
 
 export const linking: LinkingOptions<StackParamList> = {
-  prefixes: [createURL('/')],
+  prefixes: [APP_LINK_PREFIX],
+  // A browser uses neither: its address stays in place until the navigator is mounted.
+  getInitialURL: takePendingLink,
+  subscribe: subscribeToLinks,
   config: {
     initialRouteName: 'Tabs',
     screens: {

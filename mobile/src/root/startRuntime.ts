@@ -2,8 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { startTimerMonitor } from '../features/focus/timerMonitor';
 import { startEntitlementCache } from '../features/entitlement/entitlementCache';
+import { receiveEntry } from '../features/externalEntry/pendingEntries';
 import { startAlerts } from '../features/reminders/startAlerts';
 import { startConnectionMonitor } from '../features/sync/connectionMonitor';
+import { startWidgets } from '../features/widgets/startWidgets';
+import { createTimerActivityTarget } from '../features/widgets/timerActivity';
+import { createReconcilerGroup } from '../services/reconcilerGroup';
 import type { Services } from '../services/services';
 import { AccountManager } from '../store/accountManager';
 import { startMinuteClock } from './minuteClock';
@@ -20,7 +24,14 @@ export function startRuntime(services: Services): AccountManager {
   accountManager.addAccountEffect((account) => startTimerMonitor(account, services.soundPlayer));
   accountManager.addAccountEffect(startConnectionMonitor);
   accountManager.addAccountEffect((account) => startEntitlementCache(account, services));
-  startAlerts(accountManager, services);
+
+  // Before `startAlerts`, which clears the notification response that launched the app.
+  services.listenForEntries(receiveEntry);
+  const reconcilers = createReconcilerGroup(accountManager);
+  startAlerts(accountManager, reconcilers, services);
+  const { homeWidgets, liveActivity } = services;
+  if (homeWidgets) startWidgets(accountManager, reconcilers, homeWidgets);
+  if (liveActivity) reconcilers.addTarget(createTimerActivityTarget(liveActivity));
 
   void accountManager.restoreSession();
   return accountManager;

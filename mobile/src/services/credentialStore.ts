@@ -7,8 +7,8 @@ const TOKEN_KEY = 'nowlane.token';
 /** Kept outside the keychain, which survives an uninstall on iOS: a reinstall starts signed out. */
 const USER_ID_KEY = 'nowlane.userId';
 
-/** Background tasks read the token while the phone is locked. */
-const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+/** Background tasks read the token while the phone is locked. No backup moves it to another device. */
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const credentialStore: CredentialStore = {
   async readCredentials() {

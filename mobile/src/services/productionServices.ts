@@ -4,6 +4,8 @@ import { createApiBilling } from './billing';
 import { backgroundSync } from './backgroundSync';
 import { credentialStore } from './credentialStore';
 import { deviceFiles } from './deviceFiles';
+import { listenForEntries } from './entryListener';
+import { liveActivity } from './liveActivity/liveActivity';
 import { geofencing } from './location/geofencing';
 import { locator } from './location/locator';
 import { bundledPlaces } from './location/places';
@@ -14,6 +16,7 @@ import { signInSheets } from './signInSheets';
 import { createSoundPlayer } from './soundPlayer';
 import { storage, storageLock } from './storage';
 import { acquireWakeLock } from './wakeLock';
+import { homeWidgets } from './widgets/homeWidgets';
 
 export function createProductionServices(apiUrl = validateApiUrl(getConfiguredApiUrl())): Services {
   return {
@@ -33,6 +36,9 @@ export function createProductionServices(apiUrl = validateApiUrl(getConfiguredAp
     locator,
     geofencing,
     files: deviceFiles,
+    homeWidgets,
+    liveActivity,
+    listenForEntries,
     slots: {},
   };
 }

@@ -5,6 +5,8 @@ import type { AccountManagerOptions } from '../store/accountManager';
 import type { BackgroundSync } from './backgroundSync';
 import type { Billing } from './billing';
 import type { Files } from './files';
+import type { ListenForEntries } from './externalEntry';
+import type { LiveActivity } from './liveActivity/types';
 import type { Geofencing } from './location/geofencing';
 import type { Locator } from './location/locator';
 import type { Places } from './location/places';
@@ -13,6 +15,7 @@ import type { Push } from './push';
 import type { SignInSheets } from './socialSignIn';
 import type { SoundPlayer } from './sounds';
 import type { AcquireWakeLock } from './wakeLock';
+import type { HomeWidgets } from './widgets/types';
 
 /** Everything that an entry point supplies. A capability that the platform lacks is `null`. */
 export type Services = AccountManagerOptions & {
@@ -27,6 +30,9 @@ export type Services = AccountManagerOptions & {
   locator: Locator;
   geofencing: Geofencing | null;
   files: Files;
+  homeWidgets: HomeWidgets | null;
+  liveActivity: LiveActivity | null;
+  listenForEntries: ListenForEntries;
   /** Components that the entry point adds to the end of a screen. */
   slots: {
     SignInFooter?: ComponentType;

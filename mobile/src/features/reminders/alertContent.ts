@@ -12,25 +12,22 @@ import {
   type Rows,
   type Task,
 } from '@nowlane/core';
-import { createDeviceFormatter, t } from '../../i18n';
+import { createAccountFormatter, t } from '../../i18n';
 import type { LocalNotification } from '../../services/notifications/types';
 
 type Content = Omit<LocalNotification, 'alert'>;
 
 /** "Today" and "Tomorrow" are relative to the time of the alert, not to the time of scheduling. */
 function describeDeadline(context: AccountContext, task: Task, alert: Alert): string {
-  const { rows, timeZone, settings } = context;
   const { occurrenceDate, fireAt } = alert;
-  const rule = getRow(rows, 'recurrence', task.recurrenceId);
+  const rule = getRow(context.rows, 'recurrence', task.recurrenceId);
   const { date, dueAt } =
     rule && occurrenceDate && occurrenceDate > getOccurrenceDate(task, context)
       ? getOccurrence(rule, occurrenceDate)
       : { date: task.dueDate, dueAt: task.dueAt };
   if (dueAt === fireAt) return t('notifications.dueNow');
 
-  const { clockFormat, weekStart } = settings;
-  const today = getAccountDate(fireAt, context);
-  const formatter = createDeviceFormatter({ timeZone, clockFormat, weekStart, today });
+  const formatter = createAccountFormatter({ ...context, today: getAccountDate(fireAt, context) });
   const deadline = dueAt
     ? formatter.formatDateTime(dueAt)
     : date && formatter.formatRelativeDay(date);

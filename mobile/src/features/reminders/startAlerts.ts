@@ -1,6 +1,6 @@
 import type { PushMessage } from '@nowlane/core';
 import { registerDevice } from '../../api/devices';
-import { createReconciler, type Reconciler } from '../../services/reconciler';
+import type { ReconcilerGroup } from '../../services/reconcilerGroup';
 import type { Services } from '../../services/services';
 import type { Account } from '../../store/account';
 import type { AccountManager } from '../../store/accountManager';
@@ -47,20 +47,22 @@ function startPush(
 }
 
 /** Keeps notifications and geofences current, and handles the events for which the OS wakes the app. */
-export function startAlerts(accountManager: AccountManager, services: AlertServices): void {
+export function startAlerts(
+  accountManager: AccountManager,
+  { addTarget, handleOsEvent }: ReconcilerGroup,
+  services: AlertServices,
+): void {
   const { notifier, geofencing, backgroundSync } = services;
   const state: AlertProcessState = { pushesById: new Map(), hasScheduledAll: false };
-  const alertReconciler = createReconciler({
+  const alertReconciler = addTarget({
     applyState: (account) => reconcileAlerts(account, notifier, state),
     clearState() {
       state.pushesById.clear();
       return notifier.clearAll();
     },
   });
-  const reconcilers: Reconciler[] = [alertReconciler];
-  if (geofencing) reconcilers.push(createReconciler(createGeofenceTarget(geofencing)));
+  if (geofencing) addTarget(createGeofenceTarget(geofencing));
 
-  for (const { startReconciling } of reconcilers) accountManager.addAccountEffect(startReconciling);
   accountManager.addAccountEffect((account) =>
     subscribeToState(
       account.store,
@@ -78,22 +80,6 @@ export function startAlerts(accountManager: AccountManager, services: AlertServi
     void backgroundSync?.setEnabled(true);
     return () => void backgroundSync?.setEnabled(false);
   });
-
-  async function reconcileAndFlush(account: Account): Promise<void> {
-    await Promise.all(reconcilers.map(({ reconcileNow }) => reconcileNow()));
-    await account.flushStore();
-  }
-
-  /** The OS can end the process at any time, so the local result is stored before the sync. */
-  async function handleOsEvent(applyEvent?: (account: Account) => unknown): Promise<boolean> {
-    const account = await accountManager.waitForAccount();
-    if (!account) return false;
-    await applyEvent?.(account);
-    await reconcileAndFlush(account);
-    const isSynced = await account.requestSync();
-    await reconcileAndFlush(account);
-    return isSynced;
-  }
 
   notifier.setResponseHandler(async (response) => {
     await handleOsEvent((account) => applyResponse(account, notifier, response));

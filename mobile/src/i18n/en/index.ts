@@ -32,3 +32,4 @@ export { tasks } from './tasks';
 export { templates } from './templates';
 export { today } from './today';
 export { views } from './views';
+export { widgets } from './widgets';

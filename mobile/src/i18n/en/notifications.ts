@@ -5,6 +5,7 @@ export const notifications = {
     timer: 'Focus timer',
     chime: 'Overtime chime',
     silentTimer: 'Focus timer, without sound',
+    runningTimer: 'Running timer on the lock screen',
     updates: 'Assignments, invitations and planning',
   },
 

@@ -65,11 +65,14 @@ function setResponseHandler(handleResponse: NotificationResponseHandler): void {
 
   Notifications.setNotificationHandler({
     handleNotification: async ({ request }) => {
+      const kind = parseContent(request.content)?.alert.kind;
       // In the foreground, the timer shows its end and plays its own cue.
-      const isAnnounced = parseContent(request.content)?.alert.kind !== 'timer';
+      const isListed = kind !== 'timer';
+      // The ongoing notification of a running timer has no alert, and appears silently.
+      const isAnnounced = isListed && kind !== undefined;
       return {
         shouldShowBanner: isAnnounced,
-        shouldShowList: isAnnounced,
+        shouldShowList: isListed,
         shouldPlaySound: isAnnounced,
         shouldSetBadge: false,
       };
