@@ -3,6 +3,7 @@ import type { Reminder, Task } from '../model';
 import { getOccurrence, listOccurrencesBetween, type Occurrence } from '../recurrence';
 import { getAlertableTask, hasFollowUps } from '../reminders';
 import {
+  createResultCache,
   createRowIndex,
   getAccountDate,
   getDateKey,
@@ -46,6 +47,8 @@ const openRecurringTasks = createRowIndex('task', (task) =>
   task.recurrenceId && isOpen(task) ? [ALL_KEY] : [],
 );
 
+const getFiringCache = createResultCache<Record<string, Firing[]>>();
+
 export function isTimerRunning(rows: Rows, taskId: string): boolean {
   const session = getRunningSession(rows);
   return session?.kind === 'work' && session.taskId === taskId;
@@ -74,7 +77,8 @@ export function listLaterFirings(
   getFireAt: (occurrence: Occurrence) => Instant | null,
 ): Firing[] {
   const rule = getRow(context.rows, 'recurrence', task.recurrenceId);
-  if (!rule || rule.fromCompletion || !ownFireAt || ownFireAt > endAt) return [];
+  if (!rule || rule.fromCompletion || !ownFireAt) return [];
+  if (getDateKey(ownFireAt) > getDateKey(endAt)) return [];
 
   const ownDate = getOccurrenceDate(task, context);
   const leadDayCount = Math.max(
@@ -112,6 +116,25 @@ function listFirings(
   return [...firings, { ...ownOccurrence, ...snoozedFiring, fireAt: snoozedUntil }];
 }
 
+/** Projection is most of the cost of a plan, and an edit changes it for one task at most. */
+function listCachedFirings(
+  context: AccountContext,
+  task: Task,
+  reminder: Reminder,
+  range: AlertRange,
+): Firing[] {
+  const { rows, settings, timeZone, today } = context;
+  const rule = getRow(rows, 'recurrence', task.recurrenceId);
+  const inputs = [task, rule, settings, timeZone, today, getDateKey(range.startAt)];
+  const firingsByLastDate = getFiringCache(reminder, inputs, () => ({}));
+  return (firingsByLastDate[getDateKey(range.endAt)] ??= listFirings(
+    context,
+    task,
+    reminder,
+    range,
+  ));
+}
+
 function toReminderAlert(task: Task, reminder: Reminder, firing: Firing): Alert {
   const id = getTaskAlertId(task, firing.fireAt);
   return { id, kind: 'reminder', taskId: task.id, reminderId: reminder.id, ...firing };
@@ -132,7 +155,7 @@ export function listReminderAlerts(context: AccountContext, range: AlertRange): 
   return Array.from(reminders).flatMap((reminder) => {
     const task = getAlertableTask(rows, reminder.taskId);
     if (!task) return [];
-    return listFirings(context, task, reminder, range)
+    return listCachedFirings(context, task, reminder, range)
       .filter(
         ({ fireAt }) =>
           isInAlertRange(fireAt, range) &&

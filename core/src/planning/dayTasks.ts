@@ -3,6 +3,7 @@ import type { Task } from '../model';
 import {
   compareByOrder,
   compareStrings,
+  createResultCache,
   createRowIndex,
   isTaskActive,
   type AccountContext,
@@ -47,7 +48,7 @@ const assignmentsByTask = createRowIndex('notification', ({ kind, taskId }) =>
 );
 
 /** An edit replaces one list of the index, so a long backlog is not classified again. */
-let cache = { inputs: [] as unknown[], groupsByList: new WeakMap<readonly Task[], DayTasks>() };
+const getCachedGroups = createResultCache<DayTasks>();
 
 function isUndatedOrLater(task: Task, context: AccountContext, date: LocalDate): boolean {
   return [getDueDate(task, context), getPlannedDate(task, context)].every(
@@ -85,19 +86,13 @@ function classifyTasks(context: AccountContext, date: LocalDate, tasks: readonly
 export function groupDayTasks(context: AccountContext, date: LocalDate): DayTasks {
   const { rows, userId, timeZone, settings } = context;
   const inputs = [date, userId, timeZone, settings.dayStartHour, rows.project, rows.recurrence];
-  if (inputs.some((input, index) => input !== cache.inputs[index])) {
-    cache = { inputs, groupsByList: new WeakMap() };
-  }
-
   const lastKey = addDays(date, 1);
   const parts = openTasksByFirstDate
     .getKeys(rows)
     .filter((key) => key <= lastKey)
     .map((key) => {
       const tasks = openTasksByFirstDate.getRows(rows, key);
-      const groups = cache.groupsByList.get(tasks) ?? classifyTasks(context, date, tasks);
-      cache.groupsByList.set(tasks, groups);
-      return groups;
+      return getCachedGroups(tasks, inputs, () => classifyTasks(context, date, tasks));
     });
   return {
     current: parts.flatMap(({ current }) => current),

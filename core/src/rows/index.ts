@@ -6,5 +6,6 @@ export * from './invertChanges';
 export * from './ordering';
 export * from './prepareChanges';
 export * from './queries';
+export * from './resultCache';
 export * from './rowIndex';
 export * from './rowTables';

@@ -4,6 +4,7 @@ import {
   compareByCreation,
   compareByOrder,
   compareStrings,
+  createResultCache,
   createRowIndex,
   getRow,
   isTaskVisible,
@@ -22,17 +23,14 @@ const SINGLE_KEY = 'all';
 
 /** Caches per index list, so a result keeps its identity until that list or a project changes. */
 function createProjectFilter(states: readonly ProjectState[]): TaskFilter {
-  const cache = new WeakMap<readonly Task[], { projects: Rows['project']; result: Task[] }>();
-  return (rows, tasks) => {
-    const entry = cache.get(tasks);
-    if (entry?.projects === rows.project) return entry.result;
-    const projectIds = new Set(
-      states.flatMap((state) => listProjects(rows, state)).map(({ id }) => id),
-    );
-    const result = tasks.filter(({ projectId }) => projectIds.has(projectId));
-    cache.set(tasks, { projects: rows.project, result });
-    return result;
-  };
+  const getResult = createResultCache<Task[]>();
+  return (rows, tasks) =>
+    getResult(tasks, [rows.project], () => {
+      const projectIds = new Set(
+        states.flatMap((state) => listProjects(rows, state)).map(({ id }) => id),
+      );
+      return tasks.filter(({ projectId }) => projectIds.has(projectId));
+    });
 }
 
 function getProjectKey(projectId: string, state: CompletionState): string {

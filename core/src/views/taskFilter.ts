@@ -1,5 +1,5 @@
 import type { Project, ProjectKind, ProjectMember, Task } from '../model';
-import { listProjects, type Rows } from '../rows';
+import { createResultCache, listProjects, type Rows } from '../rows';
 
 /** A task must match every criterion, and any one value of a list. An empty list matches all. */
 export type TaskFilter = {
@@ -19,9 +19,7 @@ export const DEFAULT_TASK_FILTER: TaskFilter = {
   showCompleted: false,
 };
 
-type FilterResult = { filter: TaskFilter; projects: Rows['project']; tasks: readonly Task[] };
-
-const resultsByList = new WeakMap<readonly Task[], FilterResult>();
+const getCachedMatches = createResultCache<readonly Task[]>();
 
 /** Whether `filter` can hide an open task. */
 export function hasFilterCriteria({ kind, projectIds, assigneeIds, tags }: TaskFilter): boolean {
@@ -54,6 +52,16 @@ export function filterProjects(rows: Rows, { kind, projectIds }: TaskFilter): Pr
   );
 }
 
+/** Returns a test for whether a task is in an active project and matches the criteria of `filter`. */
+export function createTaskMatcher(rows: Rows, filter: TaskFilter): (task: Task) => boolean {
+  const { assigneeIds, tags } = filter;
+  const projectIds = new Set(filterProjects(rows, filter).map(({ id }) => id));
+  return (task) =>
+    projectIds.has(task.projectId) &&
+    (assigneeIds.length === 0 || assigneeIds.includes(task.assigneeId)) &&
+    (tags.length === 0 || task.tags.some((tag) => tags.includes(tag)));
+}
+
 /**
  * Returns the `tasks` of active projects that match the criteria of `filter`. The result is cached
  * per index list, so an edit filters only the list that it changed.
@@ -63,18 +71,7 @@ export function filterTasks(
   tasks: readonly Task[],
   filter: TaskFilter,
 ): readonly Task[] {
-  const cachedResult = resultsByList.get(tasks);
-  if (cachedResult?.filter === filter && cachedResult.projects === rows.project) {
-    return cachedResult.tasks;
-  }
-  const { assigneeIds, tags } = filter;
-  const projectIds = new Set(filterProjects(rows, filter).map(({ id }) => id));
-  const matches = tasks.filter(
-    (task) =>
-      projectIds.has(task.projectId) &&
-      (assigneeIds.length === 0 || assigneeIds.includes(task.assigneeId)) &&
-      (tags.length === 0 || task.tags.some((tag) => tags.includes(tag))),
+  return getCachedMatches(tasks, [filter, rows.project], () =>
+    tasks.filter(createTaskMatcher(rows, filter)),
   );
-  resultsByList.set(tasks, { filter, projects: rows.project, tasks: matches });
-  return matches;
 }
