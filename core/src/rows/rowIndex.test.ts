@@ -30,3 +30,19 @@ it('keeps a sorted list equal to a scan, in any order of snapshots and for any e
     { seed: 20270111 },
   );
 });
+
+it('counts a row with a repeated key once, while edits accumulate between list reads', () => {
+  const index = createRowIndex('task', () => ['key', 'key']);
+  const [first, second] = ['first', 'second'].map((title) => ({ id: deriveId(title), title }));
+  const rows = putRows(EMPTY_ROWS, { task: [first, second] });
+  const editedRows = putRows(rows, { task: [{ ...first, title: 'edited' }] });
+  for (const snapshot of [rows, editedRows, rows, editedRows, rows, editedRows]) {
+    expect(index.countRows(snapshot, 'key')).toBe(2);
+  }
+  expect(
+    index
+      .getRows(editedRows, 'key')
+      .map(({ title }) => title)
+      .sort(),
+  ).toEqual(['edited', 'second']);
+});

@@ -10,35 +10,44 @@ export type RowIndex<R> = {
   getKeys: (rows: Rows) => readonly string[];
 };
 
-type Group<R> = {
-  rowsById: Map<string, R>;
-  /** The result of the previous read, or `null` if the next read must rebuild it. */
-  list: readonly R[] | null;
-  /** The edits that `list` does not include yet. */
-  edits: { previousRow?: R; nextRow?: R }[];
-};
+/** The rows under one key: `list` plus `addedRows`, minus one occurrence of each of `removedRows`. */
+type Group<R> = { list: readonly R[]; addedRows: R[]; removedRows: R[] };
 
 const NO_ROWS: readonly never[] = [];
 
 /** Past this number of edits between reads, a list is sorted again instead of patched. */
-const MAX_PATCHED_EDITS = 32;
+const MAX_PATCHED_EDITS = 64;
 
-function setGroupRow<R>(group: Group<R>, id: string, nextRow?: R): void {
-  if (group.edits.length >= MAX_PATCHED_EDITS) group.list = null;
-  if (group.list) group.edits.push({ previousRow: group.rowsById.get(id), nextRow });
-  if (nextRow) group.rowsById.set(id, nextRow);
-  else group.rowsById.delete(id);
+function countGroupRows<R>({ list, addedRows, removedRows }: Group<R>): number {
+  return list.length + addedRows.length - removedRows.length;
 }
 
-function buildGroupList<R>(group: Group<R>, compareRows?: Comparator<R>): R[] {
-  if (!compareRows) return Array.from(group.rowsById.values());
-  if (!group.list) return Array.from(group.rowsById.values()).sort(compareRows);
+function patchList<R>(group: Group<R>, compareRows?: Comparator<R>): R[] {
   const list = group.list.slice();
-  for (const { previousRow, nextRow } of group.edits) {
-    if (previousRow) list.splice(list.indexOf(previousRow), 1);
-    if (nextRow) list.splice(findInsertionIndex(list, nextRow, compareRows), 0, nextRow);
+  for (const row of group.addedRows) {
+    list.splice(compareRows ? findInsertionIndex(list, row, compareRows) : list.length, 0, row);
   }
+  for (const row of group.removedRows) list.splice(list.indexOf(row), 1);
   return list;
+}
+
+function rebuildList<R>(group: Group<R>, compareRows?: Comparator<R>): R[] {
+  const removalCounts = new Map<R, number>();
+  for (const row of group.removedRows) removalCounts.set(row, (removalCounts.get(row) ?? 0) + 1);
+  const list = group.list.concat(group.addedRows).filter((row) => {
+    const removalCount = removalCounts.get(row);
+    if (removalCount) removalCounts.set(row, removalCount - 1);
+    return !removalCount;
+  });
+  return compareRows ? list.sort(compareRows) : list;
+}
+
+function applyEdits<R>(group: Group<R>, compareRows?: Comparator<R>): void {
+  const editCount = group.addedRows.length + group.removedRows.length;
+  if (editCount === 0) return;
+  group.list = (editCount > MAX_PATCHED_EDITS ? rebuildList : patchList)(group, compareRows);
+  group.addedRows = [];
+  group.removedRows = [];
 }
 
 /**
@@ -57,33 +66,38 @@ export function createRowIndex<E extends EntityName>(
   let indexedTable: RowTable<Row<E>> = EMPTY_TABLE;
   let sortedKeys: readonly string[] | null = null;
 
-  function putEntry(key: string, row: Row<E>): void {
-    let group = groups.get(key);
-    if (!group) {
-      group = { rowsById: new Map(), list: null, edits: [] };
-      groups.set(key, group);
+  function addEntry(key: string, row: Row<E>): void {
+    const group = groups.get(key);
+    if (group) {
+      group.addedRows.push(row);
+    } else {
+      groups.set(key, { list: NO_ROWS, addedRows: [row], removedRows: [] });
       sortedKeys = null;
     }
-    setGroupRow(group, row.id, row);
   }
 
-  function removeEntry(key: string, id: string): void {
+  function removeEntry(key: string, row: Row<E>): void {
     const group = groups.get(key);
     if (!group) return;
-    setGroupRow(group, id);
-    if (group.rowsById.size === 0) {
+    group.removedRows.push(row);
+    const rowCount = countGroupRows(group);
+    if (rowCount === 0) {
       groups.delete(key);
       sortedKeys = null;
+    } else if (group.removedRows.length > rowCount) {
+      // A group that is never read must not retain every earlier version of its rows.
+      applyEdits(group, compareRows);
     }
+  }
+
+  function visitEntries(row: Row<E>, visitEntry: typeof addEntry): void {
+    const keys = getRowKeys(row);
+    for (const key of keys.length > 1 ? new Set(keys) : keys) visitEntry(key, row);
   }
 
   function reindexRow(previousRow: Row<E> | undefined, nextRow: Row<E> | undefined): void {
-    const nextKeys = nextRow ? getRowKeys(nextRow) : [];
-    if (nextRow) for (const key of nextKeys) putEntry(key, nextRow);
-    if (!previousRow) return;
-    for (const key of getRowKeys(previousRow)) {
-      if (!nextKeys.includes(key)) removeEntry(key, previousRow.id);
-    }
+    if (nextRow) visitEntries(nextRow, addEntry);
+    if (previousRow) visitEntries(previousRow, removeEntry);
   }
 
   function getGroups(rows: Rows): typeof groups {
@@ -96,13 +110,13 @@ export function createRowIndex<E extends EntityName>(
     getRows(rows, key) {
       const group = getGroups(rows).get(key);
       if (!group) return NO_ROWS;
-      if (!group.list || group.edits.length > 0) {
-        group.list = buildGroupList(group, compareRows);
-        group.edits = [];
-      }
+      applyEdits(group, compareRows);
       return group.list;
     },
-    countRows: (rows, key) => getGroups(rows).get(key)?.rowsById.size ?? 0,
+    countRows(rows, key) {
+      const group = getGroups(rows).get(key);
+      return group ? countGroupRows(group) : 0;
+    },
     getKeys(rows) {
       const currentGroups = getGroups(rows);
       return (sortedKeys ??= Array.from(currentGroups.keys()).sort());
