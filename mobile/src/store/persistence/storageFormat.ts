@@ -1,11 +1,18 @@
 // Maps the persisted state to storage keys. All keys of an account start with `nowlane/<userId>/`:
 //
 //   outbox/<mutationId>         { version, sequence, mutation }
-//   rows/<entity>/<bucketIndex> pulled rows by id
+//   rows/<entity>/<bucketIndex> a list of pulled rows
 //   refusals/<mutationId>       a Refusal
 //   values/<key>                a device value
 //   metadata                    { version, cursor, isInitialized, clock }
-import { EMPTY_ROWS, ENTITY_NAMES, type Mutation, type Rows } from '@nowlane/core';
+import {
+  EMPTY_ROWS,
+  ENTITY_NAMES,
+  type Mutation,
+  type Row,
+  type RowBucket,
+  type Rows,
+} from '@nowlane/core';
 import type { MigrationManifest } from 'redux-persist';
 import type { DeviceValuesState } from '../deviceValues';
 import { INITIAL_REPLICA, type OutboxEntry, type ReplicaState } from '../replica';
@@ -41,6 +48,13 @@ export function getAccountPrefix(userId: string): string {
   return `nowlane/${userId}/`;
 }
 
+/** A list parses in about half the time of an object whose keys are ids. */
+function decodeBucket(rows: Row[]): RowBucket<Row> {
+  const bucket: Record<string, Row> = {};
+  for (const row of rows) bucket[row.id] = row;
+  return bucket;
+}
+
 export function decodeState(entries: Entry[]): StoredState & { version: number } {
   const tables = new Map<string, unknown[]>(
     ENTITY_NAMES.map((entity) => [entity, [...EMPTY_ROWS[entity]]]),
@@ -54,7 +68,7 @@ export function decodeState(entries: Entry[]): StoredState & { version: number }
   for (const [key, value] of entries) {
     if (key.startsWith(ROWS_PREFIX)) {
       const [, entity = '', bucketIndex] = key.split('/');
-      tables.get(entity)?.splice(Number(bucketIndex), 1, value);
+      tables.get(entity)?.splice(Number(bucketIndex), 1, decodeBucket(value as Row[]));
     } else if (key.startsWith(OUTBOX_PREFIX)) {
       const { version, ...entry } = value as StoredOutboxEntry;
       outbox.push({ ...entry, isAccepted: false });
@@ -85,7 +99,7 @@ function listChangedBuckets(previousRows: Rows, nextRows: Rows): Entry[] {
       nextRows[entity].flatMap((bucket, index): Entry[] =>
         bucket === previousRows[entity][index]
           ? []
-          : [[`${ROWS_PREFIX}${entity}/${index}`, bucket]],
+          : [[`${ROWS_PREFIX}${entity}/${index}`, Object.values(bucket)]],
       ),
   );
 }

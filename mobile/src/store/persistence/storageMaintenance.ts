@@ -59,7 +59,7 @@ export async function repairAccountData(storage: KeyValueStorage, userId: string
 async function listStoredUsers(storage: KeyValueStorage): Promise<User[]> {
   const keys = (await storage.getAllKeys()).filter((key) => key.includes(`/${ROWS_PREFIX}user/`));
   return (await storage.multiGet(keys)).flatMap(([, json]) =>
-    isValidJson(json) ? Object.values<User>(JSON.parse(json)) : [],
+    isValidJson(json) ? (JSON.parse(json) as User[]) : [],
   );
 }
 
