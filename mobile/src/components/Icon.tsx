@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { useTheme, type ColorToken } from '../theme';
 
@@ -13,7 +13,12 @@ type IconProps = {
 };
 
 /** Decorative: the enclosing control carries the accessible name. */
-export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'text',
+  style,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Feather
@@ -24,4 +29,4 @@ export function Icon({ name, size = 20, color = 'text', style }: IconProps): Rea
       style={[{ lineHeight: size }, style]}
     />
   );
-}
+});

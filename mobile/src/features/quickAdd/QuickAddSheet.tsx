@@ -34,7 +34,7 @@ export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps): ReactN
   const inputRef = useRef<TextInputHandle>(null);
   const { draft, resolvedDraft, setDraft } = useDraft(defaults);
   const { error, confirmation, saveDraft, undoSave } = useSaveDraft(draft, setDraft);
-  const { caretIndex, moveCaret, selectionProps } = useCaret(draft.text.length);
+  const { caretIndex, moveCaret, resetCaret, selectionProps } = useCaret(draft.text.length);
   const [pickerField, setPickerField] = useState<DraftField | null>(null);
   const { tasks, tokens, values, isMultiline } = resolvedDraft;
   const marker = findMarkerAtCaret(draft.text, caretIndex);
@@ -56,7 +56,7 @@ export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps): ReactN
 
   function submitText(): void {
     if (suggestions?.defaultMatch) insertSuggestion(suggestions.defaultMatch.name);
-    else saveDraft('sheet');
+    else if (saveDraft('sheet')) resetCaret();
   }
 
   function saveAndClose(): void {

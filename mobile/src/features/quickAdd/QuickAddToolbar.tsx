@@ -1,5 +1,5 @@
 import type { DraftField } from '@nowlane/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -16,20 +16,28 @@ const PICKER_BUTTONS = [
 
 type QuickAddToolbarProps = { onOpenPicker: (field: DraftField) => void; onSave: () => void };
 
+const PickerButtons = memo(function PickerButtons({
+  onOpenPicker,
+}: Pick<QuickAddToolbarProps, 'onOpenPicker'>): ReactNode {
+  return (
+    <View style={styles.pickerButtons}>
+      {PICKER_BUTTONS.map(({ field, icon }) => (
+        <IconButton
+          key={field}
+          variant="plain"
+          icon={icon}
+          label={t(`quickAdd.picker.${field}`)}
+          onPress={() => onOpenPicker(field)}
+        />
+      ))}
+    </View>
+  );
+});
+
 export function QuickAddToolbar({ onOpenPicker, onSave }: QuickAddToolbarProps): ReactNode {
   return (
     <View style={styles.toolbar}>
-      <View style={styles.pickerButtons}>
-        {PICKER_BUTTONS.map(({ field, icon }) => (
-          <IconButton
-            key={field}
-            variant="plain"
-            icon={icon}
-            label={t(`quickAdd.picker.${field}`)}
-            onPress={() => onOpenPicker(field)}
-          />
-        ))}
-      </View>
+      <PickerButtons onOpenPicker={onOpenPicker} />
       <Button compact label={t('common.save')} onPress={onSave} style={styles.saveButton} />
     </View>
   );

@@ -4,6 +4,8 @@ import type { TextInputProps } from '../../components/TextInput';
 type Caret = {
   caretIndex: number;
   moveCaret: (caretIndex: number) => void;
+  /** Call it when the text is cleared; the selection event that follows then renders nothing. */
+  resetCaret: () => void;
   selectionProps: Pick<TextInputProps, 'selection' | 'onSelectionChange' | 'onChange'>;
 };
 
@@ -24,6 +26,7 @@ export function useCaret(textLength: number): Caret {
       setCaretIndex(index);
       setSelection({ start: index, end: index });
     },
+    resetCaret: () => setCaretIndex(0),
     selectionProps: {
       selection: selection && selection.start <= textLength ? selection : undefined,
       onChange: () => setSelection(undefined),

@@ -2,6 +2,7 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import {
   useCallback,
   useContext,
+  useDeferredValue,
   useMemo,
   useState,
   type ReactElement,
@@ -59,6 +60,10 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
     [sections, sectionStates, maxItemCount],
   );
   const { items, retainItems } = useRetainedItems(liveItems);
+  // A row's checkmark paints before the totals and cards around the rows.
+  const surroundings = useMemo(() => ({ header, footer }), [header, footer]);
+  const deferredSurroundings = useDeferredValue(surroundings);
+  const shownSurroundings = items === liveItems ? surroundings : deferredSurroundings;
 
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<TaskListItem>): ReactElement => {
@@ -123,8 +128,8 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListHeaderComponent={shownSurroundings.header}
+      ListFooterComponent={shownSurroundings.footer}
       ListEmptyComponent={empty}
       onEndReached={() => loadMoreItems(items.length)}
       contentContainerStyle={{
