@@ -119,6 +119,7 @@ export class TestPhone {
       acquireWakeLock: () => jest.fn(),
       signInSheets: { apple: null, google: null },
       createBilling: createApiBilling,
+      files: { pickFile: jest.fn(), saveFile: jest.fn() },
       homeWidgets: null,
       liveActivity: null,
       listenForEntries,
