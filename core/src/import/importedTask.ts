@@ -2,7 +2,7 @@
 import { LIMITS, type RecurrenceRule, type Subtask, type Task } from '../model';
 import type { AccountContext } from '../rows';
 import type { DueFields } from '../tasks';
-import { fromLocalDateTime, type Instant } from '../time';
+import { fromLocalDateTime, isValidTimeZone, type Instant } from '../time';
 import type { DateReader } from './dateReader';
 import type { ImportWarning, WarningCode } from './importPlan';
 
@@ -110,6 +110,11 @@ export function resolveInstant(
   return due?.dueDate
     ? fromLocalDateTime(due.dueDate, '12:00', context.timeZone)
     : (due?.dueAt ?? null);
+}
+
+/** Falls back to the account's zone if `name` is empty or unknown. */
+export function resolveTimeZone({ timeZone }: ReadContext, name: string): string {
+  return name && name !== timeZone && isValidTimeZone(name) ? name : timeZone;
 }
 
 export function toEstimateMin(durationMin: number): number | null {

@@ -6,60 +6,95 @@ import {
   type Task,
   type UpdateFields,
 } from '../model';
-import { getNewReminderTiming } from '../reminders';
+import { getOccurrence, getUpcomingOccurrence } from '../recurrence';
+import { getNewReminderTiming, getRelativeFireAt } from '../reminders';
 import { buildDiff, runActions, type Action, type ActionContext } from '../rows';
-import { createTask, getDeadline, setDeadline, setPlannedStart, setStatus } from '../tasks';
-import { joinParagraphs, truncateText } from '../tasks/taskFields';
+import { getDeadline, setDeadline, setPlannedStart, setStatus, type DueFields } from '../tasks';
+import {
+  buildRuleCreate,
+  getBlockFields,
+  getOccurrenceDueFields,
+  joinParagraphs,
+  truncateText,
+} from '../tasks/taskFields';
+import { toInstant } from '../time';
 import { matchesRevision, type RevisionField } from './externalId';
 import type { ImportedTask } from './importedTask';
 
-/** Creates `task` as `createTask` would, with the state that only an imported task starts with. */
+const NO_DEADLINE: DueFields = { dueAt: null, dueDate: null };
+
+/** A postponed instance keeps its deadline, although its rule has no occurrence on that date. */
+function resolveSeries(
+  { now, settings, createId }: ActionContext,
+  taskId: string,
+  { status, due, recurrence }: ImportedTask,
+): { ruleChanges: Change[]; schedule: DueFields & UpdateFields<'task'> } {
+  const rule = status === 'done' ? null : recurrence;
+  const occurrence =
+    rule &&
+    (due
+      ? getOccurrence(rule, rule.startDate)
+      : getUpcomingOccurrence(rule, now, settings.dayStartHour));
+  if (!rule || !occurrence) return { ruleChanges: [], schedule: due ?? NO_DEADLINE };
+  const recurrenceId = createId();
+  return {
+    ruleChanges: [buildRuleCreate(recurrenceId, rule)],
+    schedule: {
+      ...(due ?? getOccurrenceDueFields(occurrence)),
+      recurrenceId,
+      seriesId: taskId,
+      occurrenceDate: occurrence.date,
+    },
+  };
+}
+
+function createFutureReminders(
+  context: ActionContext,
+  taskId: string,
+  task: ImportedTask,
+  due: DueFields,
+): Change[] {
+  if (task.status === 'done') return [];
+  const defaultOffsetsMin = context.settings.defaultReminderEnabled && due.dueAt ? [0] : [];
+  return Array.from(new Set(task.reminderOffsetsMin ?? defaultOffsetsMin)).flatMap((offsetMin) => {
+    const fireAt = getRelativeFireAt(due, offsetMin, context);
+    if (!fireAt || fireAt < toInstant(context.now)) return [];
+    return buildCreate('reminder', context.createId(), { taskId, offsetMin, fireAt });
+  });
+}
+
+/** Requires `fitTask`. Unlike `createTask`, it reads no rows, so its cost is the same for every task. */
 export function insertImportedTask(
   context: ActionContext,
   task: ImportedTask,
-  fields: Pick<Task, 'projectId' | 'externalId' | 'order'>,
+  { projectId, externalId, order }: Pick<Task, 'projectId' | 'externalId' | 'order'>,
 ): Change[] {
-  const { status, completedAt, due } = task;
-  const recurrence = status === 'done' ? null : task.recurrence;
-  const deadline = due && getDeadline(due, context);
-  const dueDate = due && recurrence ? recurrence.startDate : deadline?.date;
-  const changes = createTask(context, {
-    ...task,
-    projectId: fields.projectId,
-    dueDate,
-    dueTime: deadline?.time,
-    plannedDate: task.plannedStart?.dueDate,
-    scheduledStart: task.plannedStart?.dueAt,
-    recurrence,
-    subtasks: task.subtasks.map(({ title }) => title),
-    reminderOffsetMin: status === 'done' ? [] : task.reminderOffsetsMin,
-  });
-
-  return changes.flatMap((change) => {
-    if (change.operation !== 'create') return change;
-    switch (change.entity) {
-      case 'task':
-        return buildCreate('task', change.id, {
-          ...change.fields,
-          ...fields,
-          status,
-          completedAt,
-          // A postponed instance keeps its deadline, although its rule has no occurrence then.
-          ...due,
-          ...(due && change.fields.recurrenceId && { occurrenceDate: dueDate }),
-        });
-      case 'subtask':
-        return buildCreate('subtask', change.id, {
-          ...change.fields,
-          ...task.subtasks[change.fields.position ?? 0],
-        });
-      case 'reminder':
-        // `createTask` marks a reminder in the past as sent.
-        return change.fields.sent ? [] : change;
-      default:
-        return change;
-    }
-  });
+  const { title, notes, status, completedAt, priority, tags, estimateMin, plannedStart } = task;
+  const taskId = context.createId();
+  const { ruleChanges, schedule } = resolveSeries(context, taskId, task);
+  return [
+    ...ruleChanges,
+    buildCreate('task', taskId, {
+      projectId,
+      externalId,
+      order,
+      title,
+      notes,
+      status,
+      completedAt,
+      priority,
+      tags,
+      estimateMin,
+      isHabit: task.isHabit && ruleChanges.length > 0,
+      plannedDate: plannedStart?.dueDate ?? null,
+      ...(plannedStart?.dueAt && getBlockFields(plannedStart.dueAt, context)),
+      ...schedule,
+    }),
+    ...task.subtasks.map((subtask, position) =>
+      buildCreate('subtask', context.createId(), { ...subtask, taskId, position }),
+    ),
+    ...createFutureReminders(context, taskId, task, schedule),
+  ];
 }
 
 /** Notes that were edited here as well as in the source keep both texts. */

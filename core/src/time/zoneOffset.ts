@@ -62,6 +62,8 @@ export function getZoneOffsetMs(epochMs: number, timeZone: string): number {
 
 /** Accepts IANA names and rejects fixed offsets such as `+02:00`. */
 export function isValidTimeZone(timeZone: string): boolean {
+  // date-fns-tz caches zones in a plain object, and throws for a name such as "constructor".
+  if (timeZone in Object.prototype) return false;
   return /^[A-Za-z][\w+\-/]{1,63}$/.test(timeZone) && !Number.isNaN(getTimezoneOffset(timeZone));
 }
 

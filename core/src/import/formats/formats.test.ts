@@ -99,6 +99,15 @@ describe('Todoist', () => {
     expect(codes).toEqual(['dateUnreadable', 'subtaskDetails']);
   });
 
+  test.each(['', 'Mars/Base', 'constructor'])(
+    'uses the zone of the account instead of "%s"',
+    (TIMEZONE) => {
+      expect(runImport(buildTodoist({ DATE: '2027-07-01 09:00', TIMEZONE })).tasks).toMatchObject([
+        { dueAt: '2027-07-01T08:00:00.000Z' },
+      ]);
+    },
+  );
+
   test('adds no reminder in the past', () => {
     expect(runImport(buildTodoist({ DATE: '2027-01-11 07:59' })).tasks).toMatchObject([
       { dueAt: '2027-01-11T07:59:00.000Z', fireAts: [] },

@@ -3,13 +3,14 @@ import type { RecurrenceRule } from '../../model';
 import { compareStrings } from '../../rows';
 import type { DueFields } from '../../tasks';
 import { joinParagraphs } from '../../tasks/taskFields';
-import { isValidTimeZone, toLocalDateTime } from '../../time';
+import { toLocalDateTime } from '../../time';
 import {
   addWarning,
   createImportedTask,
   describeValues,
   resolveDate,
   resolveInstant,
+  resolveTimeZone,
   resolveValue,
   type ImportedTask,
   type ReadContext,
@@ -109,8 +110,7 @@ function parseSeriesRule(
 ): RecurrenceRule | null {
   const { data } = dailyScheduleSchema.safeParse(schedule);
   if (!data) return null;
-  const timeZone =
-    data.time_zone && isValidTimeZone(data.time_zone) ? data.time_zone : context.timeZone;
+  const timeZone = resolveTimeZone(context, data.time_zone);
   const start =
     due ??
     detectAllDay(context.readDate(data.first_instance_date, timeZone)?.due ?? null, timeZone);

@@ -9,13 +9,14 @@ import {
   type AccountContext,
 } from '../../rows';
 import { getDeadline, getPlannedStart, type Deadline } from '../../tasks';
-import { isValidTimeZone, toLocalDateTime } from '../../time';
+import { toLocalDateTime } from '../../time';
 import {
   createImportedTask,
   describeValues,
   keepInNotes,
   resolveDate,
   resolveInstant,
+  resolveTimeZone,
   resolveValue,
   toEstimateMin,
   type ImportedTask,
@@ -125,8 +126,7 @@ function readTask(context: ReadContext, cells: Cells, rowNumber?: number): Impor
     return { label: COLUMN_NAMES[column], text: cells[column] };
   }
 
-  const timeZone =
-    cells.timezone && isValidTimeZone(cells.timezone) ? cells.timezone : context.timeZone;
+  const timeZone = resolveTimeZone(context, cells.timezone);
   const originalId = idSchema.safeParse(cells.nowlaneid).data;
   const task = createImportedTask({
     key: originalId ?? `${cells.project}\n${cells.title}`,

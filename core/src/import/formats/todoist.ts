@@ -1,11 +1,12 @@
 import { joinParagraphs } from '../../tasks/taskFields';
-import { isValidTimeZone, MINUTES_PER_DAY } from '../../time';
+import { MINUTES_PER_DAY } from '../../time';
 import {
   addWarning,
   createImportedTask,
   describeValues,
   keepInNotes,
   resolveDate,
+  resolveTimeZone,
   resolveValue,
   toEstimateMin,
   type ImportedTask,
@@ -54,8 +55,7 @@ export function isTodoistHeader(keys: string[]): boolean {
 }
 
 function readSchedule(context: ReadContext, task: ImportedTask, cells: Cells): void {
-  const timeZone =
-    cells.timezone && isValidTimeZone(cells.timezone) ? cells.timezone : context.timeZone;
+  const timeZone = resolveTimeZone(context, cells.timezone);
   // A word of another language can look English: the Spanish "mar" is Tuesday.
   const isForeign =
     !/^(en|$)/i.test(cells.datelang) && /\p{L}/u.test(cells.date) && !/\d{4}/.test(cells.date);

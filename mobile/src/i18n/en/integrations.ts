@@ -60,14 +60,14 @@ export const integrations = {
     sources: {
       google: {
         name: 'Google',
-        open: 'Open calendar.google.com in a browser and go to Settings.',
+        open: 'On a computer, open calendar.google.com and go to Settings.',
         find: 'Choose your calendar on the left, then “Integrate calendar”.',
         copy: 'Copy “Secret address in iCal format”.',
       },
       outlook: {
         name: 'Outlook',
         open: 'Open Outlook in a browser and go to Settings, Calendar, Shared calendars.',
-        find: 'Under “Publish a calendar”, choose your calendar and publish it.',
+        find: 'Under “Publish a calendar”, publish yours with “Can view titles and locations”.',
         copy: 'Copy the ICS link.',
       },
       icloud: {
