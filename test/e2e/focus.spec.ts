@@ -223,7 +223,7 @@ test.describe('with a fixed clock', () => {
   });
 });
 
-test('plays a cue at the start, at zero and in overtime, until sound is turned off', async ({
+test('plays its cues until sound is turned off, and shows a banner while minimised', async ({
   page,
   user,
   openApp,
@@ -249,4 +249,12 @@ test('plays a cue at the start, at zero and in overtime, until sound is turned o
   await page.clock.fastForward('05:00');
   await expect(page.getByRole('timer')).toHaveText(/^\+10:/);
   expect(playedNames).toEqual(['timer_start', 'timer_end', 'timer_chime']);
+
+  const banner = page.getByRole('alert', { name: 'Notification' });
+  await getButton(page, 'Minimise timer').click();
+  await expect(getButton(page, 'Pause timer')).toBeVisible();
+  await expect(banner).toBeHidden();
+  await page.clock.fastForward('05:00');
+  await banner.getByText('15 min of overtime').click();
+  await expect(page).toHaveURL(/\/focus/);
 });

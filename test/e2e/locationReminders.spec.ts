@@ -87,10 +87,20 @@ test.describe('with location allowed', () => {
     expect(northM).toBeCloseTo(550, -2);
   });
 
-  test('the current position is kept as a named place', async ({ page, user, openApp }) => {
+  test('after the trial, a purchase opens the picker, which keeps the current position as a place', async ({
+    page,
+    user,
+    openApp,
+  }) => {
     const taskId = await createErrand(user);
+    await user.http.post('/dev/expire-plan');
     await openApp(page, user, `/task/${taskId}`);
-    await openPicker(page);
+    await page.getByRole('button', { name: 'Remind me' }).click();
+    await page
+      .getByRole('button', { name: /^At a place/ })
+      .filter({ hasText: 'Pro' })
+      .click();
+    await page.getByRole('button', { name: 'Purchase' }).click();
 
     await page.getByRole('button', { name: 'Current position' }).click();
     await page.getByRole('switch', { name: 'Keep in your places' }).click();

@@ -123,7 +123,11 @@ test('a reminder that fired while the app was closed is listed under the bell', 
   await expect(page.getByRole('button', { name: 'Reminders', exact: true })).toBeVisible();
 });
 
-test('Task detail adds and removes reminders', async ({ page, user, openApp }) => {
+test('Task detail adds and removes reminders, and keeps the picker open on a refused time', async ({
+  page,
+  user,
+  openApp,
+}) => {
   const taskId = await createTaskWithReminder(user, Date.now() + 5 * HOUR_MS);
   await openApp(page, user, `/task/${taskId}`);
 
@@ -138,6 +142,17 @@ test('Task detail adds and removes reminders', async ({ page, user, openApp }) =
   await expect
     .poll(async () => listReminders(await pullRows(user), taskId))
     .toMatchObject([{ offsetMin: 60, followUpEnabled: true }]);
+
+  await page.getByRole('button', { name: 'Reminders: 1 hour before' }).click();
+  const picker = page.getByRole('dialog', { name: 'Remind me' });
+  await page.getByRole('button', { name: 'Pick a date and time' }).click();
+  await picker.getByRole('button', { name: 'Next week' }).click();
+  await picker.getByRole('button', { name: '18:00', exact: true }).click();
+  await expect(page.getByRole('button', { name: /^Remove reminder/ })).toHaveCount(2);
+  await page.getByRole('button', { name: 'Pick a date and time' }).click();
+  await picker.getByRole('button', { name: 'Next week' }).click();
+  await picker.getByRole('button', { name: '18:00', exact: true }).click();
+  await expect(picker).toContainText('already has a reminder at that time');
 });
 
 test('notes that lost a conflict can be restored from the inbox', async ({
@@ -177,10 +192,15 @@ test('Settings shows the permission and the next reminder, and sends a test', as
   await expect.poll(() => systemTitles).toEqual(['Reminders are working']);
 });
 
-test('a scripted push without a row is shown from its payload', async ({ page, user, openApp }) => {
+test('a scripted push without a row is shown from its payload, also over a sheet', async ({
+  page,
+  user,
+  openApp,
+}) => {
   await openApp(page, user, '/more');
   await page.getByRole('button', { name: 'Dev panel' }).click();
   await page.getByRole('button', { name: 'Receive an assignment' }).click();
+  await expect(page.getByTestId('snackbar')).toContainText('Assigned to you');
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(getBanner(page)).toContainText('Assigned to you');
   await page.getByRole('button', { name: 'Dismiss notification' }).click();

@@ -5,10 +5,12 @@ import {
   addAbsoluteReminder,
   addLocationReminder,
   addRelativeReminder,
+  deleteReminder,
   listGeofences,
   setFollowUpEnabled,
   triggerLocationReminder,
 } from '../reminders';
+import { listReminders } from '../rows';
 import { completeTask, setDeadline, setTimeBlock, skipOccurrence } from '../tasks';
 import { addProjectMember, buildRule, commitTask, TestAccount } from '../testing';
 import { MINUTES_PER_DAY, toInstant } from '../time';
@@ -237,6 +239,20 @@ describe('follow-ups', () => {
     expect(planAlerts(account.context)).toMatchObject({ pending: [], due: [], missed: [] });
   });
 
+  test('they stay on when the first reminder is replaced by another', () => {
+    const account = new TestAccount();
+    const taskId = addFollowUpTask(account, '10:00');
+    const [{ id }] = listReminders(account.context.rows, taskId);
+    account.commit((context) => addRelativeReminder(context, taskId, 60));
+    account.commit((context) => deleteReminder(context, id));
+    expect(listTimes(account)).toEqual([
+      '01-11T09:00',
+      '01-11T09:05',
+      '01-11T09:15',
+      '01-11T09:45',
+    ]);
+  });
+
   test('they have a daily cap, which drops no reminder', () => {
     const account = new TestAccount();
     for (let hour = 10; hour < 20; hour++) addFollowUpTask(account, `${hour}:00`);
@@ -269,6 +285,21 @@ describe('time blocks and prompts', () => {
     expect(planAlerts(account.context).pending[0]).toMatchObject({ id, occurrenceDate });
     account.setTime('2027-01-20T08:00');
     expect(listTimes(account).slice(0, 2)).toEqual(['01-20T10:00', '01-21T10:00']);
+  });
+
+  test('a block is snoozed once, without giving its task a reminder', () => {
+    const account = new TestAccount();
+    const taskId = commitTask(account);
+    account.commit((context) => setTimeBlock(context, taskId, block));
+    const [alert] = planAlerts(account.context).pending;
+    commitAt(account, '01-11T10:00', (context) => snoozeAlert(context, alert));
+    commitAt(account, '01-11T10:01', (context) => snoozeAlert(context, alert));
+    expect(listTimes(account)).toEqual(['01-11T10:10']);
+    expect(listReminders(account.context.rows, taskId)).toEqual([]);
+
+    const snoozedAlert = getMissedAlertAt(account, '01-11T10:10');
+    account.commit((context) => acknowledgeAlert(context, snoozedAlert));
+    expect(listTimes(account, 'missed')).toEqual([]);
   });
 
   test('a block that starts at the time of a reminder adds no alert', () => {

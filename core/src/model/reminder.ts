@@ -35,6 +35,11 @@ export const reminderFieldsSchema = z.object({
 /** Private to `userId`, also on a shared task. */
 export type Reminder = RowBase & z.output<typeof reminderFieldsSchema> & { userId: string };
 
+/** A time block has no reminder, so a row without a time of its own holds its `snoozedUntil`. */
+export function isBlockSnooze({ type, fireAt, offsetMin }: Reminder): boolean {
+  return type === 'time' && fireAt === null && offsetMin === null;
+}
+
 export const REMINDER_DEFAULTS = {
   type: 'time',
   sent: false,

@@ -14,8 +14,14 @@ export function addAbsoluteReminder(
   return [buildCreate('reminder', createId(), { taskId, fireAt })];
 }
 
-export function deleteReminder({ rows }: ActionContext, reminderId: string): Change[] {
-  return getRow(rows, 'reminder', reminderId) ? [buildDelete('reminder', reminderId)] : [];
+/** "Keep reminding me" passes to the task's other reminders. */
+export function deleteReminder(context: ActionContext, reminderId: string): Change[] {
+  const reminder = getRow(context.rows, 'reminder', reminderId);
+  if (!reminder) return [];
+  return [
+    ...(reminder.followUpEnabled ? setFollowUpEnabled(context, reminder.taskId, true) : []),
+    buildDelete('reminder', reminderId),
+  ];
 }
 
 export function setFollowUpEnabled(

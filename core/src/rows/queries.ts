@@ -1,4 +1,4 @@
-import type { Project, Reminder, Subtask, Task } from '../model';
+import { isBlockSnooze, type Project, type Reminder, type Subtask, type Task } from '../model';
 import { compareByCreation, compareByPosition, compareStrings } from './ordering';
 import { createRowIndex } from './rowIndex';
 import { getRow, type Rows } from './rowTables';
@@ -23,7 +23,11 @@ const projectsByState = createRowIndex(
     compareStrings(a.id, b.id),
 );
 const subtasksByTask = createRowIndex('subtask', getParentTaskKeys, compareByPosition);
-const remindersByTask = createRowIndex('reminder', getParentTaskKeys, compareByCreation);
+const remindersByTask = createRowIndex(
+  'reminder',
+  (reminder) => (isBlockSnooze(reminder) ? [] : getParentTaskKeys(reminder)),
+  compareByCreation,
+);
 
 export function listProjects(rows: Rows, state: ProjectState = 'active'): readonly Project[] {
   return projectsByState.getRows(rows, state);

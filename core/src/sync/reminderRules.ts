@@ -1,4 +1,4 @@
-import { getSuccessorId, type Reminder, type Task } from '../model';
+import { getSuccessorId, isBlockSnooze, type Reminder, type Task } from '../model';
 import { getRelativeFireAt, INITIAL_DELIVERY_STATE } from '../reminders';
 import { EMPTY_ROWS, pickFields, type AccountContext } from '../rows';
 import { getOccurrenceDate, getOccurrenceFireAt } from '../tasks';
@@ -22,7 +22,7 @@ export function copyMemberReminders(draft: WriteDraft, predecessor: Task): void 
   const successor = draft.getRow('task', getSuccessorId(predecessor.id));
   if (!successor) return;
   for (const reminder of draft.listRelated('remindersOfTask', predecessor.id)) {
-    if (reminder.userId === draft.origin.actorId) continue;
+    if (reminder.userId === draft.origin.actorId || isBlockSnooze(reminder)) continue;
     const id = getSuccessorId(reminder.id);
     const context = getUserContext(draft, reminder.userId);
     const existingCopy = draft.getRow('reminder', id);

@@ -1,12 +1,10 @@
 import { extendSession, getContinuationMin, type FocusSession, type Task } from '@nowlane/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { useSettings } from '../../store/hooks';
-import { playHaptic, SPACING } from '../../theme';
+import { playHaptic } from '../../theme';
 import { useCompleteTask } from '../tasks/useCompleteTask';
 import { useCommit } from '../undo/useCommit';
 import { CaptureField } from './CaptureField';
@@ -19,22 +17,19 @@ import { useBreak } from './useBreak';
 import { usePlaySound } from './usePlaySound';
 import { useSessionControls } from './useSessionControls';
 
-function ContinuationOffer({ session }: { session: FocusSession }): ReactNode {
+function ContinuationOffer({ minutes }: { minutes: number }): ReactNode {
   const commit = useCommit();
-  const minutes = getContinuationMin(session, useSettings());
-  if (minutes === null) return null;
   return (
-    <Card variant="accent" style={styles.offer}>
-      <Text variant="row" align="center">
+    <>
+      <Text variant="label" color="textSecondary" align="center">
         {t('focus.keepGoing.title')}
       </Text>
       <Button
-        variant="secondary"
         icon="play"
         label={t('focus.keepGoing.action', { minutes })}
         onPress={() => commit((context) => extendSession(context, minutes))}
       />
-    </Card>
+    </>
   );
 }
 
@@ -49,6 +44,9 @@ export function WorkView({ session, task, isOvertime }: WorkViewProps): ReactNod
   const playSound = usePlaySound();
   const { pause, stop, extend } = useSessionControls(session);
   const { label: breakLabel, startBreak } = useBreak(task?.id);
+  const settings = useSettings();
+  const continuationMin = isOvertime ? getContinuationMin(session, settings) : null;
+  const finishVariant = continuationMin === null ? 'primary' : 'secondary';
   const breakControl: Control = {
     label: t('focus.actions.break'),
     icon: 'coffee',
@@ -65,30 +63,27 @@ export function WorkView({ session, task, isOvertime }: WorkViewProps): ReactNod
     <FocusLayout
       footer={
         <>
+          {continuationMin !== null && <ContinuationOffer minutes={continuationMin} />}
           <ControlRow
             controls={isOvertime && task ? [breakControl, pause, stop] : [pause, stop, extend]}
           />
           {task ? (
             <Button
+              variant={finishVariant}
               icon="check"
               label={t('focus.actions.complete')}
               onPress={() => finishTask(task.id)}
             />
           ) : (
-            <Button icon="coffee" label={breakLabel} onPress={startBreak} />
+            <Button variant={finishVariant} icon="coffee" label={breakLabel} onPress={startBreak} />
           )}
         </>
       }
     >
       <WorkHeading task={task} />
       <SessionRing session={session} />
-      {isOvertime && <ContinuationOffer session={session} />}
       {task && <CurrentSubtaskCard taskId={task.id} />}
       <CaptureField />
     </FocusLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  offer: { gap: SPACING.md },
-});

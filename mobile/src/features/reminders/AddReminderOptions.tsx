@@ -2,15 +2,18 @@ import {
   addAbsoluteReminder,
   addRelativeReminder,
   fromLocalDateTime,
+  HOUR_MS,
   listReminderPresets,
+  toEpochMs,
   toInstant,
+  toLocalDateTime,
   type Instant,
   type ReminderPreset,
   type Task,
 } from '@nowlane/core';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
-import { DateTimeSheet } from '../../components/DateTimeSheet';
+import { DateTimeSheet, type DateTimeValue } from '../../components/DateTimeSheet';
 import { SheetRow } from '../../components/SheetRow';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { t, useFormatter } from '../../i18n';
@@ -25,17 +28,28 @@ export function AddReminderOptions({ task, onAddLocation }: AddReminderOptionsPr
   const account = useAccount();
   const commit = useCommit();
   const formatter = useFormatter();
-  const { showSnackbar } = useSnackbar();
+  const { showSnackbar, hideSnackbar } = useSnackbar();
   const presets = useAccountQuery<ReminderPreset[]>(
     useCallback((context) => listReminderPresets(context, task), [task]),
   );
   const { hasPro } = useProGate();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const nextHour = toLocalDateTime(
+    toEpochMs(account.getContext().now) + HOUR_MS,
+    formatter.timeZone,
+  );
 
-  function addReminderAt(fireAt: Instant): void {
-    if (commit((context) => addAbsoluteReminder(context, task.id, fireAt))) return;
+  function addReminderAt(fireAt: Instant): boolean {
+    hideSnackbar();
+    if (commit((context) => addAbsoluteReminder(context, task.id, fireAt))) return true;
     const hasPassed = fireAt <= toInstant(account.getContext().now);
     showSnackbar({ message: t(hasPassed ? 'reminders.timePassed' : 'reminders.duplicate') });
+    return false;
+  }
+
+  /** The picker stays open, with its values, when the time is refused. */
+  function submitPicker({ date, time }: DateTimeValue): void {
+    if (time) setIsPickerOpen(!addReminderAt(fromLocalDateTime(date, time, formatter.timeZone)));
   }
 
   function addPreset(preset: ReminderPreset): void {
@@ -55,7 +69,7 @@ export function AddReminderOptions({ task, onAddLocation }: AddReminderOptionsPr
             key={title}
             icon={isRelative ? 'bell' : 'clock'}
             title={title}
-            value={formatter[isRelative ? 'formatDateTime' : 'formatTime'](preset.fireAt)}
+            value={formatter.formatTime(preset.fireAt)}
             onPress={() => addPreset(preset)}
           />
         );
@@ -77,12 +91,11 @@ export function AddReminderOptions({ task, onAddLocation }: AddReminderOptionsPr
       <DateTimeSheet
         visible={isPickerOpen}
         title={t('reminders.pickTimeTitle')}
-        value={null}
+        value={{ date: nextHour.date, time: null }}
+        defaultTime={`${nextHour.time.slice(0, 2)}:00`}
         minDate={formatter.today}
         timeRequired
-        onChange={({ date, time }) => {
-          if (time) addReminderAt(fromLocalDateTime(date, time, formatter.timeZone));
-        }}
+        onChange={submitPicker}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

@@ -1,9 +1,10 @@
-import { acknowledgeAlert } from '@nowlane/core';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { acknowledgeAlert, type AlertKind } from '@nowlane/core';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EnterTransition } from '../../components/EnterTransition';
+import type { IconName } from '../../components/Icon';
 import { IconAvatar } from '../../components/IconAvatar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -19,6 +20,9 @@ import { useServices } from '../../services/services';
 import { useAccount } from '../../store/hooks';
 import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../theme';
 import { applyResponse } from './alertResponses';
+import { useBannerNotifications, useCoveredBannerSnackbar } from './useBannerNotifications';
+
+const ICONS: Partial<Record<AlertKind, IconName>> = { location: 'map-pin', timer: 'clock' };
 
 type AlertBannerProps = { banners: ObservableValue<LocalNotification[]> };
 
@@ -27,11 +31,9 @@ export function AlertBanner({ banners }: AlertBannerProps): ReactNode {
   const account = useAccount();
   const { notifier } = useServices();
   const { colors } = useTheme();
-  // Within the app, Focus and its pill show that the timer has ended.
-  const notifications = useSyncExternalStore(banners.subscribe, banners.getValue).filter(
-    ({ category }) => category !== 'timer',
-  );
+  const notifications = useBannerNotifications(banners);
   const notification = notifications.at(-1);
+  useCoveredBannerSnackbar(notification);
   if (!notification) return null;
 
   const { alert, title, body, category } = notification;
@@ -59,7 +61,7 @@ export function AlertBanner({ banners }: AlertBannerProps): ReactNode {
         >
           <View style={styles.header}>
             <Touchable onPress={() => sendResponse('open')} style={styles.summary}>
-              <IconAvatar icon={alert.kind === 'location' ? 'map-pin' : 'bell'} />
+              <IconAvatar icon={ICONS[alert.kind] ?? 'bell'} />
               <View style={styles.labels}>
                 <Text variant="row" numberOfLines={2}>
                   {title}
@@ -111,5 +113,5 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
+  action: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
 });

@@ -1,4 +1,11 @@
-import { getRow, getVisibleTask, isOpen, MINUTE_MS, type Alert } from '@nowlane/core';
+import {
+  getRow,
+  getSnoozeReminderId,
+  getVisibleTask,
+  isOpen,
+  MINUTE_MS,
+  type Alert,
+} from '@nowlane/core';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { navigationRef, useCurrentRouteName } from '../../config/navigationRef';
@@ -29,12 +36,12 @@ export function AlertResponseNavigator(): null {
   const isNavigationReady = useCurrentRouteName() !== undefined;
 
   const showResult = useEffectEvent(({ alert, action, commit }: AppliedResponse) => {
-    const { rows } = account.getContext();
+    const { rows, userId } = account.getContext();
     const task = getVisibleTask(rows, alert.taskId ?? null);
     if (action === 'startFocus' && task && isOpen(task)) return startFocus({ taskId: task.id });
     if (action === 'startFocus' || action === 'open') return openAlert(alert);
     if (!task || commit.changes.length === 0) return;
-    const snoozedUntil = getRow(rows, 'reminder', alert.reminderId ?? null)?.snoozedUntil;
+    const snoozedUntil = getRow(rows, 'reminder', getSnoozeReminderId(userId, alert))?.snoozedUntil;
     showSnackbar({
       message:
         action === 'snooze' && snoozedUntil

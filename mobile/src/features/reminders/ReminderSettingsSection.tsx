@@ -68,14 +68,20 @@ export function ReminderSettingsSection(): ReactNode {
         <ListRow
           icon={permission === 'granted' ? 'bell' : 'bell-off'}
           title={t('reminders.settings.permission')}
-          value={permission ? t(`reminders.settings.states.${permission}`) : undefined}
+          subtitle={permission ? t(`reminders.settings.states.${permission}`) : undefined}
           onPress={enableNotifications}
         />
         <ListRow
           icon="clock"
           title={t('reminders.settings.next')}
-          subtitle={nextReminder ? abbreviateTitle(nextReminder.title) : undefined}
-          value={nextReminder ? formatDateTime(nextReminder.fireAt) : t('common.none')}
+          subtitle={
+            nextReminder
+              ? t('reminders.settings.nextDetail', {
+                  time: formatDateTime(nextReminder.fireAt),
+                  title: abbreviateTitle(nextReminder.title),
+                })
+              : t('common.none')
+          }
           onPress={() => navigation.navigate('Reminders')}
         />
         <SwitchRow

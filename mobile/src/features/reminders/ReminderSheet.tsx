@@ -4,6 +4,7 @@ import {
   LIMITS,
   listQueuedGeofences,
   setFollowUpEnabled,
+  toEpochMs,
   type Reminder,
   type Task,
 } from '@nowlane/core';
@@ -36,7 +37,8 @@ function formatStatus(
   { formatDateTime }: Formatter,
 ): string | undefined {
   const { type, sent, snoozedUntil, offsetMin, fireAt } = reminder;
-  if (snoozedUntil) return t('reminders.snoozedUntil', { time: formatDateTime(snoozedUntil) });
+  if (snoozedUntil && toEpochMs(snoozedUntil) > Date.now())
+    return t('reminders.snoozedUntil', { time: formatDateTime(snoozedUntil) });
   if (type === 'location' && sent) return t('locationReminders.alreadySent');
   if (isQueued) return t('locationReminders.queued', { limit: LIMITS.activeLocationReminders });
   if (offsetMin === null) return undefined;

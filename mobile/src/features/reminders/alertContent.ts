@@ -5,6 +5,7 @@ import {
   getRow,
   getRunningSession,
   getTimerState,
+  isBlockSnooze,
   type AccountContext,
   type Alert,
   type Notification,
@@ -62,7 +63,9 @@ function getTimerContent({ rows, settings }: AccountContext, alert: Alert): Cont
 function getTaskContent(context: AccountContext, task: Task, alert: Alert): Content {
   const { title } = task;
   const reminder = getRow(context.rows, 'reminder', alert.reminderId ?? null);
-  if (!reminder) return { category: 'timeBlock', title, body: t('notifications.blockStart') };
+  if (!reminder || isBlockSnooze(reminder)) {
+    return { category: 'reminder', title, body: t('notifications.blockStart') };
+  }
   const detail =
     alert.kind === 'location'
       ? t(`notifications.${reminder.trigger ?? 'arrive'}`, { place: reminder.placeName ?? '' })

@@ -313,8 +313,11 @@ describe('responses', () => {
     expect(notificationCenter.delivered.size).toBe(0);
   });
 
-  test('Snooze schedules the repeat before its handler returns, without timers', async () => {
-    await addTimedTask('Call', '09:00');
+  test.each([
+    ['reminder', { dueDate: '2027-01-11', dueTime: '09:00' }],
+    ['time block', { scheduledStart: '2027-01-11T09:00:00.000Z' }],
+  ])('Snooze schedules the repeat of a %s before its handler returns', async (_name, fields) => {
+    await phone.commitAction((context) => createTask(context, { title: 'Call', ...fields }));
     await phone.advanceTo('09:00');
     await notificationCenter.emitResponse(notificationCenter.createResponse('Snooze'));
     expect(notificationCenter.listPendingTimes()).toEqual(['01-11T09:10']);

@@ -15,7 +15,7 @@ export const notifications = {
   followUp: 'Still open · {{detail}}',
   arrive: 'You’ve arrived at {{place}}',
   leave: 'You’re leaving {{place}}',
-  blockStart: 'Your time block starts now',
+  blockStart: 'Time to start',
   workEndTitle: 'Time’s up',
   workEndBody: 'Take a break, or keep going.',
   workOvertimeTitle: '{{minutes}} min of overtime',

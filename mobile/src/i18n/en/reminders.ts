@@ -77,6 +77,7 @@ export const reminders = {
     blockedDetail:
       'To see them over other windows, allow notifications for this site in your browser.',
     next: 'Next reminder',
+    nextDetail: '{{time}} · {{title}}',
     sendTest: 'Send a test',
     defaultReminder: 'Remind me at the due time',
     defaultReminderDetail: 'For each task that you give a time',

@@ -7,7 +7,6 @@ export const MIN_SCHEDULE_DELAY_MS = 2_000;
 /** The buttons of each category of notification. */
 export const CATEGORY_ACTIONS = {
   reminder: ['done', 'snooze', 'startFocus'],
-  timeBlock: ['done', 'startFocus'],
   timer: [],
   chime: [],
   update: [],
