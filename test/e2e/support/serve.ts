@@ -1,4 +1,4 @@
-// Runs in a child process: serves the dev web build from a database of its own until disconnected.
+// Runs in a child process: serves WEB_DIRECTORY with a database of its own until disconnected.
 import { once } from 'node:events';
 import { runMain } from '@nowlane/server';
 import { seedDemoAccounts } from '../../../dev/demo/seedDemoAccounts';
@@ -15,7 +15,7 @@ runMain(async () => {
       ...UNLIMITED_RATE_ENVIRONMENT,
       DATABASE_URL: database.url,
       PORT: '0',
-      WEB_DIRECTORY: 'dev/dist',
+      WEB_DIRECTORY: process.env.WEB_DIRECTORY,
       LOG_LEVEL: 'error',
     });
     try {

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../config/routes';
 import { t } from '../../i18n';
 import { useAccount, useAccountQuery, useRow } from '../../store/hooks';
-import { SPACING } from '../../theme';
+import { SPACING, useLayout } from '../../theme';
 import { useQuickAdd, useQuickAddDefaults } from '../quickAdd/useQuickAdd';
 import { ProjectMembers } from '../sharing/ProjectMembers';
 import { TaskList } from '../tasks/TaskList';
@@ -74,6 +74,7 @@ export function ProjectDetailScreen({
 }: ScreenProps<'ProjectDetail'>): ReactNode {
   const { projectId } = route.params;
   const { userId } = useAccount();
+  const { hasSidebar } = useLayout();
   const { openQuickAdd } = useQuickAdd();
   const project = useRow('project', projectId);
   const isActive = project?.archived === false;
@@ -107,7 +108,8 @@ export function ProjectDetailScreen({
         />
       }
       footer={
-        isActive && (
+        isActive &&
+        !hasSidebar && (
           <Button icon="plus" label={t('navigation.addTask')} onPress={() => openQuickAdd()} />
         )
       }
