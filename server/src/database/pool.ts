@@ -1,5 +1,6 @@
 import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
+import type { Instant } from '@nowlane/core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -23,12 +24,21 @@ class BatchingSocket extends Socket {
   }
 }
 
+const UTC_TIMESTAMP_PATTERN = /^(.{10}) (.{8})\.?(\d{0,3})\+00$/;
+
+/** Sessions use UTC, whose text converts without the cost of constructing and formatting a `Date`. */
+function parseInstant(text: string): Instant {
+  const [, date, time, fraction = ''] = UTC_TIMESTAMP_PATTERN.exec(text) ?? [];
+  return date
+    ? `${date}T${time}.${fraction.padEnd(3, '0')}Z`
+    : pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ)(text).toISOString();
+}
+
 /** Parses columns into the model's representation: `Instant`, `LocalDate`, `LocalTime`, number. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIME, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
   const types = new pg.TypeOverrides();
-  types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  types.setTypeParser(TIMESTAMPTZ, parseInstant);
   types.setTypeParser(DATE, (text) => text);
   types.setTypeParser(TIME, (text) => text.slice(0, 'HH:mm'.length));
   types.setTypeParser(INT8, Number);
@@ -70,7 +80,7 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     max: size,
     types: createTypeParsers(),
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    options: PLANNER_OPTIONS,
+    options: `${PLANNER_OPTIONS} -c timezone=UTC`,
     // Statements that are issued together share one round trip and run in order.
     pipeline: true,
     stream: () => new BatchingSocket(),
