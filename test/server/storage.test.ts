@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildCreate, LIMITS } from '@nowlane/core';
+import { buildCreate, DAY_MS, LIMITS } from '@nowlane/core';
 import { connectClient } from '@nowlane/server';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startServerBackend } from '../support/backends';
@@ -96,4 +96,18 @@ test('connections dropped under load lose no write, and live hints resume', asyn
     source.publish(event);
     expect(listener).toHaveBeenCalledWith(event);
   }, 20_000);
+});
+
+test('a recurrence is purged 30 days after its last use', async () => {
+  const fields = { rule: 'daily', startDate: '2027-01-11', timeZone: 'UTC' };
+  await phone.createRow('recurrence', fields);
+  const recurrenceId = await phone.createRow('recurrence', fields);
+  await backend.purgeTombstones();
+  const taskId = await phone.createTask({ recurrenceId });
+  await backend.purgeTombstones();
+
+  backend.clock.advance((LIMITS.tombstoneRetentionDays + 1) * DAY_MS);
+  await phone.updateRow('task', taskId, { recurrenceId: null });
+  await backend.purgeTombstones();
+  expect((await client.query('SELECT id FROM recurrences')).rows).toEqual([{ id: recurrenceId }]);
 });
