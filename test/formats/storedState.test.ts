@@ -62,7 +62,7 @@ describe.each([1])('format version %i', (version) => {
     for (const entity of ENTITY_NAMES) {
       const expectedRows = Object.entries(storage)
         .filter(([key]) => key.includes(`/rows/${entity}/`))
-        .flatMap(([, bucket]) => Object.values(bucket));
+        .flatMap(([, bucket]) => bucket);
       expect(expectedRows, entity).not.toEqual([]);
       expect(listRows(rows, entity)).toHaveLength(expectedRows.length);
       for (const expectedRow of expectedRows) {
