@@ -20,6 +20,7 @@ import {
   updateServerRow,
   type LocalTime,
 } from '@nowlane/core';
+import { connectCalendar } from '@nowlane/mobile/src/api/calendar';
 import {
   findUserByEmail,
   runWrite,
@@ -31,6 +32,7 @@ import {
 import { openHeadlessAccount, type HeadlessAccount } from '../../test/support/headlessAccount';
 import { DEMO_ACCOUNTS, type DemoAccount } from './demoAccounts';
 import { COLLABORATOR_TASKS, EXPIRED_TRIAL_TASKS, OWNER_TASKS, type DemoTask } from './demoTasks';
+import { getFakeCalendarAddress } from './fakeCalendarAddress';
 
 const COMPLETION_TIMES = ['10:15', '11:30', '10:50', '15:20', '16:45'] as const;
 
@@ -55,16 +57,18 @@ function addDemoTask({ account, clock }: DemoDevice, task: DemoTask): void {
     focusMin,
     isStarted,
     isPlannedToday,
+    block,
     ...draft
   } = task;
   const { today, timeZone, rows } = account.getContext();
   const projects = listProjects(rows);
   let taskId: string = randomUUID();
 
-  function setClock(dayCount: number, time: LocalTime): void {
+  function setClock(dayCount: number, time: LocalTime, delayMin = 0): void {
     clock.timeMs = Math.min(
       Date.now(),
-      toEpochMs(fromLocalDateTime(addDays(today, -dayCount), time, timeZone)),
+      toEpochMs(fromLocalDateTime(addDays(today, -dayCount), time, timeZone)) +
+        delayMin * MINUTE_MS,
     );
   }
 
@@ -85,6 +89,8 @@ function addDemoTask({ account, clock }: DemoDevice, task: DemoTask): void {
       ...draft,
       id: taskId,
       plannedDate: isPlannedToday ? today : null,
+      scheduledStart:
+        block && fromLocalDateTime(addDays(today, block.dayOffset), block.time, timeZone),
     });
   });
   const [firstSubtask] = listSubtasks(account.getContext().rows, taskId);
@@ -95,7 +101,8 @@ function addDemoTask({ account, clock }: DemoDevice, task: DemoTask): void {
     ]);
   }
   for (const dayCount of completionAgeDays) {
-    setClock(dayCount, COMPLETION_TIMES[dayCount] ?? COMPLETION_TIMES[0]);
+    if (block) setClock(dayCount, block.time, focusMin);
+    else setClock(dayCount, COMPLETION_TIMES[dayCount] ?? COMPLETION_TIMES[0]);
     if (focusMin) {
       clock.timeMs -= focusMin * MINUTE_MS;
       account.commit((context) => startSession(context, { taskId }));
@@ -146,6 +153,9 @@ export async function seedDemoAccounts(server: RunningServer): Promise<void> {
     );
 
     await seedDevice(owner, OWNER_TASKS);
+    await connectCalendar(owner.account.http, {
+      address: getFakeCalendarAddress(owner.account.userId),
+    });
     await seedDevice(collaborator, COLLABORATOR_TASKS);
     await seedDevice(expiredTrial, EXPIRED_TRIAL_TASKS);
     await expireTrial(context, expiredTrial.account.userId);
