@@ -58,6 +58,12 @@ test('events stay while they cannot be fetched, and disconnecting erases them', 
   await page.route('**/calendar/events?*', (route) => route.abort());
   await page.reload();
   await expect(getButton(page, EVENT_NAME)).toBeVisible();
+  const notice = page.getByText('Events for these dates could not be loaded');
+  await getButton(page, 'Previous week').click();
+  await getButton(page, 'Previous week').click();
+  await expect(notice).toBeVisible();
+  await getButton(page, 'Go to today').click();
+  await expect(notice).toBeHidden();
 
   await getButton(page, 'Calendar options').click();
   await getButton(page, 'Connected calendars').click();

@@ -250,7 +250,7 @@ test('a whole day: capture, plan, drag, focus, overrun, replan, wrap up, return 
 
   await test.step('focus, run over and replan', async () => {
     await page.clock.fastForward('10:00');
-    await getButton(page, /^Start focus/).tap();
+    await getButton(page, 'Start focus on Draft the proposal').tap();
     await getButton(page, 'Pause').waitFor();
     await page.clock.fastForward('40:00');
     await expect(page.getByText('Overtime', { exact: true })).toBeVisible();

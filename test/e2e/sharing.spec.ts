@@ -32,6 +32,7 @@ test('acceptance 10: an assigned member receives a push and sees the task on Tod
 
   const pushBanner = memberPage.getByRole('alert', { name: 'Notification' });
   await expect(pushBanner).toContainText(/Order seeds.*assigned this to you/);
+  await expect(memberPage.getByRole('heading', { name: 'Assigned to you · 1' })).toBeVisible();
   await memberPage
     .getByTestId('today-screen')
     .getByRole('checkbox', { name: 'Complete Order seeds' })

@@ -28,8 +28,20 @@ test('acceptance 1: a new account shows the empty state and the projects Persona
   await expectAccessible(page);
 });
 
-test('an example opens Quick add filled in', async ({ page, openToday }) => {
+test('the empty day leads to search, reminders, checklists and a filled-in Quick add', async ({
+  page,
+  openToday,
+}) => {
   await openToday('09:00');
+  for (const [name, url] of [
+    ['Search', /search/],
+    ['Reminders', /reminders/],
+    ['Start from a checklist', /templates/],
+  ]) {
+    await getButton(page, name).tap();
+    await expect(page).toHaveURL(url);
+    await getButton(page, 'Back').tap();
+  }
   await getButton(page, 'Stretch every weekday for 10m').tap();
   await expect(page.getByRole('textbox', { name: 'Task' })).toHaveValue(
     /^Stretch every weekday for 10m/,

@@ -86,7 +86,7 @@ export const planning = {
     summary: '{{planned}} of {{free}} free',
     loads: { light: 'Fits well', tight: 'Nearly full', overfull: 'Too much' },
     tightHint: 'That leaves little room for surprises.',
-    overfullHint: 'Not everything will fit. Leave something for another day.',
+    overfullHint: 'Not everything will fit. Leave something out.',
     includeEvening: 'Use the evening too',
     excludeEvening: 'Keep the evening free',
     slower:

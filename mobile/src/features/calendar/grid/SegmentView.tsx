@@ -38,7 +38,7 @@ export function SegmentView({
   const { columnWidth, minuteHeight, zone } = useGrid();
   const { formatTimeRange, formatShortDate } = useFormatter();
   const { colors } = useTheme();
-  const { id, title, color, detail, startAt, endAt, variant = 'open', isLocked } = block;
+  const { id, title, color, detail, startAt, endAt, variant = 'open' } = block;
   const laneWidth = columnWidth / laneCount;
   const top = startMin * minuteHeight;
   const left = laneIndex * laneWidth;
@@ -60,7 +60,7 @@ export function SegmentView({
       onPress={onPress}
     />
   );
-  if (variant !== 'open' || isLocked) return <View style={positionStyle}>{card}</View>;
+  if (variant !== 'open') return <View style={positionStyle}>{card}</View>;
 
   const elapsedMin = getSpanDurationMin({ startAt, endAt: fromGridMinute(date, startMin, zone) });
   const origin = { dateIndex, startMin: startMin - elapsedMin, startAt };

@@ -11,8 +11,6 @@ export type GridBlock = TimeSpan & {
   detail?: string;
   /** The default is `open`, the only variant that can be dragged. */
   variant?: BlockVariant;
-  /** Prevents dragging. */
-  isLocked?: boolean;
 };
 
 export type GridDropHandlers = {
