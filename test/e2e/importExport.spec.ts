@@ -2,12 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { listVisibleTasks } from '@nowlane/core/testing';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { chooseFile, IMPORT_FIXTURE_DIRECTORY } from './support/files';
 import { createTasks, fetchTask } from './support/taskData';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function buildCsvFile(content, encoding = 'utf8') {
   return { name: 'Errands.csv', mimeType: 'text/csv', buffer: Buffer.from(content, encoding) };

@@ -3,10 +3,7 @@ import { getFakeNotionToken } from '../../dev/demo/fakeNotionToken';
 import { expectAccessible } from './support/accessibility';
 import { chooseFile, IMPORT_FIXTURE_DIRECTORY } from './support/files';
 import { expect, test } from './support/fixtures';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/locators';
 
 async function submitToken(page, token) {
   await page.getByRole('textbox', { name: 'Integration secret' }).fill(token);
