@@ -175,7 +175,8 @@ export function matchList<Value>(item: Matcher<Value>, separators: string): Matc
         values.push(match.value);
         endIndex = match.endIndex;
         const separatorMatch = separator.match(context, endIndex);
-        match = separatorMatch && item.match(context, separatorMatch.endIndex);
+        if (!separatorMatch && !separator.isOptional) break;
+        match = item.match(context, separatorMatch?.endIndex ?? endIndex);
       }
       return values.length > 0 ? { value: values, endIndex } : null;
     },

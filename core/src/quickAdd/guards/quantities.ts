@@ -3,6 +3,7 @@ import { isSymbol, type Lexeme } from '../grammar/tokenizer';
 import {
   ARTICLES,
   CONNECTIVES,
+  LOCATION_PREPOSITIONS,
   MEASURE_WORDS,
   NUMBER_JOINERS,
   NUMBER_LABELS,
@@ -19,7 +20,10 @@ import { isBoundary, isListed, NAME_LOOKAHEAD, type Surroundings } from './surro
 
 const COMMON_FRACTION = /^(1\/[2348]|2\/3|3\/[48]|[57]\/8|\d+\/16)$/;
 
-/** A label takes no article: "room 4/8", but "tidy the spare room 4/8". */
+/**
+ * A label takes no article: "room 4/8", but "tidy the spare room 4/8". A number that is no proper
+ * fraction needs a preposition before its label: "in flat 4/2", but "view flat 14/2".
+ */
 function isLabelledNumber(
   lexemes: readonly Lexeme[],
   index: number,
@@ -29,7 +33,8 @@ function isLabelledNumber(
   const digits = lexemes[index]?.text ?? '';
   if (digits.includes(':')) return isListed(label, RATIO_LABELS);
   const [part = 0, total = Infinity] = digits.split('/').map(Number);
-  return !(part > total) && isListed(label, NUMBER_LABELS);
+  const isIdentifier = !(part > total) || isListed(lexemes[index - 2], LOCATION_PREPOSITIONS);
+  return isIdentifier && isListed(label, NUMBER_LABELS);
 }
 
 /** Rejects "ch. 3/4", "reduce the dose by 1/2" and "set the thermostat at 19". */

@@ -37,7 +37,12 @@ import {
   TONIGHT_WORDS,
   WEEKDAY_HOMONYMS,
 } from '../vocabulary/calendar';
-import { DATE_PREPOSITIONS, DEADLINE_WORDS, VAGUE_WORDS } from '../vocabulary/keywords';
+import {
+  DATE_PREPOSITIONS,
+  DEADLINE_SUFFIXES,
+  DEADLINE_WORDS,
+  VAGUE_WORDS,
+} from '../vocabulary/keywords';
 import {
   CALENDAR_DATE,
   DATE_WITH_ARTICLE,
@@ -53,7 +58,13 @@ import { QUALIFIED_WEEKDAY, UPCOMING_WEEKDAY } from './weekdays';
 /** Matches `date` after `prepositions`, with an optional day part on either side. */
 function matchDue(prepositions: string, date: Matcher<DateValue>): Matcher<PhraseValue> {
   return matchSequence(
-    [prepositions, matchOptional(DAY_PART_BEFORE_DATE), date, matchOptional(DAY_PART_AFTER_DATE)],
+    [
+      prepositions,
+      matchOptional(DAY_PART_BEFORE_DATE),
+      date,
+      matchOptional(DAY_PART_AFTER_DATE),
+      `${DEADLINE_SUFFIXES}?`,
+    ],
     ([dayPartBefore, due, dayPartAfter]) => ({ due, dayPart: dayPartAfter ?? dayPartBefore }),
   );
 }

@@ -4,7 +4,9 @@ import { definePhrase } from '../grammar/phrase';
 import {
   endsClause,
   followsBoundary,
+  isCapitalized,
   isNotModifier,
+  isNotPrepositionObject,
   isNotTopic,
   precedesBoundary,
   requireAny,
@@ -19,14 +21,13 @@ const ESTIMATE = matchSequence(
   ([estimateMin]) => ({ estimateMin }),
 );
 
-/** Accepts `45min` and `2h`, and rejects `5m`, which can be a length, and `24h`. */
-function isShorthand({ lexemes, startIndex }: Surroundings): boolean {
-  const unit = lexemes[startIndex + 1];
-  if (!unit?.isAttached) return false;
-  return (
-    unit.text.startsWith('min') ||
-    (unit.text.startsWith('h') && Number(lexemes[startIndex]?.text) < 12)
-  );
+/** Accepts `45 min` and `2h`; rejects `5m` (a length), `24h`, `60 Minutes` and `every 5 min`. */
+function isShorthand({ lexemes, startIndex, previous }: Surroundings): boolean {
+  const [amount, unit] = lexemes.slice(startIndex, startIndex + 2);
+  if (amount?.kind !== 'number' || !unit) return false;
+  if (isCapitalized(unit) || previous?.text === 'every') return false;
+  const isShortHourUnit = unit.text.startsWith(unit.isAttached ? 'h' : 'hr');
+  return unit.text.startsWith('min') || (isShortHourUnit && Number(amount.text) < 12);
 }
 
 export const ESTIMATE_PHRASES = [
@@ -47,6 +48,7 @@ export const ESTIMATE_PHRASES = [
     ESTIMATE,
     isNotTopic,
     isNotModifier,
+    isNotPrepositionObject,
     precedesBoundary,
     requireAny(followsBoundary, isShorthand),
   ),

@@ -30,6 +30,7 @@ import { MEDIA_VERBS } from '../vocabulary/context';
 import {
   APPROXIMATION_WORDS,
   AT_WORDS,
+  DEADLINE_SUFFIXES,
   RANGE_WORDS,
   TIME_PREPOSITIONS,
 } from '../vocabulary/keywords';
@@ -41,7 +42,7 @@ const OPTIONAL_DAY_PART = matchOptional(ADVERBIAL_DAY_PART);
 
 function matchTime(prepositions: string, clockTime: Matcher<ClockTime>): Matcher<PhraseValue> {
   return matchSequence(
-    [prepositions, clockTime, 'sharp?', OPTIONAL_DAY_PART],
+    [prepositions, clockTime, `sharp|on the dot|${DEADLINE_SUFFIXES}?`, OPTIONAL_DAY_PART],
     ([time, dayPart]) => ({ time, dayPart }),
   );
 }

@@ -100,6 +100,8 @@ export const ADVERBIAL_OPENERS = createWordSet('this next on by');
 /** Follow a duration that does not count from now. */
 export const OFFSET_ANCHORS = createWordSet('before after ago prior early ahead of');
 
+export const LOCATION_PREPOSITIONS = createWordSet('in at to from on into');
+
 export const NUMBER_JOINERS = createWordSet('or to and by in');
 
 /** Take an object with "on", "at" or "in". */

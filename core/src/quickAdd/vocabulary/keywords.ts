@@ -3,6 +3,7 @@ import type { Vocabulary } from '../grammar/matchers';
 
 export const DEADLINE_WORDS =
   'by|before|b4|due|due:|due by|due before|due for|deadline:|no later than|on or before';
+export const DEADLINE_SUFFIXES = 'at the latest|at the very latest|at latest';
 export const DATE_PREPOSITIONS = `on|due on|${DEADLINE_WORDS}`;
 export const VAGUE_WORDS = 'sometime|some time|later|early|starting';
 export const THIS_WORDS = 'this|this coming|the coming';
