@@ -9,9 +9,10 @@ import {
   listSubtasks,
 } from '@nowlane/core';
 import type { Page } from '@playwright/test';
-import { DEMO_ACCOUNTS } from '../../dev/demo/demoAccounts';
 import { expectAccessible } from './support/accessibility';
 import { expect, test, type TestUser } from './support/fixtures';
+import { dragByTouch, getCenter } from './support/gestures';
+import { createSharedProject } from './support/sharing';
 
 /** A Wednesday. */
 const NOW = new Date('2024-03-06T10:00:00Z');
@@ -122,12 +123,16 @@ test.describe('on Today', () => {
     await expect(getField(page)).toHaveValue('tomorrow');
   });
 
-  test('a draft and its removed chips survive closing and a reload', async ({ page, user }) => {
+  test('a draft and its removed chips survive dragging the sheet closed and a reload', async ({
+    page,
+    user,
+  }) => {
     await page.keyboard.type('Book a table on Friday');
     await tapInSheet(page, 'Remove Fri 8 Mar');
     await tapInSheet(page, 'Remove Planned today');
     await expect(getField(page)).toBeFocused();
-    await page.keyboard.press('Escape');
+    const start = await getCenter(page.getByRole('heading', { name: 'Quick add' }));
+    await dragByTouch(page, start, { x: start.x, y: start.y + 130 }, { holdMs: 0 });
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.reload();
 
@@ -148,6 +153,7 @@ test.describe('on Today', () => {
   }) => {
     await page.keyboard.type('Send report friday at 5pm !3');
     await tapInSheet(page, 'Low');
+    await expectAccessible(page);
     await page.getByRole('radio', { name: 'High' }).tap();
     await tapInSheet(page, 'Fri 8 Mar');
     await tapInSheet(page, 'Tomorrow');
@@ -303,10 +309,25 @@ test('a new frequency counts from the current deadline of a series', async ({
   await expectAccessible(page);
 });
 
-test('suggests the members of a shared project', async ({ page, openApp }) => {
-  await openApp(page, DEMO_ACCOUNTS.owner, '/more');
+test('suggests members, and after the trial keeps the draft while the owner buys Pro', async ({
+  page,
+  user,
+  createUser,
+  openApp,
+}) => {
+  const member = await createUser();
+  const { displayName } = getRow(member.getContext().rows, 'user', member.userId)!;
+  await createSharedProject(user, member);
+  await user.http.post('/dev/expire-plan');
+  await openApp(page, user, '/more');
+  await expect(page.getByText('Your trial has ended')).toBeVisible();
   await openQuickAdd(page);
-  await page.keyboard.type('Fix the tap #Home +');
-  await tapInSheet(page, DEMO_ACCOUNTS.collaborator.displayName);
-  await expect(getChips(page)).toHaveText(['Home', DEMO_ACCOUNTS.collaborator.displayName]);
+  await page.keyboard.type('Fix the tap #Garden +');
+  await tapInSheet(page, displayName);
+  await tapInSheet(page, 'Save');
+
+  await page.getByRole('button', { name: 'Purchase' }).click();
+  await expect(getChips(page)).toHaveText(['Garden', displayName]);
+  await tapInSheet(page, 'Save');
+  await expect.poll(() => fetchOpenTasks(user)).toMatchObject([{ assigneeId: member.userId }]);
 });

@@ -6,6 +6,7 @@ export * from './editTask';
 export { advanceTask, getOccurrenceBlockStart, getOccurrenceFireAt } from './nextInstance';
 export * from './rescheduleTask';
 export * from './subtaskActions';
+export * from './taskAssignment';
 export { getOccurrenceDueFields } from './taskFields';
 export * from './taskOccurrences';
 export * from './taskOrder';

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { buildRule, commitTask, TestAccount } from '../testing';
-import { getNextTaskOccurrence, getPlannedStart, rescheduleTask, setPlannedStart } from '.';
+import {
+  getNextTaskOccurrence,
+  getPlannedStart,
+  postponesSeparateDeadline,
+  rescheduleTask,
+  setPlannedStart,
+} from '.';
 
 describe('rescheduleTask to 2027-01-13', () => {
   it.each([
@@ -25,6 +31,17 @@ describe('rescheduleTask to 2027-01-13', () => {
     const id = commitTask(account, draft);
     account.commit((context) => rescheduleTask(context, id, '2027-01-13'));
     expect(account.getRow('task', id)).toMatchObject(expected);
+  });
+
+  it.each([
+    [{ plannedDate: '2027-01-11', dueDate: '2027-01-12' }, true],
+    [{ plannedDate: '2027-01-11', dueDate: '2027-01-13' }, false],
+    [{ plannedDate: '2027-01-11', dueDate: '2027-01-11' }, false],
+    [{ dueDate: '2027-01-12' }, false],
+  ])('reports a postponed separate deadline for %o: %s', (draft, expected) => {
+    const account = new TestAccount();
+    const task = account.getRow('task', commitTask(account, draft));
+    expect(postponesSeparateDeadline(task, '2027-01-13', account.context)).toBe(expected);
   });
 
   it('does not shift a series', () => {

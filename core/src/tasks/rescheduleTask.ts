@@ -27,6 +27,17 @@ export function setPlannedStart(
   ]);
 }
 
+/** Returns whether rescheduling `task` to `date` postpones a deadline that differs from its plan. */
+export function postponesSeparateDeadline(
+  task: Task,
+  date: LocalDate,
+  context: ZoneContext,
+): boolean {
+  const dueDate = getDueDate(task, context);
+  const plannedDate = getPlannedDate(task, context);
+  return dueDate !== null && plannedDate !== null && plannedDate < dueDate && dueDate < date;
+}
+
 /**
  * Moves a task to `date` at the user's request. A deadline moves, with its time, only if it is the
  * task's only date or would precede the new planned day.

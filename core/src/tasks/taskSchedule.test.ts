@@ -44,6 +44,17 @@ describe('deadlines', () => {
     }
   });
 
+  it('ends the series when the deadline of a recurring task is cleared', () => {
+    const account = new TestAccount();
+    const id = commitTask(account, { recurrence: buildRule({ rule: 'daily' }), isHabit: true });
+    account.commit((context) => setDeadline(context, id, null));
+    expect(account.getRow('task', id)).toMatchObject({
+      dueDate: null,
+      recurrenceId: null,
+      isHabit: false,
+    });
+  });
+
   it('keeps the time within the logical day when only the date changes', () => {
     const account = new TestAccount({ settings: { dayStartHour: 4 } });
     const id = commitTask(account, { dueDate: '2027-01-12', dueTime: '01:00' });

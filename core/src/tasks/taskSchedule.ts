@@ -39,6 +39,8 @@ const PATTERN_FIELDS = [
   'startDate',
 ] as const;
 
+const NO_RECURRENCE_FIELDS = { recurrenceId: null, isHabit: false };
+
 /** Writes `fields`, which may change the deadline, and makes the reminders follow it. */
 function updateSchedule(
   context: ActionContext,
@@ -55,16 +57,21 @@ function updateSchedule(
   return runActions(context, [() => changes, (current) => addDefaultReminder(current, task.id)]);
 }
 
-/** Sets or clears the deadline. For a recurring task, it moves this instance only. */
+/**
+ * Sets or clears the deadline. For a recurring task, setting it moves this instance only, and
+ * clearing it ends the series, because an undated instance would never reach Today.
+ */
 export function setDeadline(
   context: ActionContext,
   taskId: string,
   deadline: Deadline | null,
 ): Change[] {
   const task = getVisibleTask(context.rows, taskId);
-  return task
-    ? updateSchedule(context, task, getDeadlineDueFields(deadline, context.timeZone))
-    : [];
+  if (!task) return [];
+  return updateSchedule(context, task, {
+    ...getDeadlineDueFields(deadline, context.timeZone),
+    ...(!deadline && NO_RECURRENCE_FIELDS),
+  });
 }
 
 /** Moves the deadline to the logical day `date` and keeps its time, if it has one. */
@@ -167,5 +174,5 @@ export function setRecurrence(
 /** Makes the task the last instance of its series. It keeps its deadline. */
 export function stopRecurrence(context: ActionContext, taskId: string): Change[] {
   const task = getVisibleTask(context.rows, taskId);
-  return task ? buildDiff('task', task, { recurrenceId: null, isHabit: false }) : [];
+  return task ? buildDiff('task', task, NO_RECURRENCE_FIELDS) : [];
 }

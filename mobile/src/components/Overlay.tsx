@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { BORDER_WIDTH, RADII, SCREEN_PADDING, SPACING, useTheme } from '../theme';
@@ -8,6 +8,7 @@ import { GestureRoot } from './GestureRoot';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { ModalPathContext, useModalLayer } from './modalStack';
 import { SnackbarHost } from './SnackbarHost';
+import { useDragToClose } from './useDragToClose';
 import { useRestoreFocus } from './useRestoreFocus';
 
 type OverlayProps = {
@@ -17,6 +18,8 @@ type OverlayProps = {
   maxWidth?: number;
   /** Fixes the height of the panel, up to the available height. */
   height?: number;
+  /** Precedes `children`. Dragging it down closes a bottom panel. */
+  header?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 };
@@ -27,16 +30,18 @@ export function Overlay({
   placement,
   maxWidth,
   height,
+  header,
   onClose,
   children,
 }: OverlayProps): ReactNode {
   const { colors, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const { path, isTop, isPresented } = useModalLayer();
+  const isBottom = placement === 'bottom';
+  const { offsetY, responderProps } = useDragToClose(onClose);
   useRestoreFocus();
   if (!isPresented) return null;
 
-  const isBottom = placement === 'bottom';
   const panelStyle = {
     maxWidth,
     height,
@@ -49,6 +54,8 @@ export function Overlay({
   return (
     <Modal
       aria-label={label}
+      // In the browser, a covered modal keeps `aria-modal` but loses its role.
+      aria-hidden={Platform.OS === 'web' && !isTop}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -57,11 +64,12 @@ export function Overlay({
     >
       <GestureRoot style={styles.root}>
         <KeyboardAvoidingArea bottomInset={isBottom ? insets.bottom : 0} style={styles.foreground}>
-          <View
+          <Animated.View
             style={[
               styles.frame,
               isBottom ? styles.bottomFrame : styles.centerFrame,
               { paddingTop: insets.top + SPACING.xxl },
+              { transform: [{ translateY: offsetY }] },
             ]}
           >
             <EnterTransition
@@ -70,9 +78,19 @@ export function Overlay({
               onAccessibilityEscape={onClose}
               style={[styles.panel, isBottom ? styles.bottomPanel : styles.centerPanel, panelStyle]}
             >
-              <ModalPathContext value={path}>{children}</ModalPathContext>
+              <ModalPathContext value={path}>
+                {isBottom ? (
+                  <View {...responderProps} style={styles.dragArea}>
+                    <View style={[styles.dragHandle, { backgroundColor: colors.textSecondary }]} />
+                    {header}
+                  </View>
+                ) : (
+                  header
+                )}
+                {children}
+              </ModalPathContext>
             </EnterTransition>
-          </View>
+          </Animated.View>
         </KeyboardAvoidingArea>
         {isTop && <SnackbarHost edge="top" offset={insets.top} />}
         {/* Last in the tree, so that the panel receives the initial focus. */}
@@ -106,6 +124,16 @@ const styles = StyleSheet.create({
     borderTopWidth: BORDER_WIDTH,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+  },
+  dragArea: { userSelect: 'none', touchAction: 'none' },
+  dragHandle: {
+    position: 'absolute',
+    top: 6,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    opacity: 0.35,
   },
   centerPanel: { borderWidth: BORDER_WIDTH, borderRadius: RADII.sheet },
 });

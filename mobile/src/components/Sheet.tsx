@@ -24,6 +24,28 @@ type SheetProps = SheetBaseProps & {
   children?: ReactNode;
 };
 
+function TitleRow({
+  title,
+  subtitle,
+  onClose,
+}: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>): ReactNode {
+  return (
+    <View style={styles.titleRow}>
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton variant="plain" icon="x" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+}
+
 /**
  * A bottom sheet on phones and a centred card on wide screens. Its children are mounted only while
  * it is visible. To stack sheets, render the second among the children of the first: on iOS, a
@@ -51,27 +73,17 @@ export function Sheet({
       placement={isWide ? 'center' : 'bottom'}
       maxWidth={isWide ? CARD_WIDTH : undefined}
       height={height}
+      header={
+        <View style={styles.header}>
+          {header === undefined ? (
+            <TitleRow title={title} subtitle={subtitle} onClose={onClose} />
+          ) : (
+            header
+          )}
+        </View>
+      }
       onClose={onClose}
     >
-      <View style={styles.header}>
-        {header === undefined ? (
-          <View style={styles.titleRow}>
-            <View style={styles.titles}>
-              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" color="textSecondary">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </View>
-            <IconButton variant="plain" icon="x" label={t('common.close')} onPress={onClose} />
-          </View>
-        ) : (
-          header
-        )}
-      </View>
       {scrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

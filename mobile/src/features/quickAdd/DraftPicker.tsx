@@ -1,9 +1,8 @@
-import { fromLocalDateTime, TASK_STATUSES, toLocalDateTime, type DraftField } from '@nowlane/core';
+import { fromLocalDateTime, toLocalDateTime, type DraftField } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { DateSheet } from '../../components/DateSheet';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
 import { DurationSheet } from '../../components/DurationSheet';
-import { OptionSheet } from '../../components/OptionSheet';
 import { TimeSheet } from '../../components/TimeSheet';
 import { t, useFormatter } from '../../i18n';
 import { useSettings } from '../../store/hooks';
@@ -11,6 +10,7 @@ import { AssigneeSheet } from '../taskFields/AssigneeSheet';
 import { PrioritySheet } from '../taskFields/PrioritySheet';
 import { ProjectSheet } from '../taskFields/ProjectSheet';
 import { RecurrenceSheet } from '../taskFields/RecurrenceSheet';
+import { StatusSheet } from '../taskFields/StatusSheet';
 import { TagSheet } from '../taskFields/TagSheet';
 import { DraftReminderPicker, type DraftPickerProps } from './DraftReminderPicker';
 
@@ -122,10 +122,8 @@ export function DraftPicker({
       return <TagSheet {...sheetProps} value={values.tags} onChange={(tags) => onPick({ tags })} />;
     case 'status':
       return (
-        <OptionSheet
+        <StatusSheet
           {...sheetProps}
-          title={t('quickAdd.picker.status')}
-          options={TASK_STATUSES.map((value) => ({ value, label: t(`board.statuses.${value}`) }))}
           value={values.status}
           onChange={(status) => onPick({ status })}
         />

@@ -33,7 +33,7 @@ export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps): ReactN
   const { getContext } = useAccount();
   const inputRef = useRef<TextInputHandle>(null);
   const { draft, resolvedDraft, setDraft } = useDraft(defaults);
-  const { error, confirmation, saveDraft, undoSave } = useSaveDraft(draft, setDraft);
+  const { error, confirmation, saveDraft, undoSave } = useSaveDraft(draft, setDraft, onClose);
   const { caretIndex, moveCaret, resetCaret, selectionProps } = useCaret(draft.text.length);
   const [pickerField, setPickerField] = useState<DraftField | null>(null);
   const { tasks, tokens, values, isMultiline } = resolvedDraft;

@@ -1,6 +1,7 @@
 import {
   createDraftTasks,
   createNextDraft,
+  isProAssignment,
   resolveDraft,
   validateDraftTasks,
   type DraftError,
@@ -13,9 +14,11 @@ import { t } from '../../i18n';
 import type { Commit } from '../../store/commitAction';
 import { useAccount } from '../../store/hooks';
 import { playHaptic } from '../../theme';
+import { useProGate } from '../entitlement/useProGate';
 import { abbreviateTitle } from '../tasks/taskLabels';
 import { useCommit, type Confirmation } from '../undo/useCommit';
 import { DraftTaskBadges } from './DraftTaskBadges';
+import { useQuickAdd } from './useQuickAdd';
 
 type CompletedSave = Commit & { draft: QuickAddDraft; confirmation: Confirmation };
 
@@ -42,9 +45,12 @@ function createConfirmation(tasks: readonly DraftTask[]): Confirmation {
 export function useSaveDraft(
   draft: QuickAddDraft,
   setDraft: (draft: QuickAddDraft) => void,
+  closeSheet: () => void,
 ): DraftSaving {
   const account = useAccount();
   const commit = useCommit();
+  const { hasPro, requirePro } = useProGate();
+  const { openQuickAdd } = useQuickAdd();
   const [refusal, setRefusal] = useState<{ draft: QuickAddDraft; error: DraftError } | null>(null);
   const [lastSave, setLastSave] = useState<CompletedSave | null>(null);
 
@@ -55,6 +61,12 @@ export function useSaveDraft(
     if (error) {
       playHaptic('warning');
       setRefusal({ draft, error });
+      return false;
+    }
+    if (!hasPro && tasks.some((task) => isProAssignment(context, task))) {
+      // The draft stays on the device, so the sheet reopens with it.
+      closeSheet();
+      requirePro('collaboration', () => openQuickAdd(draft.defaults));
       return false;
     }
 

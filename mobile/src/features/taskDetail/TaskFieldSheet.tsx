@@ -1,11 +1,11 @@
 import {
   getDeadline,
   getPlannedStart,
+  isProAssignment,
   setDeadline,
   setPlannedStart,
   setRecurrence,
   setStatus,
-  TASK_STATUSES,
   updateTask,
   type Task,
   type TaskEdit,
@@ -14,7 +14,6 @@ import {
 import type { ReactNode } from 'react';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
 import { DurationSheet } from '../../components/DurationSheet';
-import { OptionSheet } from '../../components/OptionSheet';
 import { t } from '../../i18n';
 import { useAccount, useRow } from '../../store/hooks';
 import { useProGate } from '../entitlement/useProGate';
@@ -22,7 +21,9 @@ import { AssigneeSheet } from '../taskFields/AssigneeSheet';
 import { PrioritySheet } from '../taskFields/PrioritySheet';
 import { ProjectSheet } from '../taskFields/ProjectSheet';
 import { RecurrenceSheet } from '../taskFields/RecurrenceSheet';
+import { StatusSheet } from '../taskFields/StatusSheet';
 import { TagSheet } from '../taskFields/TagSheet';
+import { quoteTitle } from '../tasks/taskLabels';
 import { useTaskCommands } from '../tasks/useTaskCommands';
 import { useCommit } from '../undo/useCommit';
 import type { TaskField } from './fieldChips';
@@ -44,8 +45,15 @@ export function TaskFieldSheet({ task, field, onClose }: TaskFieldSheetProps): R
   }
 
   function saveAssignee(assigneeId: string | null): void {
-    if ([null, account.userId, task.assigneeId].includes(assigneeId)) saveEdit({ assigneeId });
-    else requirePro('collaboration', () => saveEdit({ assigneeId }));
+    if (assigneeId === task.assigneeId) return;
+    if (isProAssignment(account.getContext(), { projectId: task.projectId, assigneeId }))
+      requirePro('collaboration', () => saveEdit({ assigneeId }));
+    else saveEdit({ assigneeId });
+  }
+
+  function clearDeadline(): void {
+    const message = t('tasks.stoppedRepeating', { subject: quoteTitle(task.title) });
+    commit((context) => setDeadline(context, id, null), rule && { message });
   }
 
   function saveStatus(status: TaskStatus): void {
@@ -61,12 +69,7 @@ export function TaskFieldSheet({ task, field, onClose }: TaskFieldSheetProps): R
           title={t('taskDetail.due')}
           value={getDeadline(task, account.getContext())}
           onChange={(deadline) => commit((context) => setDeadline(context, id, deadline))}
-          // Without a deadline, an instance would leave Today and its series would stall.
-          onClear={
-            task.recurrenceId
-              ? undefined
-              : () => commit((context) => setDeadline(context, id, null))
-          }
+          onClear={clearDeadline}
         />
       );
     case 'plan':
@@ -127,17 +130,6 @@ export function TaskFieldSheet({ task, field, onClose }: TaskFieldSheetProps): R
     case 'tags':
       return <TagSheet {...sheetProps} value={task.tags} onChange={(tags) => saveEdit({ tags })} />;
     case 'status':
-      return (
-        <OptionSheet
-          {...sheetProps}
-          title={t('taskDetail.status')}
-          options={TASK_STATUSES.map((value) => ({
-            value,
-            label: t(`board.statuses.${value}`),
-          }))}
-          value={task.status}
-          onChange={saveStatus}
-        />
-      );
+      return <StatusSheet {...sheetProps} value={task.status} onChange={saveStatus} />;
   }
 }

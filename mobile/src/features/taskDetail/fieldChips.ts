@@ -93,7 +93,7 @@ export function buildFieldChips(
     ),
     tags: buildChip('tag', t('taskFields.tags'), task.tags.join(t('format.listSeparator'))),
     status: {
-      ...buildChip('columns', t('taskDetail.status'), t(`board.statuses.${task.status}`)),
+      ...buildChip('columns', t('taskFields.status'), t(`board.statuses.${task.status}`)),
       variant: task.status === 'todo' ? 'muted' : 'accent',
     },
   };

@@ -15,7 +15,7 @@ import { PickerCell } from '../../components/PickerCell';
 import { SheetRow } from '../../components/SheetRow';
 import { Stepper } from '../../components/Stepper';
 import { t, useFormatter } from '../../i18n';
-import { SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { describeInterval, describeMonthDays } from './describeRecurrence';
 
 const MAX_INTERVAL = 999;
@@ -97,6 +97,12 @@ export function RecurrencePatternControls({ rule, onChange }: RuleControlProps):
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.xs },
-  weekdays: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  // Seven full touch targets need part of the screen padding at a width of 320.
+  weekdays: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * MIN_TOUCH_SIZE,
+  },
   weekday: { flex: 1 },
 });

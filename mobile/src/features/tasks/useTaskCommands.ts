@@ -6,6 +6,7 @@ import {
   getVisibleTask,
   isOpen,
   moveTaskToProject,
+  postponesSeparateDeadline,
   reopenTask,
   rescheduleTask,
   runForEach,
@@ -103,7 +104,13 @@ function createTaskCommands(
       commitForEach(
         taskIds,
         (context, taskId) => rescheduleTask(context, taskId, date),
-        (subject) => t('tasks.rescheduled', { subject, date: formatter.formatRelativeDay(date) }),
+        (subject, task) => {
+          const movesDeadline = task && postponesSeparateDeadline(task, date, account.getContext());
+          return t(movesDeadline ? 'tasks.rescheduledWithDeadline' : 'tasks.rescheduled', {
+            subject,
+            date: formatter.formatRelativeDay(date),
+          });
+        },
       ),
     moveTasks(taskIds, projectId) {
       const project = getRow(account.getContext().rows, 'project', projectId)?.name ?? '';

@@ -23,7 +23,6 @@ export const quickAdd = {
     priority: 'Priority',
     tags: 'Tags',
     estimateMin: 'Estimate',
-    status: 'Status',
   },
   plannedToday: 'Planned today',
   plannedTomorrow: 'Planned tomorrow',

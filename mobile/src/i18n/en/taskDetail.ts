@@ -12,7 +12,6 @@ export const taskDetail = {
   habit: 'Habit',
   assign: 'Assign',
   assignee: 'Assigned to',
-  status: 'Status',
 
   startFocus: 'Start focus',
   reopen: 'Reopen task',

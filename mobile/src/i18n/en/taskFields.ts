@@ -6,6 +6,8 @@ export const taskFields = {
   priority: 'Priority',
   priorityLevel: { none: 'No priority', low: 'Low', medium: 'Medium', high: 'High' },
 
+  status: 'Status',
+
   tags: 'Tags',
   tagField: 'Find or add a tag',
   addTag: 'Add “{{tag}}”',

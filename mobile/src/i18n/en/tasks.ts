@@ -29,6 +29,7 @@ export const tasks = {
   completedWithNext: 'Completed “{{title}}”. Next: {{date}}',
   reopened: 'Reopened {{subject}}',
   rescheduled: 'Moved {{subject}} to {{date}}',
+  rescheduledWithDeadline: 'Moved {{subject}} and its due date to {{date}}',
   moved: 'Moved {{subject}} to {{project}}',
   priorityChanged: 'Changed the priority of {{subject}}',
   skipped: 'Skipped {{subject}}. Next: {{date}}',
