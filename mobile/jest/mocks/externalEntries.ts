@@ -22,6 +22,7 @@ class EntrySource {
 export const entrySource = new EntrySource();
 
 export const expoLinking = {
+  openURL: jest.fn(),
   getLinkingURL: () => entrySource.url,
   clearInitialURL: () => void (entrySource.url = null),
   addEventListener: (_type: 'url', listener: () => void) => (entrySource.emitUrlEvent = listener),

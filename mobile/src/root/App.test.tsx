@@ -228,8 +228,8 @@ describe('entries from outside the app', () => {
       { shareType: 'url', value: 'https://example.com/bread' },
       { shareType: 'text', value: 'Sourdough recipe' },
     ];
-    await openLink('expo-sharing');
     await phone.setAppState('active');
+    await openLink('expo-sharing');
     await phone.signInAgain();
     await pressFirstButton('Save');
     expect(listRows(phone.account.getContext().rows, 'task')).toContainEqual(

@@ -3,12 +3,16 @@ import * as Notifications from 'expo-notifications';
 import * as QuickActions from 'expo-quick-actions';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState } from 'react-native';
+import { buildAppLink } from '../config/appLinks';
 import type { ExternalEntry } from './externalEntry';
+
+/** expo-sharing opens the app with this link. It must not replace the share that it announces. */
+const SHARE_LINK = buildAppLink('expo-sharing');
 
 function takeLink(): string | null {
   const url = Linking.getLinkingURL();
   if (url) Linking.clearInitialURL();
-  return url;
+  return url === SHARE_LINK ? null : url;
 }
 
 /** iOS delivers a page's title and its address as two payloads; the result has the address last. */

@@ -10,9 +10,7 @@ import { StartFocusContext } from '../focus/useStartFocus';
 import { TaskDetailView } from './TaskDetailView';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
-jest.mock('expo-linking', () => ({
-  openURL: jest.fn(() => Promise.reject(new Error('No handler'))),
-}));
+jest.mocked(openURL).mockRejectedValue(new Error('No handler'));
 
 async function renderTask(draft) {
   const phone = await TestPhone.signIn();
