@@ -53,6 +53,17 @@ export function defineSharingTests(test: ContractTest) {
     expect(await member.pullRow('recurrence', recurrenceId)).toMatchObject({ rule: 'daily' });
   });
 
+  test('a repeated import skips a task that the user no longer sees', async ({ phone, member }) => {
+    const fields = { externalId: 'notion:1', title: 'Imported' };
+    const taskId = await member.createTask({ ...fields, projectId: phone.workId });
+    await phone.setWorkMembers();
+
+    const change = buildCreate('task', taskId, { ...fields, projectId: member.workId });
+    expect(await member.pushChanges(change)).toMatchObject({ status: 200 });
+    expect(await member.pullRows('task')).toEqual([]);
+    expect(await phone.pullRow('task', taskId)).toMatchObject({ projectId: phone.workId });
+  });
+
   test('joining delivers the project, and leaving removes it', async ({ phone, stranger }) => {
     const tree = await createTaskTree(phone);
     expect(await pullTaskTreeIds(stranger)).toEqual([]);

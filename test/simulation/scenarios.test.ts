@@ -15,7 +15,7 @@ import {
   setNotes,
   updateTask,
 } from '@nowlane/core';
-import { buildRule } from '@nowlane/core/testing';
+import { buildRule, getAccountContent, planFileImport } from '@nowlane/core/testing';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startServerBackend } from '../support/backends';
 import { createDevices, syncDevices, type SimulatedDevice } from './simulatedDevice';
@@ -61,6 +61,19 @@ function listOpenIds({ rows }: SimulatedDevice) {
 }
 
 describe('concurrent edits', () => {
+  it('makes no duplicates when two offline devices import the same file', async () => {
+    const file = 'TYPE,CONTENT,INDENT,DATE\ntask,Bins,1,every day at 8am\ntask,Glass,2,';
+    for (const device of [deviceA, deviceB]) {
+      await device.commit((context) => planFileImport(context, file).steps[0](context));
+    }
+    const content = getAccountContent(deviceA.rows);
+    expect(content.task).toMatchObject([
+      { rule: { rule: 'daily' }, subtasks: [{}], reminders: [{}] },
+    ]);
+    await expectOnBothDevices(({ rows }) => getAccountContent(rows), content);
+    expect(deviceB.replica.refusals).toEqual([]);
+  });
+
   it.each([0, 1])(
     'keeps edits of different fields when device %i syncs first',
     async (firstIndex) => {

@@ -1,7 +1,13 @@
 // `Task.externalId` is the id of the task's source row. For a source whose re-import updates tasks,
 // a space and the source's revision follow: one short hash per field group, as last imported.
 import { deriveId, type Task } from '../model';
-import { compareByCreation, createRowIndex, isTaskVisible, type AccountContext } from '../rows';
+import {
+  compareByCreation,
+  createRowIndex,
+  getRow,
+  isTaskVisible,
+  type AccountContext,
+} from '../rows';
 import type { ImportedTask } from './importedTask';
 
 /** The order is part of the stored format. */
@@ -20,7 +26,7 @@ export type RevisionField = (typeof REVISION_FIELDS)[number];
 
 const tasksBySourceId = createRowIndex(
   'task',
-  ({ externalId, deleted }) => (externalId && !deleted ? externalId.split(' ', 1) : []),
+  ({ externalId }) => externalId?.split(' ', 1) ?? [],
   compareByCreation,
 );
 
@@ -43,12 +49,25 @@ export function matchesRevision(task: Task, field: RevisionField, value: unknown
   return task.externalId?.split(' ')[REVISION_FIELDS.indexOf(field) + 1] === hashValue(value);
 }
 
-/** Ignores the imports of other members, whose files can have rows with the same content. */
-export function findImportedTask(
+/** Includes deleted tasks. Excludes the imports of other members, whose files can have equal rows. */
+export function listImportedTasks({ rows, userId }: AccountContext, sourceId: string): Task[] {
+  return tasksBySourceId.getRows(rows, sourceId).filter(({ creatorId }) => creatorId === userId);
+}
+
+export function findImportedTask(context: AccountContext, sourceId: string): Task | undefined {
+  return listImportedTasks(context, sourceId).find((task) => isTaskVisible(context.rows, task));
+}
+
+/**
+ * Returns the first id derived from `key` that no row has. Two offline devices that import the same
+ * file derive the same ids, so the server merges their creates.
+ */
+export function deriveUnusedId(
   { rows, userId }: AccountContext,
-  sourceId: string,
-): Task | undefined {
-  return tasksBySourceId
-    .getRows(rows, sourceId)
-    .find((task) => task.creatorId === userId && isTaskVisible(rows, task));
+  entity: 'project' | 'task',
+  key: string,
+): string {
+  let id = deriveId('import', userId, entity, key);
+  while (getRow(rows, entity, id)) id = deriveId('import', id);
+  return id;
 }

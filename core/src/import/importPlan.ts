@@ -57,6 +57,8 @@ export type ImportPlan = {
   warnings: ImportWarning[];
   /** The number of tasks that depend on `includeCompleted`. */
   completedCount: number;
+  /** The number of tasks that depend on `includeDeleted`. */
+  deletedCount: number;
   /** Whether `includeSettings` has an effect. */
   hasOtherSettings: boolean;
   /** Each is committed separately and in order, so the server accepts or refuses each by itself. */

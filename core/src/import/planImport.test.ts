@@ -4,7 +4,9 @@ import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { LIMITS } from '../model';
+import { deleteProject } from '../projects';
 import { listProjects, putRows } from '../rows';
+import { deleteTask } from '../tasks';
 import {
   getAccountContent,
   importFile,
@@ -207,6 +209,21 @@ test('text and tags beyond the limits move to the notes, and every loss is repor
     '5 rowSkipped',
     '6 valueInNotes',
   ]);
+});
+
+test('a second import adds deleted tasks and projects only on request', () => {
+  const account = new TestAccount();
+  const file = 'List Name,Title\nHome,Kept\nHome,Deleted\nTrip,In a deleted project';
+  const listTitles = () => listVisibleTasks(account.rows).map(({ title }) => title);
+  importFile(account, file);
+  const [, deletedTask, tripTask] = listVisibleTasks(account.rows);
+  account.commit((context) => deleteTask(context, deletedTask.id));
+  account.commit((context) => deleteProject(context, tripTask.projectId));
+
+  expect(importFile(account, `${file}\nHome,Added`).deletedCount).toBe(2);
+  expect(listTitles()).toEqual(['Kept', 'Added']);
+  importFile(account, file, { includeDeleted: true });
+  expect(listTitles()).toEqual(['Kept', 'Added', 'Deleted', 'In a deleted project']);
 });
 
 test('never imports into a shared project of the same name', () => {

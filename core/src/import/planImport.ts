@@ -18,6 +18,8 @@ import { getColumnIndexes, type Table } from './table';
 /** The choices that the preview offers. */
 export type ImportOptions = {
   includeCompleted: boolean;
+  /** Whether tasks that were imported before, and deleted since, are added again. */
+  includeDeleted: boolean;
   includeSettings: boolean;
   /** The answer to `ImportPreview.ambiguousDate`. */
   dateOrder: DateOrder | null;
@@ -32,6 +34,7 @@ export function getDefaultOptions(source: ImportSource): ImportOptions {
   return {
     // These two export years of completed history.
     includeCompleted: source.format !== 'tickTick' && source.format !== 'googleTasks',
+    includeDeleted: false,
     includeSettings: true,
     dateOrder: null,
     mapping: source.format === 'notion' ? proposeMapping(source.table) : null,
@@ -102,6 +105,7 @@ function planTaskSource(
   const plan = planTasks(context, readTasks({ ...context, readDate }), {
     format: source.format,
     includeCompleted: options.includeCompleted,
+    includeDeleted: options.includeDeleted,
     updatesExisting: source.format === 'notion',
   });
   return { ...plan, ambiguousDate };

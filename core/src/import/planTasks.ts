@@ -9,7 +9,13 @@ import {
   type Rows,
 } from '../rows';
 import { getNextOrder } from '../tasks';
-import { appendRevision, createSourceId, findImportedTask } from './externalId';
+import {
+  appendRevision,
+  createSourceId,
+  deriveUnusedId,
+  findImportedTask,
+  listImportedTasks,
+} from './externalId';
 import { fitTask } from './fitTask';
 import type { ImportedTask, ReadResult } from './importedTask';
 import type { ImportPlan, ImportWarning, SampleTask } from './importPlan';
@@ -19,6 +25,7 @@ import { insertImportedTask, updateImportedTask } from './writeTask';
 type TaskPlanOptions = {
   format: string;
   includeCompleted: boolean;
+  includeDeleted: boolean;
   /** Whether a changed row updates the task that an earlier import created. */
   updatesExisting: boolean;
 };
@@ -51,6 +58,15 @@ function matchTasks(
   });
 }
 
+/** An earlier import of which no task is left was undone or discarded, so its rows count as new. */
+function findDeletedEntries(context: AccountContext, entries: readonly Entry[]): Set<Entry> {
+  const newEntries = entries.filter(({ state }) => state === 'new');
+  if (newEntries.length === entries.length) return new Set();
+  return new Set(
+    newEntries.filter(({ sourceId }) => listImportedTasks(context, sourceId).length > 0),
+  );
+}
+
 function listMissingProjectNames(rows: Rows, entries: readonly Entry[]): string[] {
   const namesByKey = new Map(
     entries
@@ -70,6 +86,7 @@ function writeTasks(context: ActionContext, entries: readonly Entry[]): Change[]
     const project = findPrivateProject(context.rows, task.projectName);
     if (stored || !project) return [];
     return insertImportedTask(context, task, {
+      id: deriveUnusedId(context, 'task', sourceId),
       projectId: project.id,
       externalId,
       order: firstOrder + index,
@@ -78,7 +95,10 @@ function writeTasks(context: ActionContext, entries: readonly Entry[]): Change[]
 }
 
 function writeBatch(context: ActionContext, entries: readonly Entry[]): Change[] {
-  const projectDrafts = listMissingProjectNames(context.rows, entries).map((name) => ({ name }));
+  const projectDrafts = listMissingProjectNames(context.rows, entries).map((name) => ({
+    id: deriveUnusedId(context, 'project', name.toLowerCase()),
+    name,
+  }));
   return runActions(context, [
     (current) => runForEach(current, projectDrafts, createProject),
     (current) => writeTasks(current, entries),
@@ -106,10 +126,14 @@ export function planTasks(
   options: TaskPlanOptions,
 ): ImportPlan {
   tasks.forEach(fitTask);
-  const entries = matchTasks(
+  const allEntries = matchTasks(
     context,
     tasks.filter(({ title }) => title),
     options,
+  );
+  const deletedEntries = findDeletedEntries(context, allEntries);
+  const entries = allEntries.filter(
+    (entry) => options.includeDeleted || !deletedEntries.has(entry),
   );
   const writtenEntries = entries.filter(
     ({ state, task }) =>
@@ -135,6 +159,7 @@ export function planTasks(
     ],
     completedCount: entries.filter(({ state, task }) => state === 'new' && task.status === 'done')
       .length,
+    deletedCount: deletedEntries.size,
     hasOtherSettings: false,
     steps: splitIntoBatches(writtenEntries).map((batch) => (current) => writeBatch(current, batch)),
   };

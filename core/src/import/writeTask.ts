@@ -1,6 +1,7 @@
 import {
   buildCreate,
   buildUpdate,
+  deriveId,
   LIMITS,
   type Change,
   type Task,
@@ -59,7 +60,8 @@ function createFutureReminders(
   return Array.from(new Set(task.reminderOffsetsMin ?? defaultOffsetsMin)).flatMap((offsetMin) => {
     const fireAt = getRelativeFireAt(due, offsetMin, context);
     if (!fireAt || fireAt < toInstant(context.now)) return [];
-    return buildCreate('reminder', context.createId(), { taskId, offsetMin, fireAt });
+    const id = deriveId('reminder', taskId, String(offsetMin));
+    return buildCreate('reminder', id, { taskId, offsetMin, fireAt });
   });
 }
 
@@ -67,10 +69,14 @@ function createFutureReminders(
 export function insertImportedTask(
   context: ActionContext,
   task: ImportedTask,
-  { projectId, externalId, order }: Pick<Task, 'projectId' | 'externalId' | 'order'>,
+  {
+    id: taskId,
+    projectId,
+    externalId,
+    order,
+  }: Pick<Task, 'id' | 'projectId' | 'externalId' | 'order'>,
 ): Change[] {
   const { title, notes, status, completedAt, priority, tags, estimateMin, plannedStart } = task;
-  const taskId = context.createId();
   const { ruleChanges, schedule } = resolveSeries(context, taskId, task);
   return [
     ...ruleChanges,
@@ -91,7 +97,11 @@ export function insertImportedTask(
       ...schedule,
     }),
     ...task.subtasks.map((subtask, position) =>
-      buildCreate('subtask', context.createId(), { ...subtask, taskId, position }),
+      buildCreate('subtask', deriveId('subtask', taskId, String(position)), {
+        ...subtask,
+        taskId,
+        position,
+      }),
     ),
     ...createFutureReminders(context, taskId, task, schedule),
   ];

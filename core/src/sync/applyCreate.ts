@@ -95,10 +95,25 @@ function isWritten(outcome: ChangeOutcome): boolean {
   return outcome === 'inserted' || outcome === 'revived';
 }
 
+/** An import derives its ids, so it can repeat the create of a task that the user no longer sees. */
+function isInaccessibleImport(
+  { draft, stamp }: MutationContext,
+  change: CreateChange<'task'>,
+): boolean {
+  return (
+    Boolean(change.fields.externalId) &&
+    draft.getRow('task', change.id)?.creatorId === stamp.userId &&
+    !canSeeRow(draft, stamp.userId, change)
+  );
+}
+
 function applyTaskCreate(context: MutationContext, change: CreateChange<'task'>): void {
   const predecessor = findPredecessor(context, change);
   const fields = { ...change.fields, projectId: (predecessor ?? change.fields).projectId };
-  const outcome = mergeCreate(context, { ...change, fields }, { isSuccessor: !!predecessor });
+  const outcome =
+    !predecessor && isInaccessibleImport(context, change)
+      ? 'skipped'
+      : mergeCreate(context, { ...change, fields }, { isSuccessor: !!predecessor });
   context.taskOutcomes.set(change.id, outcome);
   if (predecessor && isWritten(outcome)) copyMemberReminders(context.draft, predecessor);
 }

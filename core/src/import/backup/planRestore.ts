@@ -188,6 +188,7 @@ export function planRestore(
       })),
     warnings,
     completedCount: 0,
+    deletedCount: 0,
     hasOtherSettings: settingsChanges.length > 0,
     steps: batches.map((changes) => () => changes),
   };

@@ -49,6 +49,17 @@ test('TickTick and Todoist priorities map to none, low, medium and high', () => 
 });
 
 describe('Todoist', () => {
+  test.each([
+    [
+      '{""file_name"":""Map.png"",""tn_s"":[""a"",96],""file_url"":""https:\\/\\/example.com\\/m""}',
+      'See Map.png: https://example.com/m',
+    ],
+    ['{truncated}', 'See [[file {truncated}]]'],
+  ])('the attachment %s becomes %s', (json, notes) => {
+    const file = buildTodoist({}, { TYPE: 'note', CONTENT: `See [[file ${json}]]` });
+    expect(runImport(file).tasks).toMatchObject([{ notes }]);
+  });
+
   test('reads a project', () => {
     const { tasks, preview } = runImport(readFixture('todoist.csv'), {
       name: 'Home [6Xq2] (1).csv',

@@ -23,6 +23,7 @@ import {
   toKey,
   type Table,
 } from '../table';
+import { formatAttachment } from './todoistAttachments';
 
 export const TODOIST_DATE_COLUMNS = ['date', 'deadline'] as const;
 
@@ -131,6 +132,7 @@ export function readTodoistTable(context: ReadContext, table: Table): ReadResult
     const { rowNumber } = row;
     const cells = getCells(table, row, COLUMNS);
     const type = toKey(cells.type);
+    if (type === 'note') cells.content = formatAttachment(cells.content);
     const previousTask = ancestors.at(-1)?.node.task;
 
     if (type === 'section') {

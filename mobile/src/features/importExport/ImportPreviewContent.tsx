@@ -26,7 +26,8 @@ export function ImportPreviewContent({
   options,
   onChange,
 }: ImportPreviewContentProps): ReactNode {
-  const { ambiguousDate, exceededLimit, completedCount, sampleTasks, steps } = preview;
+  const { ambiguousDate, exceededLimit, completedCount, deletedCount, sampleTasks, steps } =
+    preview;
   const isEmpty = steps.length === 0 && sampleTasks.length === 0 && !exceededLimit;
 
   return (
@@ -57,6 +58,16 @@ export function ImportPreviewContent({
               subtitle={t('common.taskCount', { count: completedCount })}
               value={options.includeCompleted}
               onChange={(includeCompleted) => onChange({ includeCompleted })}
+            />
+          </ListCard>
+        )}
+        {deletedCount > 0 && (
+          <ListCard>
+            <SwitchRow
+              title={t('importExport.preview.includeDeleted')}
+              subtitle={t('common.taskCount', { count: deletedCount })}
+              value={options.includeDeleted}
+              onChange={(includeDeleted) => onChange({ includeDeleted })}
             />
           </ListCard>
         )}
