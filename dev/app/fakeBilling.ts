@@ -1,5 +1,5 @@
 import type { Entitlement, PaidPlan } from '@nowlane/core';
-import { redeemReceipt } from '@nowlane/mobile/src/api/entitlement';
+import { fetchPlanOffers, redeemReceipt } from '@nowlane/mobile/src/api/entitlement';
 import { createApiBilling, type Billing } from '@nowlane/mobile/src/services/billing';
 import type { Account } from '@nowlane/mobile/src/store/account';
 import type { DeviceValue } from '@nowlane/mobile/src/store/deviceValues';
@@ -7,7 +7,7 @@ import type { DeviceValue } from '@nowlane/mobile/src/store/deviceValues';
 const STORE_DELAY_MS = 600;
 const SLOW_STORE_DELAY_MS = 20_000;
 
-export const PURCHASE_COMMANDS = ['Succeed', 'Fail', 'Cancel', 'Slow'] as const;
+export const PURCHASE_COMMANDS = ['Succeed', 'Fail', 'Cancel', 'Slow', 'Off'] as const;
 
 export const PURCHASE_COMMAND: DeviceValue<(typeof PURCHASE_COMMANDS)[number]> = {
   key: 'devPurchaseCommand',
@@ -22,6 +22,11 @@ export function createFakeBilling(account: Account): Billing {
 
   return {
     ...createApiBilling(account),
+    async getPlans() {
+      const offers = await fetchPlanOffers(account.http);
+      const isPurchasable = account.getDeviceValue(PURCHASE_COMMAND) !== 'Off';
+      return offers.map((offer) => ({ ...offer, isPurchasable }));
+    },
     async purchase(planId) {
       const command = account.getDeviceValue(PURCHASE_COMMAND);
       const delayMs = command === 'Slow' ? SLOW_STORE_DELAY_MS : STORE_DELAY_MS;

@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { getRow } from '@nowlane/core';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
+import { downloadExport } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createSharedProject } from './support/sharing';
 
@@ -25,6 +27,8 @@ test('deleting the account erases its devices and hands over a shared project', 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText('becomes the owner of Garden')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  const backup = await downloadExport(page, 'Export my data first');
+  expect(await readFile(await backup.path(), 'utf8')).toContain(projectId);
   await page.getByRole('checkbox', { name: 'I understand' }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Delete my account' }).click();

@@ -3,7 +3,7 @@ import { listVisibleTasks } from '@nowlane/core/testing';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
-import { chooseFile, IMPORT_FIXTURE_DIRECTORY } from './support/files';
+import { chooseFile, downloadExport, IMPORT_FIXTURE_DIRECTORY } from './support/files';
 import { createTasks, fetchTask } from './support/taskData';
 
 function buildCsvFile(content, encoding = 'utf8') {
@@ -13,14 +13,6 @@ function buildCsvFile(content, encoding = 'utf8') {
 async function fetchTaskCount(user) {
   await user.requireSync();
   return listVisibleTasks(user.getContext().rows).length;
-}
-
-async function downloadExport(page, name) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name }).click(),
-  ]);
-  return download;
 }
 
 test('previews a Todoist file, imports it, and adds nothing the second time', async ({

@@ -60,7 +60,7 @@ test('acceptance 12: a lifetime purchase on one device is restored on another', 
   await expect(tablet.getByRole('button', { name: 'Purchase' })).toBeHidden();
 });
 
-test('the paywall stays and explains a failed or cancelled purchase', async ({
+test('the paywall stays and explains a failed, cancelled or unavailable purchase', async ({
   page,
   user,
   openApp,
@@ -76,6 +76,10 @@ test('the paywall stays and explains a failed or cancelled purchase', async ({
     await page.getByRole('button', { name: 'Close', exact: true }).click();
   }
   expect((await user.http.get('/entitlement')).data.plan).toBe('trial');
+
+  await openPaywallWithCommand(page, 'Off');
+  await expect(page.getByText('Purchases are not available here')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Purchase' })).toBeDisabled();
 });
 
 test('a slow purchase shows progress and can be retried', async ({ page, user, openApp }) => {

@@ -2,13 +2,15 @@ import type { Entitlement, PaidPlan, PlanOffer } from '@nowlane/core';
 import { fetchEntitlement, fetchPlanOffers } from '../api/entitlement';
 import type { Account } from '../store/account';
 
+export type StoreOffer = PlanOffer & { isPurchasable: boolean };
+
 export type PurchaseResult =
   | { status: 'purchased'; entitlement: Entitlement }
   | { status: 'cancelled' | 'declined' | 'unavailable' };
 
 /** Every entitlement is the server's. A store's implementation gets it with `redeemReceipt`. */
 export type Billing = {
-  getPlans: () => Promise<PlanOffer[]>;
+  getPlans: () => Promise<StoreOffer[]>;
   purchase: (planId: PaidPlan) => Promise<PurchaseResult>;
   restore: () => Promise<Entitlement>;
   /** Also reports the current value once it is known. Returns the function that unsubscribes. */
@@ -18,7 +20,10 @@ export type Billing = {
 /** Billing without a store: the server lists the plans, and its operator grants them. */
 export function createApiBilling({ http, liveChannel }: Account): Billing {
   return {
-    getPlans: () => fetchPlanOffers(http),
+    async getPlans() {
+      const offers = await fetchPlanOffers(http);
+      return offers.map((offer) => ({ ...offer, isPurchasable: false }));
+    },
     purchase: () => Promise.resolve({ status: 'unavailable' }),
     restore: () => fetchEntitlement(http),
     onEntitlementChange(listener) {

@@ -1,4 +1,4 @@
-import type { FileChooser, Page } from '@playwright/test';
+import type { Download, FileChooser, Page } from '@playwright/test';
 
 export const IMPORT_FIXTURE_DIRECTORY = 'core/src/import/fixtures';
 
@@ -12,4 +12,12 @@ export async function chooseFile(
     page.getByRole('button', { name: buttonName }).click(),
   ]);
   await chooser.setFiles(file);
+}
+
+export async function downloadExport(page: Page, name: string): Promise<Download> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name }).click(),
+  ]);
+  return download;
 }

@@ -1,5 +1,4 @@
 import { getNextOwner, listRows, type AccountContext } from '@nowlane/core';
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { getErrorMessage } from '../../api/errorMessage';
@@ -12,6 +11,7 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { useAccount, useAccountManager, useAccountQuery, useRow } from '../../store/hooks';
 import { SPACING } from '../../theme';
+import { useExportFile } from '../importExport/useExportFile';
 
 function describeSharedProjects({ rows, userId }: AccountContext): string {
   const projects = listRows(rows, 'project').filter(
@@ -26,11 +26,11 @@ function describeSharedProjects({ rows, userId }: AccountContext): string {
 }
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const navigation = useNavigation();
   const accountManager = useAccountManager();
   const user = useRow('user', useAccount().userId);
   const sharedProjectsText = useAccountQuery(describeSharedProjects);
   const [isAcknowledged, setIsAcknowledged] = useState(false);
+  const fileExport = useExportFile();
   const deletion = useMutation({ mutationFn: () => accountManager.deleteAccount() });
 
   return (
@@ -43,10 +43,11 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
       footer={
         <>
           {deletion.error && <Banner tone="danger" message={getErrorMessage(deletion.error)} />}
+          {fileExport.error && <Banner tone="danger" message={t('importExport.export.failed')} />}
           <Button
             variant="danger"
             label={t('auth.deleteConfirm')}
-            disabled={!isAcknowledged}
+            disabled={!isAcknowledged || fileExport.isPending}
             loading={deletion.isPending}
             onPress={() => deletion.mutate()}
           />
@@ -54,10 +55,8 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
             variant="text"
             label={t('auth.exportFirst')}
             disabled={deletion.isPending}
-            onPress={() => {
-              onClose();
-              navigation.navigate('ImportExport');
-            }}
+            loading={fileExport.isPending}
+            onPress={() => fileExport.mutate('json')}
           />
         </>
       }

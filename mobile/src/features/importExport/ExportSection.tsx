@@ -1,5 +1,3 @@
-import { exportCsv, exportJson } from '@nowlane/core/import';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -9,39 +7,19 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useSnackbar } from '../../components/SnackbarProvider';
 import { t } from '../../i18n';
-import { useServices } from '../../services/services';
-import { useAccount } from '../../store/hooks';
 import { useTheme } from '../../theme';
-import { yieldToRenderer } from './yieldToRenderer';
+import { useExportFile, type ExportFormat } from './useExportFile';
 
-/** Keyed by file extension. */
-const EXPORT_FORMATS = {
-  json: { icon: 'archive', mimeType: 'application/json', serializeAccount: exportJson },
-  csv: { icon: 'grid', mimeType: 'text/csv', serializeAccount: exportCsv },
-} as const;
+const FORMAT_ICONS = { json: 'archive', csv: 'grid' } as const;
 
-function ExportRow({ format }: { format: keyof typeof EXPORT_FORMATS }): ReactNode {
-  const account = useAccount();
-  const { files } = useServices();
+function ExportRow({ format }: { format: ExportFormat }): ReactNode {
   const { colors } = useTheme();
   const { showSnackbar } = useSnackbar();
-  const { icon, mimeType, serializeAccount } = EXPORT_FORMATS[format];
-  const { mutate: exportFile, isPending } = useMutation({
-    async mutationFn() {
-      await yieldToRenderer();
-      const context = account.getContext();
-      await files.saveFile({
-        name: `nowlane-${context.today}.${format}`,
-        mimeType,
-        text: serializeAccount(context),
-      });
-    },
-    onError: () => showSnackbar({ message: t('importExport.export.failed') }),
-  });
+  const { mutate: exportFile, isPending } = useExportFile();
 
   return (
     <ListRow
-      leading={<IconAvatar icon={icon} />}
+      leading={<IconAvatar icon={FORMAT_ICONS[format]} />}
       title={t(`importExport.export.${format}.title`)}
       subtitle={t(`importExport.export.${format}.subtitle`)}
       trailing={
@@ -52,7 +30,11 @@ function ExportRow({ format }: { format: keyof typeof EXPORT_FORMATS }): ReactNo
         )
       }
       disabled={isPending}
-      onPress={() => exportFile()}
+      onPress={() =>
+        exportFile(format, {
+          onError: () => showSnackbar({ message: t('importExport.export.failed') }),
+        })
+      }
     />
   );
 }

@@ -5,7 +5,6 @@ import {
   PRO_FEATURES,
   type PaidPlan,
   type Plan,
-  type PlanOffer,
 } from '@nowlane/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +19,7 @@ import { useSnackbar } from '../../components/SnackbarProvider';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../config/routes';
 import { t, useFormatter } from '../../i18n';
+import type { StoreOffer } from '../../services/billing';
 import { playHaptic, SCREEN_PADDING, SPACING } from '../../theme';
 import { takePendingCallback } from '../entitlement/useProGate';
 import { CheckoutBanner } from './CheckoutBanner';
@@ -32,7 +32,7 @@ import { usePlanStatus } from './usePlanStatus';
 
 const COLUMN_WIDTH = 480;
 
-function listUpgrades(offers: readonly PlanOffer[], plan: Plan): PlanOffer[] {
+function listUpgrades(offers: readonly StoreOffer[], plan: Plan): StoreOffer[] {
   const currentIndex = PAID_PLANS.findIndex((paidPlan) => paidPlan === plan);
   return offers.filter(({ id }) => PAID_PLANS.indexOf(id) > currentIndex);
 }
@@ -112,11 +112,13 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
               <Button
                 label={t(isPurchasing ? 'paywall.purchasing' : 'paywall.purchase')}
                 loading={isPurchasing}
-                disabled={pendingRequest === 'restore'}
+                disabled={!offer.isPurchasable || pendingRequest === 'restore'}
                 onPress={() => submitRequest(offer.id)}
               />
               <Text variant="caption" color="textSecondary" align="center">
-                {t(`paywall.terms.${offer.id}`, { price: formatPrice(offer, locale) })}
+                {offer.isPurchasable
+                  ? t(`paywall.terms.${offer.id}`, { price: formatPrice(offer, locale) })
+                  : t('paywall.notices.unavailable')}
               </Text>
             </>
           )}

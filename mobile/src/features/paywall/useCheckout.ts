@@ -1,7 +1,8 @@
-import { isPaidPlan, type PaidPlan, type PlanOffer } from '@nowlane/core';
+import { isPaidPlan, type PaidPlan } from '@nowlane/core';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { paywall } from '../../i18n/en/paywall';
+import type { StoreOffer } from '../../services/billing';
 import { useServices } from '../../services/services';
 import { useAccount } from '../../store/hooks';
 import { cacheEntitlement } from '../entitlement/entitlementCache';
@@ -13,7 +14,7 @@ type CheckoutNotice = keyof typeof paywall.notices;
 export type CheckoutSuccess = 'purchased' | 'restored';
 
 export type Checkout = {
-  offers: UseQueryResult<PlanOffer[]>;
+  offers: UseQueryResult<StoreOffer[]>;
   pendingRequest: CheckoutRequest | null;
   lastRequest: CheckoutRequest | undefined;
   notice: CheckoutNotice | null;
