@@ -17,9 +17,9 @@ import {
   startSession,
   stopSession,
   toEpochMs,
-  updateServerRow,
   type LocalTime,
 } from '@nowlane/core';
+import { updateServerRow } from '@nowlane/core/sync';
 import { connectCalendar } from '@nowlane/mobile/src/api/calendar';
 import {
   findUserByEmail,

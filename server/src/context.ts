@@ -1,4 +1,5 @@
-import type { Instant, Notification, RowWrite } from '@nowlane/core';
+import type { Instant, Notification } from '@nowlane/core';
+import type { RowWrite } from '@nowlane/core/sync';
 import type { Router } from 'express';
 import type pg from 'pg';
 import type { Logger } from 'pino';

@@ -1,4 +1,5 @@
-import { buildDelete, buildUpdate, LIMITS, updateServerRow } from '@nowlane/core';
+import { buildDelete, buildUpdate, LIMITS } from '@nowlane/core';
+import { updateServerRow } from '@nowlane/core/sync';
 import { expect } from 'vitest';
 import { buildErrorResponse, buildRefusal } from '../support/expectedErrors';
 import { buildCreates, createEmail } from '../support/protocolClient';

@@ -1,4 +1,5 @@
-import { buildUpdate, updateServerRow } from '@nowlane/core';
+import { buildUpdate } from '@nowlane/core';
+import { updateServerRow } from '@nowlane/core/sync';
 import { expect } from 'vitest';
 import { LOCATION_FIELDS, type ContractTest } from './fixtures';
 

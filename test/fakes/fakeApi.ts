@@ -1,19 +1,12 @@
 import {
-  addAccountRows,
-  applyMutation,
   codeRequestSchema,
   createLimitError,
   deriveId,
   deviceRegistrationSchema,
-  getMutationInstant,
   hasProAccess,
   LIMITS,
   MINUTE_MS,
-  parseCursor,
   parseInput,
-  parseMutation,
-  parsePushEnvelope,
-  readPullPage,
   ServiceError,
   SIGN_IN_ATTEMPT_LIMIT,
   SIGN_IN_CODE_LENGTH,
@@ -21,16 +14,25 @@ import {
   toEpochMs,
   toRefusedResult,
   verifyRequestSchema,
-  type AccountProfile,
   type Entitlement,
   type Instant,
   type MutationResult,
-  type MutationSender,
   type PullResponse,
   type PushResponse,
   type SignInResponse,
-  type WriteDraft,
 } from '@nowlane/core';
+import {
+  addAccountRows,
+  applyMutation,
+  getMutationInstant,
+  parseCursor,
+  parseMutation,
+  parsePushEnvelope,
+  readPullPage,
+  type AccountProfile,
+  type MutationSender,
+  type WriteDraft,
+} from '@nowlane/core/sync';
 import { MemoryDatabase } from './memoryDatabase';
 
 export type ApiRequest = { method: string; path: string; token?: string | null; body?: unknown };

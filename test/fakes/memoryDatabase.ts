@@ -1,23 +1,25 @@
 import {
   compareStrings,
   deriveId,
+  type Entitlement,
+  type Instant,
+  type Row,
+  type RowKey,
+} from '@nowlane/core';
+import {
   getPurgeCutoff,
   planWrite,
   purgeRow,
   RowSnapshot,
   StoredRowSet,
-  type Entitlement,
   type IndexEntry,
   type IndexSource,
-  type Instant,
-  type Row,
-  type RowKey,
   type RowSource,
   type SyncCursor,
   type SyncHead,
   type WriteDraft,
   type WriteOrigin,
-} from '@nowlane/core';
+} from '@nowlane/core/sync';
 
 type UserIndex = { version: number; entries: Map<string, IndexEntry> };
 

@@ -13,9 +13,9 @@ import {
   moveTaskToProject,
   setNotes,
   TRIAL_DAYS,
-  updateServerRow,
   updateTask,
 } from '@nowlane/core';
+import { updateServerRow } from '@nowlane/core/sync';
 import { buildRule } from '@nowlane/core/testing';
 import { adoptLostAccountData } from '@nowlane/mobile/src/store/persistence/storageMaintenance';
 import { rotateEpoch, runWrite, signInAccount } from '@nowlane/server';

@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, listProjects, updateServerRow, type Action } from '@nowlane/core';
+import { DAY_MS, HOUR_MS, listProjects, type Action } from '@nowlane/core';
+import { updateServerRow } from '@nowlane/core/sync';
 import type { Backend } from '../support/backends';
 import { Random } from '../support/random';
 import { History } from './history';

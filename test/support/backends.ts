@@ -5,8 +5,8 @@ import {
   MINUTE_MS,
   type Entitlement,
   type SignInResponse,
-  type WriteDraft,
 } from '@nowlane/core';
+import type { WriteDraft } from '@nowlane/core/sync';
 import {
   purgeExpiredData,
   rotateEpoch,

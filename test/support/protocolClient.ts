@@ -9,7 +9,6 @@ import {
   listRows,
   prepareChanges,
   putRows,
-  updateServerRow,
   type Action,
   type Change,
   type CreateFields,
@@ -22,6 +21,7 @@ import {
   type SignInResponse,
   type UpdateFields,
 } from '@nowlane/core';
+import { updateServerRow } from '@nowlane/core/sync';
 import { expect } from 'vitest';
 import type { Backend } from './backends';
 

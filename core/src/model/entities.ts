@@ -65,6 +65,8 @@ export const ENTITIES = {
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];
 
+export const SERVER_CREATED_ENTITIES: readonly EntityName[] = ['user', 'settings', 'notification'];
+
 export type WritableFields<E extends EntityName> = z.output<(typeof ENTITIES)[E]['schema']>;
 export type UpdateFields<E extends EntityName> = Partial<WritableFields<E>>;
 

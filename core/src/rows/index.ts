@@ -4,6 +4,7 @@ export * from './composeActions';
 export * from './dateIndex';
 export * from './invertChanges';
 export * from './ordering';
+export * from './parentKey';
 export * from './prepareChanges';
 export * from './queries';
 export * from './resultCache';

@@ -1,3 +1,2 @@
-export * from './accountDeletion';
 export * from './invite';
-export * from './membership';
+export * from './nextOwner';

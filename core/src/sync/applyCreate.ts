@@ -1,6 +1,13 @@
 import { hasProAccess } from '../entitlement';
-import { ENTITIES, getSuccessorId, type CreateChange, type Row, type Task } from '../model';
-import { instantiateRow, pickFields } from '../rows';
+import {
+  SERVER_CREATED_ENTITIES,
+  ENTITIES,
+  getSuccessorId,
+  type CreateChange,
+  type Row,
+  type Task,
+} from '../model';
+import { getParentKey, instantiateRow, pickFields } from '../rows';
 import { formatTimestamp, mergeFields, winsMerge } from './fieldMerge';
 import {
   assertWritableParent,
@@ -10,8 +17,8 @@ import {
   type MutationContext,
 } from './mutationContext';
 import { copyMemberReminders } from './reminderRules';
-import { ServiceError } from './serviceError';
-import { canSeeRow, getParentKey, SERVER_CREATED_ENTITIES } from './visibility';
+import { ServiceError } from '../protocol';
+import { canSeeRow } from './visibility';
 
 /** Returns the task, visible to the user, whose next instance `change` creates. */
 function findPredecessor(

@@ -1,12 +1,12 @@
 import type { Mutation } from '../model';
-import type { RowKey } from '../rows';
+import { getParentKey, type RowKey } from '../rows';
 import type { Instant } from '../time';
 import { applyCreate } from './applyCreate';
 import { applyUpdate } from './applyUpdate';
 import type { WriteDraft } from './draft';
 import { advanceInstant } from './fieldMerge';
 import type { MutationContext } from './mutationContext';
-import { canSeeRow, getParentKey } from './visibility';
+import { canSeeRow } from './visibility';
 
 /** The signed-in device that sent a mutation. */
 export type MutationSender = {

@@ -1,5 +1,5 @@
 import type { Row, UpdateChange } from '../model';
-import { hashNotes } from '../rows';
+import { getParentKey, hashNotes } from '../rows';
 import { mergeFields, winsMerge, type WriteStamp } from './fieldMerge';
 import {
   assertNotDeleted,
@@ -9,9 +9,9 @@ import {
   type MutationContext,
 } from './mutationContext';
 import { addNotification } from './serverWrites';
-import { ServiceError } from './serviceError';
+import { ServiceError } from '../protocol';
 import type { StoredRow } from './storedRows';
-import { canSeeRow, getParentKey } from './visibility';
+import { canSeeRow } from './visibility';
 
 /** Typed text, which would be lost without a message if it were accepted under a tombstone. */
 const TEXT_FIELD_NAMES = ['title', 'notes', 'name', 'items'];

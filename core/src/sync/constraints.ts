@@ -1,6 +1,6 @@
 import { LIMITS, type EntityName, type Row } from '../model';
 import type { WriteDraft } from './draft';
-import { createLimitError, ServiceError } from './serviceError';
+import { createLimitError, ServiceError } from '../protocol';
 
 function countAddedRows(draft: WriteDraft, entity: EntityName): number {
   return draft

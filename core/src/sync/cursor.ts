@@ -1,7 +1,6 @@
 import { ENTITY_NAMES, idSchema } from '../model';
 import type { RowKey } from '../rows';
-import { CURSOR_INVALID } from './protocol';
-import { ServiceError } from './serviceError';
+import { CURSOR_INVALID, ServiceError } from '../protocol';
 
 /** The database epoch and the latest version of one user's index. */
 export type SyncHead = { epoch: string; version: number };

@@ -1,11 +1,11 @@
 import type { EntityName, Row } from '../model';
-import type { RowKey } from '../rows';
+import { getParentKey, type RowKey } from '../rows';
 import type { Instant } from '../time';
 import type { WriteDraft } from './draft';
 import type { WriteStamp } from './fieldMerge';
-import { ServiceError } from './serviceError';
+import { ServiceError } from '../protocol';
 import type { StoredRow } from './storedRows';
-import { canSeeRow, getParentKey, isUnderTombstone } from './visibility';
+import { canSeeRow, isUnderTombstone } from './visibility';
 
 export type ChangeOutcome = 'inserted' | 'revived' | 'existing' | 'skipped';
 

@@ -9,7 +9,7 @@ import {
   type EntityName,
   type Mutation,
 } from '../model';
-import { createLimitError, parseInput } from './serviceError';
+import { createLimitError, parseInput } from '../protocol';
 
 /** Checks only what is needed to answer per mutation; `parseMutation` checks the rest. */
 const pushEnvelopeSchema = z.object({

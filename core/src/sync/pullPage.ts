@@ -1,7 +1,7 @@
 import { LIMITS, type EntityName, type Row } from '../model';
 import type { RowKey, RowLists } from '../rows';
 import { formatCursor, type SyncCursor } from './cursor';
-import type { PullResponse } from './protocol';
+import type { PullResponse } from '../protocol';
 import { RowSnapshot, type RowSource } from './snapshot';
 import { canSeeRow } from './visibility';
 

@@ -1,18 +1,6 @@
 import type { EntityName, Row } from '../model';
-import type { RowKey } from '../rows';
+import { getParentKey, type RowKey } from '../rows';
 import type { RowReader } from './storedRows';
-
-export const SERVER_CREATED_ENTITIES: readonly EntityName[] = ['user', 'settings', 'notification'];
-
-/** Returns the row through which a task, subtask or reminder belongs to a project. */
-export function getParentKey(entity: EntityName, fields: object): RowKey | null {
-  const { projectId, taskId } = fields as { projectId?: string; taskId?: string };
-  if (entity === 'task' && projectId) return { entity: 'project', id: projectId };
-  if ((entity === 'subtask' || entity === 'reminder') && taskId) {
-    return { entity: 'task', id: taskId };
-  }
-  return null;
-}
 
 /** Returns the user of a row that belongs to no project, and `null` for any other row. */
 export function getAccountOwnerId(entity: EntityName, row: Row): string | null {

@@ -1,4 +1,5 @@
-import { parseInput, parsePushEnvelope } from '@nowlane/core';
+import { parseInput } from '@nowlane/core';
+import { parsePushEnvelope } from '@nowlane/core/sync';
 import type { RequestHandler } from 'express';
 import * as z from 'zod';
 import type { ServerContext } from '../context';

@@ -1,12 +1,5 @@
-import {
-  DAY_MS,
-  ENTITY_NAMES,
-  getPurgeCutoff,
-  purgeRow,
-  toEpochMs,
-  toInstant,
-  type EntityName,
-} from '@nowlane/core';
+import { DAY_MS, ENTITY_NAMES, toEpochMs, toInstant, type EntityName } from '@nowlane/core';
+import { getPurgeCutoff, purgeRow } from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import { deleteMutationResults } from '../repositories/mutation.repository';
 import { deleteElapsedWindows } from '../repositories/rateLimit.repository';

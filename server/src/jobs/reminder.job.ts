@@ -1,4 +1,5 @@
-import { dispatchReminder, type UserPush } from '@nowlane/core';
+import type { UserPush } from '@nowlane/core';
+import { dispatchReminder } from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import { claimDueReminders } from '../repositories/reminder.repository';
 import { pushToUsers } from '../services/push.service';

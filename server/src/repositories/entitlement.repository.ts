@@ -1,4 +1,5 @@
-import type { AccountQuota, Entitlement } from '@nowlane/core';
+import type { Entitlement } from '@nowlane/core';
+import type { AccountQuota } from '@nowlane/core/sync';
 import { queryRow, queryRows, type Database } from '../database/statement';
 
 export function findEntitlement(

@@ -1,4 +1,5 @@
-import type { Instant, Mutation, MutationResult, MutationSender } from '@nowlane/core';
+import type { Instant, Mutation, MutationResult } from '@nowlane/core';
+import type { MutationSender } from '@nowlane/core/sync';
 import { queryRows, type Database } from '../database/statement';
 import type { Transaction } from '../database/transaction';
 import type { Session } from './session.repository';

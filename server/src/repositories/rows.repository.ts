@@ -1,17 +1,19 @@
 import {
   ENTITY_NAMES,
-  RELATIONS,
   type EntityName,
   type Instant,
-  type MergeState,
-  type RelationName,
   type Row,
   type RowKey,
+  type User,
+} from '@nowlane/core';
+import {
+  RELATIONS,
+  type MergeState,
+  type RelationName,
   type RowSource,
   type RowWrite,
   type StoredRow,
-  type User,
-} from '@nowlane/core';
+} from '@nowlane/core/sync';
 import { queryRows, type Database } from '../database/statement';
 import type { Transaction } from '../database/transaction';
 import { findQuota } from './entitlement.repository';

@@ -1,4 +1,5 @@
-import type { Instant, SyncHead } from '@nowlane/core';
+import type { Instant } from '@nowlane/core';
+import type { SyncHead } from '@nowlane/core/sync';
 import { queryRows, type Database } from '../database/statement';
 
 /** `syncHead` is read with the session, so a pull with no changes needs no other query. */

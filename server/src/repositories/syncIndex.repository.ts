@@ -1,4 +1,5 @@
-import type { EntityName, IndexSource, IndexUpdate, Instant, SyncCursor } from '@nowlane/core';
+import type { EntityName, Instant } from '@nowlane/core';
+import type { IndexSource, IndexUpdate, SyncCursor } from '@nowlane/core/sync';
 import { queryRow, queryRows, type Database } from '../database/statement';
 import type { Transaction } from '../database/transaction';
 

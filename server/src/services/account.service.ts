@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addAccountRows, ServiceError, type AccountProfile, type User } from '@nowlane/core';
+import { ServiceError, type User } from '@nowlane/core';
+import { addAccountRows, type AccountProfile } from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import { saveEntitlement } from '../repositories/entitlement.repository';
 import { findRow, findUserByEmail } from '../repositories/rows.repository';

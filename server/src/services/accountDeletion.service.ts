@@ -1,4 +1,4 @@
-import { anonymizeNotification, anonymizeTask, leaveSharedProjects } from '@nowlane/core';
+import { anonymizeNotification, anonymizeTask, leaveSharedProjects } from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import {
   deleteAccountRows,

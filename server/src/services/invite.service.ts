@@ -1,15 +1,17 @@
 import {
-  addNotification,
-  addProjectMember,
-  assertInvitable,
-  assertProjectOwner,
   ServiceError,
-  updateServerRow,
   type Invitation,
   type Invite,
   type InviteReference,
   type Project,
 } from '@nowlane/core';
+import {
+  addProjectMember,
+  assertInvitable,
+  assertProjectOwner,
+  addNotification,
+  updateServerRow,
+} from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import {
   closeInvite,

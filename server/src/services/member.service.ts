@@ -1,4 +1,4 @@
-import { removeProjectMember } from '@nowlane/core';
+import { removeProjectMember } from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import { runWrite } from './write.service';
 

@@ -1,13 +1,11 @@
 import {
-  applyMutation,
-  getMutationInstant,
-  listMutationKeys,
   ServiceError,
   toRefusedResult,
   type Mutation,
   type MutationResult,
   type RowKey,
 } from '@nowlane/core';
+import { applyMutation, getMutationInstant, listMutationKeys } from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import { isDataError } from '../database/transaction';
 import { isLockedByUser } from '../repositories/locks.repository';

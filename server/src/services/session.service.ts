@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { ServiceError, type AccountProfile, type SignInResponse } from '@nowlane/core';
+import { ServiceError, type SignInResponse } from '@nowlane/core';
+import type { AccountProfile } from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import {
   deleteSession,

@@ -1,14 +1,16 @@
 import {
+  toRefusedResult,
+  type MutationResult,
+  type PullResponse,
+  type PushResponse,
+} from '@nowlane/core';
+import {
   createEmptyPage,
   parseCursor,
   parseMutation,
   readPullPage,
-  toRefusedResult,
-  type MutationResult,
-  type PullResponse,
   type PushEnvelope,
-  type PushResponse,
-} from '@nowlane/core';
+} from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../database/transaction';
 import { createRowSource } from '../repositories/rows.repository';

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import type { Notification, RowKey } from '@nowlane/core';
 import {
   planWrite,
   RowSnapshot,
-  type Notification,
-  type RowKey,
   type WriteDraft,
   type WriteOrigin,
   type WritePlan,
-} from '@nowlane/core';
+} from '@nowlane/core/sync';
 import type { ServerContext } from '../context';
 import { isWriteConflict, runTransaction, type Transaction } from '../database/transaction';
 import { lockOwners, setLockTimeout } from '../repositories/locks.repository';

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  addNotification,
   buildCreate,
   buildDelete,
   buildUpdate,
@@ -17,6 +16,7 @@ import {
   toInboxPush,
   toInstant,
 } from '@nowlane/core';
+import { addNotification } from '@nowlane/core/sync';
 import { buildRule } from '@nowlane/core/testing';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import { LIMITS } from '../model';
-import type { ErrorDetail, MutationResult } from './protocol';
+import type { ErrorDetail, MutationResult } from './messages';
 
 /** Every error code of the API, with its HTTP status. The app translates these codes. */
 const ERROR_STATUSES = {

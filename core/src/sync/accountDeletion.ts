@@ -1,10 +1,6 @@
-import type { Project, ProjectMember } from '../model';
-import { setDerivedFields, updateServerRow, type WriteDraft } from '../sync';
-
-/** Returns the member who becomes the owner of `project` if `userId` deletes their account. */
-export function getNextOwner(project: Project, userId: string): ProjectMember | undefined {
-  return project.ownerId === userId ? project.members.find(({ id }) => id !== userId) : undefined;
-}
+import { getNextOwner } from '../sharing';
+import type { WriteDraft } from './draft';
+import { setDerivedFields, updateServerRow } from './serverWrites';
 
 export function leaveSharedProjects(draft: WriteDraft, userId: string): void {
   for (const project of draft.listRelated('projectsOfUser', userId)) {

@@ -1,5 +1,7 @@
 import { LIMITS, type Project } from '../model';
-import { createLimitError, ServiceError, updateServerRow, type WriteDraft } from '../sync';
+import { createLimitError, ServiceError } from '../protocol';
+import type { WriteDraft } from './draft';
+import { updateServerRow } from './serverWrites';
 
 /** An unknown project gets the same error as another user's, so ids cannot be probed. */
 export function assertProjectOwner(
