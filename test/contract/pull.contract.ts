@@ -74,7 +74,7 @@ export function definePullTests(test: ContractTest) {
     tablet,
   }) => {
     const taskId = await phone.createTask();
-    const keptId = await phone.createTask();
+    const retainedId = await phone.createTask();
     await phone.createRow('subtask', { taskId, title: 'Step' });
     await phone.createRow('reminder', {
       taskId: await phone.createTask({ projectId: phone.personalId }),
@@ -92,7 +92,7 @@ export function definePullTests(test: ContractTest) {
     await backend.purgeTombstones();
     expect(await tablet.push(staleEdit)).toMatchObject([{ status: 404 }]);
     for (const device of [phone, tablet]) {
-      expect(await device.pullRows('task')).toMatchObject([{ id: keptId }]);
+      expect(await device.pullRows('task')).toMatchObject([{ id: retainedId }]);
       expect(device.listRows('project')).toMatchObject([{ name: 'Work' }]);
       expect([...device.listRows('subtask'), ...device.listRows('reminder')]).toEqual([]);
     }

@@ -10,7 +10,7 @@ async function readBrowserStorage(page: Page): Promise<string> {
   return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
-test('deleting the account erases its devices and hands over a shared project', async ({
+test('deleting the account erases its devices and transfers a shared project', async ({
   page,
   user,
   createUser,

@@ -148,7 +148,7 @@ test('adds a task in an empty slot', async ({ page, user, openApp }) => {
   await expect(page.getByLabel('Call the bank, 11:30–11:55, Fri 16 Jan')).toBeVisible();
 });
 
-test('shows the present, overlaps and future repeats, and remembers the period', async ({
+test('shows the present, overlaps and future repeats, and persists the period', async ({
   page,
   user,
   openApp,

@@ -50,7 +50,7 @@ test('one Undo reverts an import of several steps', async ({ page, user, openApp
   await expect.poll(() => fetchTaskCount(user)).toBe(0);
 });
 
-test('names the cause of a refusal, remembers a changed mapping, and asks about ambiguous dates', async ({
+test('names the cause of a refusal, persists a changed mapping, and asks about ambiguous dates', async ({
   page,
   user,
   openApp,

@@ -13,7 +13,7 @@ import { expect, test, type TestUser } from './support/fixtures';
 
 const HOME = { lat: 51.46, lng: -0.115 };
 
-async function createErrand(user: TestUser) {
+async function createTestTask(user: TestUser) {
   const id = randomUUID();
   await user.commitAndSync((context) => createTask(context, { id, title: 'Post the parcel' }));
   return id;
@@ -36,7 +36,7 @@ test('acceptance 8: with location denied, the picker explains and offers a time 
   openApp,
 }) => {
   await context.grantPermissions([]);
-  const taskId = await createErrand(user);
+  const taskId = await createTestTask(user);
   await openApp(page, user, `/task/${taskId}`);
 
   await openPicker(page);
@@ -60,7 +60,7 @@ test.describe('with location allowed', () => {
     user,
     openApp,
   }) => {
-    const taskId = await createErrand(user);
+    const taskId = await createTestTask(user);
     await openApp(page, user, `/task/${taskId}`);
     await openPicker(page);
 
@@ -92,7 +92,7 @@ test.describe('with location allowed', () => {
     user,
     openApp,
   }) => {
-    const taskId = await createErrand(user);
+    const taskId = await createTestTask(user);
     await user.http.post('/dev/expire-plan');
     await openApp(page, user, `/task/${taskId}`);
     await page.getByRole('button', { name: 'Remind me' }).click();
@@ -121,7 +121,7 @@ test.describe('with location allowed', () => {
     user,
     openApp,
   }) => {
-    const otherTaskId = await createErrand(user);
+    const otherTaskId = await createTestTask(user);
     const drafts = Array(LIMITS.activeLocationReminders).fill({
       ...HOME,
       radiusM: 200,
@@ -133,7 +133,7 @@ test.describe('with location allowed', () => {
         addLocationReminder(current, otherTaskId, draft),
       ),
     );
-    await openApp(page, user, `/task/${await createErrand(user)}`);
+    await openApp(page, user, `/task/${await createTestTask(user)}`);
 
     await openPicker(page);
     await expect(page.getByText('You have 20 location reminders')).toBeVisible();

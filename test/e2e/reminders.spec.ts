@@ -45,7 +45,7 @@ async function recordSystemNotifications(page: Page) {
   return titles;
 }
 
-/** Lets the reconciler schedule what is pending, then jumps ahead. */
+/** Lets the reconciler schedule what is pending, then advances the clock. */
 async function advanceClock(page: Page, durationMs: number) {
   await page.clock.runFor(1_000);
   await page.clock.fastForward(durationMs);

@@ -44,7 +44,7 @@ async function postRequest(
 }
 
 /** Returns the owner's device, with a row of every entity, a refusal and two unsent mutations. */
-async function fillAccounts(backend: ServerBackend) {
+async function seedAccounts(backend: ServerBackend) {
   const owner = await SimulatedDevice.signIn(backend, OWNER_EMAIL);
   const member = await SimulatedDevice.signIn(backend, MEMBER_EMAIL);
   const [projectId, taskId, dailyId, deletedId] = [
@@ -128,7 +128,7 @@ runMain(async () => {
     },
   );
   try {
-    const owner = await fillAccounts(backend);
+    const owner = await seedAccounts(backend);
     const { userId, session, storage } = owner;
     for (const [path, body] of Object.entries({
       '/auth/code': { email: MEMBER_EMAIL },

@@ -44,7 +44,7 @@ function findOpenHabit({ rows }) {
   return listVisibleTasks(rows).find(({ isHabit, status }) => isHabit && status === 'todo');
 }
 
-function findGarden({ rows }) {
+function findSharedProject({ rows }) {
   return listProjects(rows).find(({ name }) => name === 'Garden');
 }
 
@@ -53,7 +53,7 @@ async function createSourceAccount() {
   const account = await createAccount();
   commitImport(account, BACKUP);
   await account.commitAndSync((context) =>
-    moveTaskToProject(context, findOpenHabit(context).id, findGarden(context).id),
+    moveTaskToProject(context, findOpenHabit(context).id, findSharedProject(context).id),
   );
   await account.commitAndSync((context) => completeTask(context, findOpenHabit(context).id));
   return {
@@ -68,7 +68,7 @@ test('restores the same account after deletions', async () => {
   await account.commitAndSync((context) =>
     listVisibleTasks(context.rows).flatMap(({ id }) => deleteTask(context, id)),
   );
-  await account.commitAndSync((context) => deleteProject(context, findGarden(context).id));
+  await account.commitAndSync((context) => deleteProject(context, findSharedProject(context).id));
   commitImport(account, backup);
   expect(await fetchContent(account)).toEqual(expected);
 });

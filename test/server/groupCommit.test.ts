@@ -23,7 +23,7 @@ async function startPushes(...pushes) {
   });
 }
 
-async function pushTogether(...pushes) {
+async function pushConcurrently(...pushes) {
   return Promise.all(await startPushes(...pushes));
 }
 
@@ -37,7 +37,7 @@ test('independent mutations share a transaction and keep their authors', async (
 }) => {
   const title = randomUUID();
   const pushes = [phone, stranger].map((device) => [device, buildTask(device, title)]);
-  expect(await pushTogether(...pushes)).toEqual([200, 200]);
+  expect(await pushConcurrently(...pushes)).toEqual([200, 200]);
 
   const transactionsSql = 'SELECT DISTINCT xmin::text FROM tasks WHERE title = $1';
   expect((await getContext().pool.query(transactionsSql, [title])).rowCount).toBe(1);
@@ -48,7 +48,7 @@ test('independent mutations share a transaction and keep their authors', async (
 
 test('simultaneous edits to one task are all merged', async ({ phone, tablet, member }) => {
   const id = await phone.createTask();
-  await pushTogether(
+  await pushConcurrently(
     [phone, buildUpdate('task', id, { title: 'New' })],
     [member, buildUpdate('task', id, { priority: 3 })],
     [tablet, buildUpdate('task', id, { estimateMin: 5 })],
@@ -61,7 +61,7 @@ test('simultaneous edits to one task are all merged', async ({ phone, tablet, me
 });
 
 test("a mutation gains no access from another user's in its group", async ({ phone, stranger }) => {
-  expect(await pushTogether([stranger, buildTask(phone)], [phone, buildTask(phone)])).toEqual([
+  expect(await pushConcurrently([stranger, buildTask(phone)], [phone, buildTask(phone)])).toEqual([
     403, 200,
   ]);
   expect(await phone.pullRows('task')).toHaveLength(1);
@@ -73,7 +73,7 @@ test('a value that PostgreSQL rejects refuses only its own mutation', async ({
 }) => {
   await getContext().pool.query("ALTER TABLE tasks ADD CHECK (title <> 'Rejected')");
   expect(
-    await pushTogether([stranger, buildTask(stranger, 'Rejected')], [phone, buildTask(phone)]),
+    await pushConcurrently([stranger, buildTask(stranger, 'Rejected')], [phone, buildTask(phone)]),
   ).toEqual([400, 200]);
   expect(await phone.pullRows('task')).toHaveLength(1);
 });

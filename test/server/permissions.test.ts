@@ -12,7 +12,7 @@ const { issuer, getBackend } = await setUpBackendWithProviders();
 /** The order of the columns below. The owner acts last, because a success can consume the target. */
 const ROLES = ['signedOut', 'stranger', 'removedMember', 'member', 'owner'];
 
-function allowEveryone(status: number) {
+function allowAnonymous(status: number) {
   return [status, status, status, status, status];
 }
 
@@ -27,15 +27,15 @@ function allowOwner(status: number) {
 
 /** Path parameters name the owner's resources. */
 const ROUTE_PERMISSIONS = {
-  'GET /health': { statuses: allowEveryone(200) },
-  'GET /auth/providers': { statuses: allowEveryone(200) },
-  'POST /auth/code': { statuses: allowEveryone(204), buildBody: () => ({ email: createEmail() }) },
+  'GET /health': { statuses: allowAnonymous(200) },
+  'GET /auth/providers': { statuses: allowAnonymous(200) },
+  'POST /auth/code': { statuses: allowAnonymous(204), buildBody: () => ({ email: createEmail() }) },
   'POST /auth/verify': {
-    statuses: allowEveryone(400),
+    statuses: allowAnonymous(400),
     buildBody: ({ owner }) => ({ email: owner.email, code: '000000' }),
   },
   'POST /auth/social': {
-    statuses: allowEveryone(200),
+    statuses: allowAnonymous(200),
     buildBody: () => issuer.issueCredential('apple', { sub: randomUUID(), email: createEmail() }),
   },
   'POST /auth/sign-out': { statuses: allowSignedIn(204) },

@@ -44,7 +44,7 @@ async function startServerWithSmtp() {
   };
 }
 
-test('the code travels by SMTP, and neither the database nor the log holds a secret', async () => {
+test('the code is sent by SMTP, and neither the database nor the log holds a secret', async () => {
   const { server, messages, logLines, getCode, postJson } = await startServerWithSmtp();
   const email = createEmail();
   await postJson('/auth/code', { email });

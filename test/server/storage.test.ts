@@ -51,7 +51,7 @@ test('tasksPerAccount follows creates, moves, deletes and restores', async () =>
   expect((await phone.pushChanges(extra)).status).toBe(200);
 });
 
-test('commit listeners receive each new notification once, and their failure is harmless', async () => {
+test('commit listeners receive each new notification once, and their failure is isolated', async () => {
   const member = await ProtocolClient.signIn(backend);
   await phone.setWorkMembers(member);
   const notifications = [];

@@ -27,8 +27,8 @@ async function spawnInstance(databaseUrl: string) {
 
 it('loses and repeats nothing when one of two instances is killed under load', async () => {
   const database = await createTestDatabase();
-  const survivor = await startTestServer(database.url);
-  onTestFinished(() => survivor.close().then(database.drop));
+  const healthyInstance = await startTestServer(database.url);
+  onTestFinished(() => healthyInstance.close().then(database.drop));
   const { child, url } = await spawnInstance(database.url);
   const childExit = once(child, 'exit');
 
@@ -36,9 +36,9 @@ it('loses and repeats nothing when one of two instances is killed under load', a
   let interruptedCount = 0;
   const backend = {
     clock: new TestClock(),
-    signIn: (email, timezone) => signInAccount(survivor.context, { email, timezone }),
+    signIn: (email, timezone) => signInAccount(healthyInstance.context, { email, timezone }),
     async sendRequest(request) {
-      const response = await sendHttpRequest(child.killed ? survivor.url : url, request);
+      const response = await sendHttpRequest(child.killed ? healthyInstance.url : url, request);
       if (request.method === 'POST' && ++pushCount === (DEVICE_COUNT * TASKS_PER_DEVICE) / 2)
         child.kill('SIGKILL');
       return response;
@@ -73,22 +73,22 @@ it('loses and repeats nothing when one of two instances is killed under load', a
 it('pushes no reminder twice when an instance is killed while it dispatches', async () => {
   const database = await createTestDatabase();
   const sendPushes = vi.fn(async (_deliveries) => undefined);
-  const survivor = await startTestServer(
+  const healthyInstance = await startTestServer(
     database.url,
     {},
     { jobs: [], pushSender: { sendPushes } },
   );
   const lockHolder = await connectClient(database.url);
-  onTestFinished(() => lockHolder.end().then(survivor.close).then(database.drop));
-  const { pool, liveRelay } = survivor.context;
+  onTestFinished(() => lockHolder.end().then(healthyInstance.close).then(database.drop));
+  const { pool, liveRelay } = healthyInstance.context;
   const relayedIds = [];
   liveRelay.on('event', ({ message }) => {
     if (message?.type === 'push') relayedIds.push(message.message.alert.reminderId);
   });
   const profile = { email: `${randomUUID()}@example.com`, timezone: 'UTC' };
   const account = await openHeadlessAccount(
-    survivor.url,
-    await signInAccount(survivor.context, profile),
+    healthyInstance.url,
+    await signInAccount(healthyInstance.context, profile),
   );
   await account.http.post('/devices', { token: randomUUID(), platform: 'ios' });
   const reminderIds = Array.from({ length: REMINDER_COUNT }, () => randomUUID());
@@ -116,7 +116,7 @@ it('pushes no reminder twice when an instance is killed while it dispatches', as
   );
   await lockHolder.query('ROLLBACK');
 
-  await dispatchReminders(survivor.context);
+  await dispatchReminders(healthyInstance.context);
   const sentIds = sendPushes.mock.calls.flat(2).map(({ message }) => message.alert.reminderId);
   expect([...relayedIds, ...sentIds].sort()).toEqual(reminderIds.sort());
 });

@@ -73,8 +73,8 @@ export function assertInvariants(
     if ((fields.title || fields.notes) && task.seriesId)
       assert(!task.deleted, `Lost edit: edited instance ${id} was deleted`);
     if (fields.notes) {
-      const isKept = task.notes === fields.notes || conflictTexts.has(fields.notes);
-      assert(isKept || replacedNotes.has(fields.notes), `Lost edit: notes "${fields.notes}"`);
+      const isRetained = task.notes === fields.notes || conflictTexts.has(fields.notes);
+      assert(isRetained || replacedNotes.has(fields.notes), `Lost edit: notes "${fields.notes}"`);
     }
   }
 

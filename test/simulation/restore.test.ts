@@ -158,11 +158,11 @@ it.each([0, 2, 5, 8, 12])(
     await restoreBackup();
 
     device.storage.remainingWriteCount = writeCount;
-    const pushlessSync = device.runSync((api) => ({
+    const pullOnlySync = device.runSync((api) => ({
       ...api,
       pushMutations: () => Promise.reject(new Error('Offline')),
     }));
-    await expect(pushlessSync).rejects.toThrow('Offline');
+    await expect(pullOnlySync).rejects.toThrow('Offline');
     await device.restart();
     await device.runSync();
 
@@ -243,7 +243,7 @@ it.each(['session', 'account'])(
   },
 );
 
-it('does not bring back the rows of a deleted account', async () => {
+it('does not recreate the rows of a deleted account', async () => {
   await (
     await createBackup()
   )();

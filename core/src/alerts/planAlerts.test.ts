@@ -230,7 +230,7 @@ describe('follow-ups', () => {
     expect(planAlerts(account.context)).toMatchObject({ pending: [], elapsed: [], missed: [] });
   });
 
-  test('they are silent while the task’s timer runs, and do not catch up when it stops', () => {
+  test('they are silent while the task’s timer runs, and do not fire late when it stops', () => {
     const account = new TestAccount();
     const taskId = addFollowUpTask(account, '09:00');
     commitAt(account, '01-11T08:55', (context) => startSession(context, { taskId }));

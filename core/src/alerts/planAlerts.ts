@@ -58,7 +58,7 @@ function listInboxAlerts(context: AccountContext, startAt: Instant): Alert[] {
 }
 
 /** A later alert replaces the earlier ones of its task or, without a task, of its kind. */
-function keepLatestAlerts(alerts: Alert[]): Alert[] {
+function selectLatestAlerts(alerts: Alert[]): Alert[] {
   const latestAlerts = new Map(alerts.map((alert) => [alert.taskId ?? alert.kind, alert]));
   return alerts.filter((alert) => latestAlerts.get(alert.taskId ?? alert.kind) === alert);
 }
@@ -92,14 +92,14 @@ export function planAlerts(context: AccountContext): AlertPlan {
     ...alerts.filter((alert) => !isFuture(alert)),
     ...listLocationAlerts(context, startAt),
   ].sort(compareByFireAt);
-  const elapsed = [...keepLatestAlerts(pastAlerts), ...listInboxAlerts(context, startAt)].sort(
+  const elapsed = [...selectLatestAlerts(pastAlerts), ...listInboxAlerts(context, startAt)].sort(
     compareByFireAt,
   );
   return {
     pending: alerts.filter(isFuture).slice(0, MAX_PENDING_ALERTS).sort(compareByFireAt),
     elapsed,
     due: elapsed.filter((alert) => isDue(context, alert)),
-    missed: keepLatestAlerts(
+    missed: selectLatestAlerts(
       pastAlerts.filter(({ kind }) => kind === 'reminder' || kind === 'location'),
     ),
   };

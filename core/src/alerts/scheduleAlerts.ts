@@ -8,7 +8,7 @@ import {
   listDateCandidates,
   type AccountContext,
 } from '../rows';
-import { getOccurrenceBlockStart, isMine, isOpen } from '../tasks';
+import { getOccurrenceBlockStart, isRelevantToUser, isOpen } from '../tasks';
 import { fromLogicalDateTime, listDates, toEpochMs, toInstant } from '../time';
 import { getTaskAlertId, type Alert, type AlertRange } from './alert';
 import {
@@ -45,7 +45,7 @@ export function listBlockStartAlerts(context: AccountContext, { endAt }: AlertRa
     ...openRecurringBlocks.getRows(rows, RECURRING_KEY),
   ].flatMap((task) => {
     const { id: taskId, scheduledStart } = task;
-    if (!scheduledStart || !isMine(task, context) || !isTaskActive(rows, task)) return [];
+    if (!scheduledStart || !isRelevantToUser(task, context) || !isTaskActive(rows, task)) return [];
     return [
       { ...getOwnOccurrence(context, task), fireAt: scheduledStart },
       ...listLaterFirings(context, task, scheduledStart, range, (occurrence) =>
@@ -53,8 +53,9 @@ export function listBlockStartAlerts(context: AccountContext, { endAt }: AlertRa
       ),
     ].flatMap((firing): Alert[] => {
       const date = getAccountDate(firing.fireAt, context);
-      const hasBegun = isTimerRunning(rows, taskId) || hasWorkedSince(rows, taskId, firing.fireAt);
-      if (date < today || (date === today && hasBegun)) return [];
+      const hasStarted =
+        isTimerRunning(rows, taskId) || hasWorkedSince(rows, taskId, firing.fireAt);
+      if (date < today || (date === today && hasStarted)) return [];
       return [{ id: getTaskAlertId(task, firing.fireAt), kind: 'blockStart', taskId, ...firing }];
     });
   });

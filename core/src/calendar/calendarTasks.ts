@@ -21,7 +21,7 @@ import {
   getOccurrenceDate,
   getOccurrenceDueFields,
   getShownOccurrenceDate,
-  isMine,
+  isRelevantToUser,
   isOpen,
   listOwnAssigneeKeys,
   setTimeBlock,
@@ -123,7 +123,7 @@ export function listCalendarEntries(
   const rangeSpan = getRangeSpan(range, context);
   // A block that starts on the previous day can extend into the range.
   const entries = listDateCandidates(tasksByCalendarDate, rows, addDays(firstDate, -1), lastDate)
-    .filter((task) => isTaskActive(rows, task) && isMine(task, context))
+    .filter((task) => isTaskActive(rows, task) && isRelevantToUser(task, context))
     .map((task) => createEntry(task, context));
   const previews = listOwnAssigneeKeys(context)
     .flatMap((key) => recurringTasksByAssignee.getRows(rows, key))

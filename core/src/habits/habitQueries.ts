@@ -1,7 +1,7 @@
 import { deriveId, type RecurrenceRule, type Task } from '../model';
 import { compareByOrder, createRowIndex, isTaskActive, type AccountContext } from '../rows';
 import { getOccurrence } from '../recurrence';
-import { getDueDate, getOccurrenceDueFields, isMine, isOpen } from '../tasks';
+import { getDueDate, getOccurrenceDueFields, isRelevantToUser, isOpen } from '../tasks';
 import { countDaysBetween, type LocalDate } from '../time';
 
 const HABITS_KEY = 'habits';
@@ -20,7 +20,7 @@ export function getSeriesId(task: Task): string {
 export function listHabits(context: AccountContext): Task[] {
   const habits = new Map<string, Task>();
   for (const task of openHabits.getRows(context.rows, HABITS_KEY)) {
-    if (!isTaskActive(context.rows, task) || !isMine(task, context)) continue;
+    if (!isTaskActive(context.rows, task) || !isRelevantToUser(task, context)) continue;
     const otherDate = habits.get(getSeriesId(task))?.occurrenceDate;
     if (!otherDate || (task.occurrenceDate ?? '') < otherDate) habits.set(getSeriesId(task), task);
   }

@@ -41,7 +41,7 @@ function markDay(account, day, mark) {
   );
 }
 
-function checkIn(account, day, mark = 'done') {
+function markHabitDay(account, day, mark = 'done') {
   account.setTime(`2027-${day}T20:00`);
   markDay(account, day, mark);
 }
@@ -49,11 +49,11 @@ function checkIn(account, day, mark = 'done') {
 describe('history', () => {
   it('keeps a streak over a skip and ends it at a missed day', () => {
     const account = createAccount();
-    checkIn(account, '01-11');
-    checkIn(account, '01-12');
-    checkIn(account, '01-13', 'skipped');
-    checkIn(account, '01-14');
-    checkIn(account, '01-16');
+    markHabitDay(account, '01-11');
+    markHabitDay(account, '01-12');
+    markHabitDay(account, '01-13', 'skipped');
+    markHabitDay(account, '01-14');
+    markHabitDay(account, '01-16');
     account.setTime('2027-01-17T09:00');
     expect(formatDays(account)).toBe('DDSDxDo');
     expect(getHistory(account)).toMatchObject({
@@ -68,29 +68,29 @@ describe('history', () => {
     account.setTime('2027-01-13T20:00');
     expect(formatDays(account)).toBe('xxo');
     expect(isOverdue(getHabit(account), account.context)).toBe(false);
-    checkIn(account, '01-13');
+    markHabitDay(account, '01-13');
     expect(formatDays(account)).toBe('xxD');
     expect(getHabit(account).dueAt).toBe('2027-01-14T19:00:00.000Z');
   });
 
   it('does not count the day on which a habit was created after its time', () => {
     const account = createAccount({ time: '07:00' });
-    checkIn(account, '01-12');
+    markHabitDay(account, '01-12');
     expect(formatDays(account)).toBe('-D');
   });
 
   it('judges each period by the rule that was in force', () => {
     const account = createAccount({ rule: 'weekly', byWeekday: [1, 3] });
-    checkIn(account, '01-11');
-    checkIn(account, '01-13');
+    markHabitDay(account, '01-11');
+    markHabitDay(account, '01-13');
     account.commit((context) => setRecurrence(context, getHabit(account).id, buildRule()));
-    checkIn(account, '01-15');
+    markHabitDay(account, '01-15');
     expect(formatDays(account)).toBe('D-DxD');
   });
 
   it('counts an interval from the last completion', () => {
     const account = createAccount({ interval: 3, fromCompletion: true });
-    for (const day of ['01-11', '01-15', '01-18']) checkIn(account, day);
+    for (const day of ['01-11', '01-15', '01-18']) markHabitDay(account, day);
     account.setTime('2027-01-22T09:00');
     expect(formatDays(account)).toBe('D--xD--D--xo');
   });
@@ -114,20 +114,20 @@ describe('history', () => {
       { time: '02:30', timeZone },
       { timeZone, now: '2027-03-13T01:00' },
     );
-    for (const day of ['03-13', '03-14', '03-15']) checkIn(account, day);
+    for (const day of ['03-13', '03-14', '03-15']) markHabitDay(account, day);
     expect(formatDays(account, '2027-03-12')).toBe('-DDD');
   });
 
   it("neither counts nor changes another member's completion", () => {
     const account = createAccount();
     const userId = addProjectMember(account, account.personalProjectId);
-    checkIn(account, '01-11');
+    markHabitDay(account, '01-11');
     account.setTime('2027-01-12T09:00');
     account.rows = applyChanges(account.rows, completeTask(account.context, getHabit(account).id), {
       userId,
       updatedAt: account.now.toISOString(),
     });
-    checkIn(account, '01-13');
+    markHabitDay(account, '01-13');
     expect(markDay(account, '01-12', null)).toEqual([]);
     expect(formatDays(account)).toBe('DMD');
     expect(getHistory(account).currentStreak).toBe(2);
@@ -137,7 +137,7 @@ describe('history', () => {
 describe('corrections', () => {
   it('repairs a streak without writing the open instance', () => {
     const account = createAccount();
-    checkIn(account, '01-11');
+    markHabitDay(account, '01-11');
     account.setTime('2027-01-14T09:00');
     const habit = getHabit(account);
     markDay(account, '01-12', 'done');
@@ -150,7 +150,7 @@ describe('corrections', () => {
 
   it('restores the original completion when a cleared day is marked again', () => {
     const account = createAccount();
-    checkIn(account, '01-11');
+    markHabitDay(account, '01-11');
     const [{ id, completedAt }] = listInstances(account);
     account.setTime('2027-01-12T09:00');
     markDay(account, '01-11', null);
@@ -168,8 +168,8 @@ describe('corrections', () => {
 
   it.each(['done', 'skipped'])('returns the habit to today when %s is cleared', (mark) => {
     const account = createAccount();
-    checkIn(account, '01-11', mark);
-    checkIn(account, '01-11', null);
+    markHabitDay(account, '01-11', mark);
+    markHabitDay(account, '01-11', null);
     expect(listInstances(account)).toMatchObject([
       { status: 'todo', dueDate: '2027-01-11', skippedDates: [] },
     ]);

@@ -1,6 +1,6 @@
 import { LIMITS, sanitizeText } from '../model';
 import { joinParagraphs, normalizeTags, splitTaskText, truncateText } from '../tasks/taskFields';
-import { addWarning, describeValues, keepInNotes, type ImportedTask } from './importedTask';
+import { addWarning, describeValues, appendToNotes, type ImportedTask } from './importedTask';
 
 const FALLBACK_PROJECT_NAME = 'Imported';
 
@@ -11,7 +11,7 @@ function toSingleLine(text: string): string {
 function fitTags(task: ImportedTask): void {
   const tags = normalizeTags(task.tags.map(toSingleLine));
   task.tags = tags.filter((tag) => tag.length <= LIMITS.tagLength).slice(0, LIMITS.tagsPerTask);
-  keepInNotes(
+  appendToNotes(
     task,
     describeValues({ Tags: tags.filter((tag) => !task.tags.includes(tag)).join(', ') }),
   );

@@ -66,7 +66,7 @@ export function describeValues(textByLabel: Record<string, string | undefined>):
   return Object.entries(textByLabel).flatMap(([label, text]) => (text ? `${label}: ${text}` : []));
 }
 
-export function keepInNotes(
+export function appendToNotes(
   task: ImportedTask,
   lines: readonly string[],
   code: WarningCode = 'valueInNotes',
@@ -84,7 +84,7 @@ export function resolveValue<T>(
   code?: WarningCode,
 ): T | null {
   if (result !== null && result !== undefined) return result;
-  if (text) keepInNotes(task, describeValues({ [label]: text }), code);
+  if (text) appendToNotes(task, describeValues({ [label]: text }), code);
   return null;
 }
 

@@ -114,7 +114,7 @@ function mergeNotes(stored: Task, notes: string): string {
   return truncateText(joinParagraphs([stored.notes, notes]), LIMITS.notesLength);
 }
 
-/** Writes only the fields that changed in the source since the last import, so local edits survive. */
+/** Writes only the fields that changed in the source since the last import, to preserve local edits. */
 export function updateImportedTask(
   context: ActionContext,
   stored: Task,

@@ -1,7 +1,7 @@
 import { listSessionsBetween, sumFocusSec } from '../focus';
 import type { CalendarEvent, Task } from '../model';
 import { isTaskActive, type AccountContext } from '../rows';
-import { countUndatedTasks, isMine } from '../tasks';
+import { countUndatedTasks, isRelevantToUser } from '../tasks';
 import { MINUTE_MS, toEpochMs, toInstant, type Instant } from '../time';
 import { groupDayTasks, listAssignedTasks, listCompletedToday, type DayTasks } from './dayTasks';
 import {
@@ -174,7 +174,9 @@ export function getAgenda(
   // The running task is the Now task, whichever day it belongs to.
   const runningWork = getRunningWork(context);
   const work =
-    runningWork && isMine(runningWork.task, context) && isTaskActive(rows, runningWork.task)
+    runningWork &&
+    isRelevantToUser(runningWork.task, context) &&
+    isTaskActive(rows, runningWork.task)
       ? runningWork
       : null;
   const isRunning = (task: Task): boolean => task.id === work?.task.id;

@@ -100,11 +100,11 @@ describe('the plan', () => {
   test('without times, plans chosen tasks for the day and declined ones for the next', () => {
     const account = new TestAccount();
     const declinedTask = account.addTask({ dueDate: TODAY });
-    const chosenTask = account.addTask();
+    const selectedTask = account.addTask();
     account.commit((context) =>
-      applyPlanSelection(context, buildDefaultPlan(account, { tasks: [chosenTask] })),
+      applyPlanSelection(context, buildDefaultPlan(account, { tasks: [selectedTask] })),
     );
-    expect(account.getRow('task', chosenTask.id)).toMatchObject({
+    expect(account.getRow('task', selectedTask.id)).toMatchObject({
       plannedDate: TODAY,
       scheduledStart: null,
     });

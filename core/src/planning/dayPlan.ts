@@ -190,12 +190,12 @@ export function buildDayPlan(
 
 /** Plans the chosen tasks for the day and the declined ones for the next. A habit keeps its day. */
 export function applyPlanSelection(context: ActionContext, plan: DayPlan): Change[] {
-  const chosenItems = [
+  const selectedItems = [
     ...plan.blocks.filter(({ placement }) => placement !== 'fixed'),
     ...plan.unscheduled,
   ];
   return [
-    ...chosenItems.flatMap(({ taskId }) => setPlannedDate(context, taskId, plan.date)),
+    ...selectedItems.flatMap(({ taskId }) => setPlannedDate(context, taskId, plan.date)),
     ...plan.declinedTasks.flatMap(({ id, isHabit }) =>
       isHabit
         ? setTimeBlock(context, id, null)

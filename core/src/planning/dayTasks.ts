@@ -13,7 +13,7 @@ import {
   getOccurrenceDueFields,
   getPlannedDate,
   getTodayOccurrence,
-  isMine,
+  isRelevantToUser,
   isOpen,
   listCompletedTasksBetween,
   listDateKeys,
@@ -63,7 +63,7 @@ export function compareByDeadline(a: Task, b: Task): number {
 function classifyTasks(context: AccountContext, date: LocalDate, tasks: readonly Task[]): DayTasks {
   const groups: DayTasks = { current: [], overdue: [], carriedOver: [], replanned: [] };
   for (const task of tasks) {
-    if (!isMine(task, context) || !isTaskActive(context.rows, task)) continue;
+    if (!isRelevantToUser(task, context) || !isTaskActive(context.rows, task)) continue;
     if (isUndatedOrLater(task, context, date)) continue;
     const plannedDate = getPlannedDate(task, context);
     const dueDate = getDueDate(task, context);

@@ -29,7 +29,7 @@ export type WrapUpTasks = {
 
 export const SPREAD_DAY_COUNT = 7;
 
-function isStillAhead(task: Task, context: AccountContext): boolean {
+function hasUpcomingTime(task: Task, context: AccountContext): boolean {
   const nowMs = toEpochMs(context.now);
   if (task.dueAt && getDueDate(task, context) === context.today && toEpochMs(task.dueAt) > nowMs)
     return true;
@@ -40,11 +40,11 @@ function isStillAhead(task: Task, context: AccountContext): boolean {
 /** Returns the tasks that were due or planned before `date` and have no later plan. */
 export function listLeftovers(context: AccountContext, date: LocalDate): Task[] {
   const { overdue, carriedOver } = groupDayTasks(context, date);
-  return [...overdue, ...carriedOver].filter((task) => !isStillAhead(task, context));
+  return [...overdue, ...carriedOver].filter((task) => !hasUpcomingTime(task, context));
 }
 
 function isUnfinished(task: Task, context: AccountContext): boolean {
-  return !task.isHabit && !isStillAhead(task, context);
+  return !task.isHabit && !hasUpcomingTime(task, context);
 }
 
 /** Whether working hours are over with a task open. Tasks of the evening do not count. */
@@ -89,7 +89,7 @@ export function applyLeftoverDecision(
 }
 
 /** Returns the items that satisfy `predicate`, or all of them if none does. */
-function preferMatching<T>(items: readonly T[], predicate: (item: T) => boolean): readonly T[] {
+function filterWithFallback<T>(items: readonly T[], predicate: (item: T) => boolean): readonly T[] {
   const matchingItems = items.filter(predicate);
   return matchingItems.length > 0 ? matchingItems : items;
 }
@@ -112,22 +112,26 @@ export function spreadOverWeek(
   const days = listDates(firstDate, SPREAD_DAY_COUNT).map((date) => {
     const { freeMin, flexibleTasks } = getDayCommitments(context, date, events);
     const committedMin = flexibleTasks.reduce((total, task) => total + getRequiredMin(task), 0);
-    return { date, spareMin: freeMin * MAX_LIGHT_LOAD_RATIO - committedMin, assignedMin: 0 };
+    return { date, availableMin: freeMin * MAX_LIGHT_LOAD_RATIO - committedMin, assignedMin: 0 };
   });
 
   return sortTasksByRank(tasks, context, firstDate).map((task) => {
     const requiredMin = getRequiredMin(task);
     const dueDate = getDueDate(task, context);
-    const timelyDays = preferMatching(days, ({ date }) => dueDate !== null && date <= dueDate);
-    const allowedDays = preferMatching(
-      timelyDays,
+    const daysUntilDeadline = filterWithFallback(
+      days,
+      ({ date }) => dueDate !== null && date <= dueDate,
+    );
+    const allowedDays = filterWithFallback(
+      daysUntilDeadline,
       ({ date }) => !isWorkOnWeekend(task, context, date),
     );
-    const fittingDays = allowedDays.filter(({ spareMin }) => spareMin >= requiredMin);
+    const fittingDays = allowedDays.filter(({ availableMin }) => availableMin >= requiredMin);
     // A recurring task takes the first day, because its occurrences until then are lost.
     if (!task.recurrenceId) fittingDays.sort((a, b) => a.assignedMin - b.assignedMin);
-    const day = fittingDays[0] ?? allowedDays.reduce((a, b) => (b.spareMin > a.spareMin ? b : a));
-    day.spareMin -= requiredMin;
+    const day =
+      fittingDays[0] ?? allowedDays.reduce((a, b) => (b.availableMin > a.availableMin ? b : a));
+    day.availableMin -= requiredMin;
     day.assignedMin += requiredMin;
     return { taskId: task.id, date: day.date };
   });

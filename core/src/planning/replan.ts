@@ -55,8 +55,8 @@ function rescheduleItems(request: ScheduleRequest): DaySchedule {
   const orderedSchedule = scheduleByOrder(request);
   if (orderedSchedule.unscheduled.length === 0) return orderedSchedule;
   const rankedSchedule = scheduleDay(request);
-  const keptTaskIds = new Set(rankedSchedule.blocks.map(({ taskId }) => taskId));
-  const items = request.items.filter(({ taskId }) => keptTaskIds.has(taskId));
+  const retainedTaskIds = new Set(rankedSchedule.blocks.map(({ taskId }) => taskId));
+  const items = request.items.filter(({ taskId }) => retainedTaskIds.has(taskId));
   const { blocks } = scheduleByOrder({ ...request, items });
   return blocks.length === items.length ? { ...rankedSchedule, blocks } : rankedSchedule;
 }

@@ -4,7 +4,7 @@ import { compareByOrder, type AccountContext } from '../rows';
 import {
   getDueDate,
   getPlannedDate,
-  isMine,
+  isRelevantToUser,
   listOpenTasksBetween,
   listUndatedTasks,
 } from '../tasks';
@@ -65,7 +65,10 @@ export function listSuggestions(context: AccountContext, date: LocalDate): Sugge
     context,
     addDays(date, 1),
     addDays(date, LOOKAHEAD_DAYS),
-  ).filter((task) => isMine(task, context) && !task.recurrenceId && !getPlannedDate(task, context));
+  ).filter(
+    (task) =>
+      isRelevantToUser(task, context) && !task.recurrenceId && !getPlannedDate(task, context),
+  );
   return [
     ...listLeftovers(context, date).map((task): Suggestion => ({ task, reason: 'leftOver' })),
     ...[...upcomingTasks, ...listUndatedTasks(context)].map((task) => ({

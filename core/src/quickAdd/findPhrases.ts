@@ -7,7 +7,7 @@ import {
   isNotReported,
   isNotSurname,
   isNotWorkTitle,
-  type Surroundings,
+  type MatchContext,
 } from './guards';
 import { DATE_PHRASES } from './phrases/dates';
 import { ESTIMATE_PHRASES } from './phrases/estimates';
@@ -101,7 +101,7 @@ function applyGuards(candidates: Phrase[], lexemes: readonly Lexeme[]): Phrase[]
     const left = candidates[index - 1];
     const right = accepted.at(-1);
     const isDateTime = left && areLinked(left, phrase) && ![left.type, type].includes('recurrence');
-    const surroundings: Surroundings = {
+    const matchContext: MatchContext = {
       lexemes,
       startIndex,
       endIndex,
@@ -115,7 +115,7 @@ function applyGuards(candidates: Phrase[], lexemes: readonly Lexeme[]): Phrase[]
       hasDate: dateCount > 0,
     };
     const allGuards = isScheduleType(type) ? [...guards, ...SCHEDULE_GUARDS] : guards;
-    if (allGuards.every((guard) => guard(surroundings))) accepted.push(phrase);
+    if (allGuards.every((guard) => guard(matchContext))) accepted.push(phrase);
   }
   return accepted.reverse();
 }

@@ -49,7 +49,7 @@ function alignStartDate(
     startDate: month ? createLocalDate(getDateParts(fromDate).year, month, 1) : rule.startDate,
   };
   const startDate = listOccurrences(everyPeriodRule, 1, fromDate)[0] ?? fromDate;
-  // An implicit day of the month must survive a start date that is clamped to a short month.
+  // An implicit day of the month is preserved if the start date is clamped to a short month.
   const { day } = getDateParts(rule.startDate);
   const isClamped =
     (rule.rule === 'monthly' || rule.rule === 'yearly') && getDateParts(startDate).day !== day;

@@ -19,7 +19,7 @@ function resolveDueMinute(
   );
 }
 
-function hasPassed(date: LocalDate, time: LocalTime, { wallClock }: ParseContext): boolean {
+function isPastDateTime(date: LocalDate, time: LocalTime, { wallClock }: ParseContext): boolean {
   return date < wallClock.date || (date === wallClock.date && time <= wallClock.time);
 }
 
@@ -30,11 +30,11 @@ function resolveTimedDate(
 ): LocalDate {
   const { today, wallClock, options } = context;
   const time = fromMinuteOfDay(dueMinute % MINUTES_PER_DAY);
-  if (!due) return addDays(wallClock.date, hasPassed(wallClock.date, time, context) ? 1 : 0);
+  if (!due) return addDays(wallClock.date, isPastDateTime(wallClock.date, time, context) ? 1 : 0);
   const isLateToday =
     !due.isAbsolute && due.date === today && dueMinute < (options.dayStartHour ?? 0) * 60;
   const date = isLateToday || dueMinute >= MINUTES_PER_DAY ? addDays(due.date, 1) : due.date;
-  return due.cycle === 'week' && hasPassed(date, time, context) ? addDays(date, 7) : date;
+  return due.cycle === 'week' && isPastDateTime(date, time, context) ? addDays(date, 7) : date;
 }
 
 export function resolveSchedule(

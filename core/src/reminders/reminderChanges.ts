@@ -11,8 +11,8 @@ export function getNewReminderTiming(
   fireAt: Instant | null,
   now: Date,
 ): Pick<Reminder, 'fireAt' | 'sent' | 'handledAt'> {
-  const hasPassed = fireAt !== null && fireAt < toInstant(now);
-  return { fireAt, sent: hasPassed, handledAt: hasPassed ? toInstant(now) : null };
+  const isPastDateTime = fireAt !== null && fireAt < toInstant(now);
+  return { fireAt, sent: isPastDateTime, handledAt: isPastDateTime ? toInstant(now) : null };
 }
 
 /**

@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS, type Change, type SettingsFields } from '../model';
 import { getLogicalDate, type LocalDate } from '../time';
 import { getRow, type Rows } from './rowTables';
 
-/** Everything that a query needs to know about one account at one instant. */
+/** The input of a query: the state of one account at one instant. */
 export type AccountContext = {
   rows: Rows;
   userId: string;

@@ -17,7 +17,7 @@ export function invertChanges(rows: Rows, changes: readonly Change[]): Change[] 
       });
     } else if (entity !== 'recurrence' && (!row || row.deleted)) {
       createdIds.add(id);
-      // The parent's tombstone hides its children, and a successor that survives must keep them.
+      // The parent's tombstone hides its children, and a successor that is not deleted retains them.
       const isChild = entity === 'subtask' || entity === 'reminder';
       if (isChild && createdIds.has(fields.taskId)) continue;
       inverseChanges.push({

@@ -41,7 +41,11 @@ export function findInsertionIndex<R>(
 }
 
 /** Returns the first `limit` items of a stable sort of `rows`, without sorting the others. */
-export function selectFirst<R>(rows: readonly R[], limit: number, compareRows: Comparator<R>): R[] {
+export function selectFirstRows<R>(
+  rows: readonly R[],
+  limit: number,
+  compareRows: Comparator<R>,
+): R[] {
   const selection = rows.slice(0, limit).sort(compareRows);
   for (const row of rows.slice(limit)) {
     const lastRow = selection[limit - 1];

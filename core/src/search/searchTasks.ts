@@ -3,7 +3,7 @@ import {
   compareByCompletion,
   compareByOrder,
   listProjects,
-  selectFirst,
+  selectFirstRows,
   type RowBucket,
   type Rows,
   type RowTable,
@@ -118,7 +118,7 @@ function takeBestMatches(
     if (!tier) continue;
     totalCount += tier.length;
     if (tasks.length < limit)
-      tasks = tasks.concat(selectFirst(tier, limit - tasks.length, compareTasks));
+      tasks = tasks.concat(selectFirstRows(tier, limit - tasks.length, compareTasks));
   }
   return { tasks, totalCount };
 }

@@ -21,7 +21,7 @@ export type Invite = {
   status: 'pending' | 'accepted' | 'revoked';
 };
 
-/** An invite with what its recipient may know before joining. */
+/** An invite with the fields that its recipient may read before joining. */
 export type Invitation = Invite & {
   projectName: string;
   projectColour: string;

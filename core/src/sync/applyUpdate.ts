@@ -25,7 +25,7 @@ function resolveNotes(
   const { row, merge } = task;
   if (notes === undefined || notes === row.notes) return task;
 
-  function keepText(userId: string, body: string): void {
+  function saveConflictText(userId: string, body: string): void {
     if (body === '') return;
     addNotification(draft, {
       userId,
@@ -37,14 +37,14 @@ function resolveNotes(
   }
 
   if (!winsMerge(task, 'notes', stamp)) {
-    keepText(stamp.userId, notes);
+    saveConflictText(stamp.userId, notes);
     return task;
   }
   if (notesBaseHash !== hashNotes(row.notes)) {
-    // An author who has left the project must not learn the title, so the writer gets the text.
+    // An author who has left the project may not read the title, so the writer gets the text.
     const authorId = merge.notesAuthorId ?? row.creatorId;
     const isMember = authorId && canSeeRow(draft, authorId, { entity: 'task', id: row.id });
-    keepText(isMember ? authorId : stamp.userId, row.notes);
+    saveConflictText(isMember ? authorId : stamp.userId, row.notes);
   }
   return { row, merge: { ...merge, notesAuthorId: stamp.userId } };
 }

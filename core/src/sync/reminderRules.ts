@@ -79,12 +79,12 @@ function deriveFireAt(draft: WriteDraft, reminder: Reminder): void {
 function resetDeliveryState(draft: WriteDraft, reminder: Reminder): void {
   const { id: writeId, now } = draft.origin;
   const timestamps = draft.getStored('reminder', reminder.id)?.merge.timestamps;
-  const keptFieldNames = Object.keys(INITIAL_DELIVERY_STATE).filter((name) =>
+  const retainedFieldNames = Object.keys(INITIAL_DELIVERY_STATE).filter((name) =>
     timestamps?.[name]?.endsWith(writeId),
   );
   setDerivedFields(draft, 'reminder', reminder.id, {
     ...INITIAL_DELIVERY_STATE,
-    ...pickFields(reminder, keptFieldNames),
+    ...pickFields(reminder, retainedFieldNames),
     ...((reminder.fireAt === null || reminder.fireAt > now) && { sent: false }),
   });
 }

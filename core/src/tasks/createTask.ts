@@ -14,7 +14,7 @@ import {
   splitTaskText,
 } from './taskFields';
 import { getNextOrder } from './taskOrder';
-import { isMine } from './taskProperties';
+import { isRelevantToUser } from './taskProperties';
 
 /** A result of `parseQuickAdd` is a valid draft. */
 export type TaskDraft = {
@@ -111,7 +111,7 @@ function createReminders(
 ): Change[] {
   if (reminderOffsetMin === null) {
     const task = getVisibleTask(context.rows, taskId);
-    return task && isMine(task, context) ? addDefaultReminder(context, taskId) : [];
+    return task && isRelevantToUser(task, context) ? addDefaultReminder(context, taskId) : [];
   }
   return runForEach(context, [reminderOffsetMin].flat(), (current, offsetMin) =>
     addRelativeReminder(current, taskId, offsetMin),

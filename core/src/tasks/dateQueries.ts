@@ -28,7 +28,7 @@ export function getAssigneeKey(projectId: string, assigneeId: string | null): st
   return `${projectId} ${assigneeId ?? ''}`;
 }
 
-/** Returns the `getAssigneeKey` values of the `isMine` tasks of active projects. */
+/** Returns the `getAssigneeKey` values of the `isRelevantToUser` tasks of active projects. */
 export function listOwnAssigneeKeys({ rows, userId }: AccountContext): string[] {
   return listProjects(rows).flatMap(({ id }) => [
     getAssigneeKey(id, null),
@@ -67,7 +67,7 @@ export function listOpenTasksThrough(context: AccountContext, lastDate: LocalDat
   return listOpenTasksBetween(context, MIN_DATE, lastDate);
 }
 
-/** Returns the open `isMine` tasks of active projects with no deadline and no plan, by `order`. */
+/** Returns the open `isRelevantToUser` tasks of active projects with no deadline and no plan, by `order`. */
 export function listUndatedTasks(context: AccountContext): Task[] {
   return listOwnAssigneeKeys(context)
     .flatMap((key) => undatedTasksByAssignee.getRows(context.rows, key))

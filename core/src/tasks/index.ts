@@ -1,4 +1,4 @@
-// An action on a missing or deleted row returns no change, so a stale id is harmless.
+// An action on a missing or deleted row returns no change, so a stale id is a no-op.
 export * from './accountTime';
 export * from './createTask';
 export * from './dateQueries';

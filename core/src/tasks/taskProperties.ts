@@ -38,7 +38,7 @@ export function isOverdue(
 }
 
 /** Whether the task is unassigned or assigned to the user. */
-export function isMine(
+export function isRelevantToUser(
   { assigneeId }: Pick<Task, 'assigneeId'>,
   { userId }: Pick<AccountContext, 'userId'>,
 ): boolean {

@@ -17,7 +17,13 @@ import {
   getOccurrenceDueFields,
 } from './taskFields';
 import { getOccurrenceDate } from './taskOccurrences';
-import { getDeadline, getDueDate, getPlannedDate, isMine, type Deadline } from './taskProperties';
+import {
+  getDeadline,
+  getDueDate,
+  getPlannedDate,
+  isRelevantToUser,
+  type Deadline,
+} from './taskProperties';
 
 export type TimeBlockDraft = {
   startAt: Instant;
@@ -53,7 +59,7 @@ function updateSchedule(
       buildFireAtUpdate(reminder, resolveFireAt(context, reminder, { ...task, ...fields })),
     ),
   ];
-  if (task.dueAt || !fields.dueAt || !isMine(task, context)) return changes;
+  if (task.dueAt || !fields.dueAt || !isRelevantToUser(task, context)) return changes;
   return runActions(context, [() => changes, (current) => addDefaultReminder(current, task.id)]);
 }
 

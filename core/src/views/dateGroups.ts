@@ -82,11 +82,11 @@ export function listDateGroups(context: AccountContext, filter: TaskFilter): Dat
   const index = getOpenTaskIndex(context);
   const firstMonthDate = addDays(today, DAY_GROUP_COUNT);
 
-  function listOpen(key: string): readonly Task[] {
+  function listOpenInGroup(key: string): readonly Task[] {
     return filterTasks(rows, index.getRows(rows, key), filter);
   }
 
-  function listCompleted(key: 'today' | 'earlier'): readonly Task[] {
+  function listCompletedInGroup(key: 'today' | 'earlier'): readonly Task[] {
     if (!filter.showCompleted) return [];
     return filterTasks(rows, getCompletedTaskIndex(context).getRows(rows, key), filter);
   }
@@ -95,15 +95,19 @@ export function listDateGroups(context: AccountContext, filter: TaskFilter): Dat
     .getKeys(rows)
     .filter((key) => !['overdue', 'undated', today].includes(key));
   const groups: DateGroup[] = [
-    { type: 'overdue', tasks: listOpen('overdue') },
-    { type: 'day', date: today, tasks: listOpen(today).concat(listCompleted('today')) },
+    { type: 'overdue', tasks: listOpenInGroup('overdue') },
+    {
+      type: 'day',
+      date: today,
+      tasks: listOpenInGroup(today).concat(listCompletedInGroup('today')),
+    },
     ...futureDates.map((date): DateGroup => ({
       type: date < firstMonthDate ? 'day' : 'month',
       date,
-      tasks: listOpen(date),
+      tasks: listOpenInGroup(date),
     })),
-    { type: 'undated', tasks: listOpen('undated') },
-    { type: 'completed', tasks: listCompleted('earlier') },
+    { type: 'undated', tasks: listOpenInGroup('undated') },
+    { type: 'completed', tasks: listCompletedInGroup('earlier') },
   ];
   return groups.filter(({ tasks }) => tasks.length > 0);
 }

@@ -7,7 +7,7 @@ import { registerTask, runTasks, taskRegistrations } from './expoTaskManager';
 const GeofencingEventType = { Enter: 1, Exit: 2 };
 const GeofencingRegionState = { Unknown: 0, Inside: 1, Outside: 2 };
 
-function isInside({ latitude, longitude, radius }: LocationRegion, position: Coordinates) {
+function isInsideRegion({ latitude, longitude, radius }: LocationRegion, position: Coordinates) {
   const { eastM, northM } = getDisplacement({ lat: latitude, lng: longitude }, position);
   return Math.hypot(eastM, northM) <= radius;
 }
@@ -31,7 +31,7 @@ class LocationManager {
   /** iOS reports the state `Unknown` as an exit. */
   emitState(
     region: LocationRegion,
-    stateName: keyof typeof GeofencingRegionState = isInside(region, this.position)
+    stateName: keyof typeof GeofencingRegionState = isInsideRegion(region, this.position)
       ? 'Inside'
       : 'Outside',
   ) {
@@ -44,7 +44,7 @@ class LocationManager {
   /** Reports both directions, as iOS does whatever `notifyOnEnter` says. */
   async moveTo(position: Coordinates) {
     const crossedRegions = this.listMonitoredRegions().filter(
-      (region) => isInside(region, position) !== isInside(region, this.position),
+      (region) => isInsideRegion(region, position) !== isInsideRegion(region, this.position),
     );
     this.position = position;
     for (const region of crossedRegions) await this.emitState(region);

@@ -1,6 +1,6 @@
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
-/** Returns `apiUrl` without a trailing slash. The bearer token never travels unencrypted. */
+/** Returns `apiUrl` without a trailing slash. The bearer token is never sent unencrypted. */
 export function validateApiUrl(apiUrl: string | undefined): string {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
   const { protocol, hostname } = new URL(apiUrl);

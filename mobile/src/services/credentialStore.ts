@@ -4,7 +4,7 @@ import type { CredentialStore } from '../store/accountManager';
 
 const TOKEN_KEY = 'nowlane.token';
 
-/** Kept outside the keychain, which survives an uninstall on iOS: a reinstall starts signed out. */
+/** Kept outside the keychain, which persists after an uninstall on iOS: a reinstall starts signed out. */
 const USER_ID_KEY = 'nowlane.userId';
 
 /** Background tasks read the token while the phone is locked. No backup moves it to another device. */

@@ -96,7 +96,7 @@ it('rejects an invalid value without changing the store', async () => {
   expect(device.replica).toBe(replica);
 });
 
-it('ignores entities that only a newer server knows', async () => {
+it('ignores unknown entities from a newer server', async () => {
   await device.runSync((api) => ({
     ...api,
     async pullRows(cursor) {

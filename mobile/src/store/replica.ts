@@ -74,7 +74,7 @@ export function replayOutbox(rows: Rows, outbox: readonly OutboxEntry[], userId:
   return writer.rows;
 }
 
-/** Ignores entities that only a newer server knows, and returns `rows` itself for an empty page. */
+/** Ignores unknown entities from a newer server, and returns `rows` itself for an empty page. */
 export function mergePage(rows: Rows, page: PullResponse): Rows {
   const removals = page.removals.filter(({ entity }) => entity in ENTITIES);
   const isEmpty =

@@ -19,9 +19,9 @@ function listRuleStarts(
   first: FeedTime,
   { startMs, endMs, defaultTimeZone }: ExpansionBounds,
 ): FeedTime[] {
-  // ical.js would compare UNTIL with a time whose zone it may not know.
-  const endlessRule = rule.clone();
-  endlessRule.until = null;
+  // ical.js would compare UNTIL with a time whose zone may be unregistered.
+  const unboundedRule = rule.clone();
+  unboundedRule.until = null;
   const { until } = rule;
   const untilZone =
     until?.zone === ICAL.Timezone.utcTimezone ? null : (first.timeZone ?? defaultTimeZone);
@@ -31,7 +31,7 @@ function listRuleStarts(
   if (untilMs < startMs) return [];
 
   const starts: FeedTime[] = [];
-  const iterator = endlessRule.iterator(first.time);
+  const iterator = unboundedRule.iterator(first.time);
   for (
     let time = iterator.next();
     time && starts.length <= MAX_EVENT_COUNT;

@@ -27,7 +27,7 @@ export function createProjectRouter(context: ServerContext): Router {
     .delete('/:projectId/members/:memberId', handleRemoveMember(context));
 }
 
-/** Tokens travel in the body, which is never logged. */
+/** Tokens are sent in the body, which is never logged. */
 export function createInviteRouter(context: ServerContext): Router {
   return Router()
     .get('/', handleListInvitations(context))

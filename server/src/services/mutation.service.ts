@@ -21,7 +21,7 @@ import { runWrite, type SessionPlan, type WriteTransaction } from './write.servi
 
 /** A larger mutation would delay the others in its group. */
 const MAX_GROUPED_CHANGE_COUNT = 20;
-/** A group gives up after this, so that one user's long write does not block the other users. */
+/** The lock timeout of a group, so that one user's long write does not block the other users. */
 const GROUP_LOCK_TIMEOUT_MS = 50;
 
 /** `refusal` is stored as the result, and the mutation is not applied. */
@@ -103,7 +103,7 @@ function commitSubmissions(
   });
 }
 
-async function commitAlone(
+async function commitSubmission(
   context: ServerContext,
   submission: Submission,
 ): Promise<MutationResult> {
@@ -134,10 +134,13 @@ export async function commitMutation(
   const isGrouped = mutation.changes.length <= MAX_GROUPED_CHANGE_COUNT;
   try {
     const result = isGrouped ? await commitInGroup(context, submission) : undefined;
-    return result ?? (await commitAlone(context, submission));
+    return result ?? (await commitSubmission(context, submission));
   } catch (error) {
     if (!isDataError(error)) throw error;
     const reason = new ServiceError('VALIDATION_FAILED', error.message);
-    return commitAlone(context, { ...submission, refusal: toRefusedResult(mutation.id, reason) });
+    return commitSubmission(context, {
+      ...submission,
+      refusal: toRefusedResult(mutation.id, reason),
+    });
   }
 }

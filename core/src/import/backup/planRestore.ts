@@ -54,7 +54,7 @@ function restoreSettings(
 }
 
 /** A reminder whose time has passed raises no late alert. */
-function silencePastAlerts(reminder: BackupRow<'reminder'>, now: Instant): BackupRow<'reminder'> {
+function suppressPastAlerts(reminder: BackupRow<'reminder'>, now: Instant): BackupRow<'reminder'> {
   const { fireAt, snoozedUntil, handledAt } = reminder;
   return {
     ...reminder,
@@ -104,7 +104,9 @@ function restoreTasks(context: AccountContext, backup: Backup): Map<string, Chan
 
 /** Returns the creates of every entity but projects, rules and tasks. */
 function restoreOtherRows({ rows, now }: AccountContext, backup: Backup): Change[] {
-  const reminders = backup.reminders.map((reminder) => silencePastAlerts(reminder, toInstant(now)));
+  const reminders = backup.reminders.map((reminder) =>
+    suppressPastAlerts(reminder, toInstant(now)),
+  );
   const sessions = backup.focusSessions.map((session) =>
     session.endedAt ? session : { ...session, ...endSessionAt(session, backup.exportedAt) },
   );

@@ -2,7 +2,7 @@ import type { TaskStatus } from '../../model';
 import {
   createImportedTask,
   describeValues,
-  keepInNotes,
+  appendToNotes,
   resolveDate,
   resolveValue,
   type ImportedTask,
@@ -48,7 +48,7 @@ function readDateRange(
   task.due = resolveDate(context, task, { label, text: startText });
   if (!endText) return;
   const end = context.readDate(endText);
-  if (!end || end.isAssumed) return keepInNotes(task, describeValues({ [label]: text }));
+  if (!end || end.isAssumed) return appendToNotes(task, describeValues({ [label]: text }));
   task.plannedStart = task.due;
   task.due = end.due;
 }
@@ -92,7 +92,7 @@ export function readNotionTable(
   const mappedIndexes = new Set(Object.values(mapping));
   const tasks = table.rows.map((row) => {
     const task = readTask(context, table, row, mapping);
-    keepInNotes(task, describeOtherCells(table, row, mappedIndexes));
+    appendToNotes(task, describeOtherCells(table, row, mappedIndexes));
     return task;
   });
   return { tasks, warnings: [] };

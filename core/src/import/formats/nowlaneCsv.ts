@@ -13,7 +13,7 @@ import { toLocalDateTime } from '../../time';
 import {
   createImportedTask,
   describeValues,
-  keepInNotes,
+  appendToNotes,
   resolveDate,
   resolveInstant,
   resolveTimeZone,
@@ -159,7 +159,7 @@ function readTask(context: ReadContext, cells: Cells, rowNumber?: number): Impor
     parseRrule(cells.repeat, task.due, timeZone),
     'repeatUnsupported',
   );
-  keepInNotes(task, describeValues({ [COLUMN_NAMES.assignee]: cells.assignee }));
+  appendToNotes(task, describeValues({ [COLUMN_NAMES.assignee]: cells.assignee }));
   return task;
 }
 
@@ -174,7 +174,7 @@ export function readNowlaneTable(context: ReadContext, table: Table): ReadResult
       continue;
     }
     const task = readTask(context, cells, rowNumber);
-    keepInNotes(task, describeOtherCells(table, row, knownIndexes));
+    appendToNotes(task, describeOtherCells(table, row, knownIndexes));
     result.tasks.push(task);
   }
   return result;

@@ -12,7 +12,7 @@ import {
 import {
   createImportedTask,
   describeValues,
-  keepInNotes,
+  appendToNotes,
   resolveDate,
   resolveInstant,
   resolveValue,
@@ -220,7 +220,7 @@ export function readTickTickTable(context: ReadContext, table: Table): ReadResul
     }
     if (!timeZones.includes(cells.timezone)) cells.timezone = timeZones[0] ?? context.timeZone;
     const task = readTask(context, cells, row.rowNumber);
-    keepInNotes(task, describeOtherCells(table, row, knownIndexes));
+    appendToNotes(task, describeOtherCells(table, row, knownIndexes));
     const detailLines = cells.parentid ? describeDetails(task, cells) : [];
     nodes.push({ task, id: cells.taskid, parentId: cells.parentid, detailLines });
   }

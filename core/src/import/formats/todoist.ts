@@ -4,7 +4,7 @@ import {
   addWarning,
   createImportedTask,
   describeValues,
-  keepInNotes,
+  appendToNotes,
   resolveDate,
   resolveTimeZone,
   resolveValue,
@@ -60,11 +60,11 @@ function readSchedule(context: ReadContext, task: ImportedTask, cells: Cells): v
   // A word of another language can look English: the Spanish "mar" is Tuesday.
   const isForeign =
     !/^(en|$)/i.test(cells.datelang) && /\p{L}/u.test(cells.date) && !/\d{4}/.test(cells.date);
-  if (isForeign) keepInNotes(task, describeValues({ Date: cells.date }), 'dateUnreadable');
+  if (isForeign) appendToNotes(task, describeValues({ Date: cells.date }), 'dateUnreadable');
   const text = isForeign ? '' : cells.date;
 
   task.recurrence = context.readDate(text, timeZone)?.recurrence ?? null;
-  if (task.recurrence) return keepInNotes(task, describeValues({ Deadline: cells.deadline }));
+  if (task.recurrence) return appendToNotes(task, describeValues({ Deadline: cells.deadline }));
   const date = resolveDate(context, task, { label: 'Date', text }, timeZone);
   const deadline = resolveDate(
     context,
@@ -106,7 +106,7 @@ function readTask(
       PRIORITIES[parseInteger(cells.priority)],
     ) ?? 0;
   readSchedule(context, task, cells);
-  keepInNotes(task, describeValues({ Responsible: cells.responsible.replace(/ \(\d+\)$/, '') }));
+  appendToNotes(task, describeValues({ Responsible: cells.responsible.replace(/ \(\d+\)$/, '') }));
   return task;
 }
 
@@ -161,7 +161,7 @@ export function readTodoistTable(context: ReadContext, table: Table): ReadResult
       nodes.push(node);
       if (sectionName) task.tags.push(sectionName);
       if (type === 'note') addWarning(task, 'commentAsTask');
-      keepInNotes(task, describeOtherCells(table, row, knownIndexes));
+      appendToNotes(task, describeOtherCells(table, row, knownIndexes));
     } else if (type !== 'meta') {
       warnings.push({ code: 'rowSkipped', title: row.cells.filter(Boolean).join(', '), rowNumber });
     }

@@ -59,7 +59,7 @@ export type Phrase = {
   endIndex: number;
 };
 
-/** A match of `matcher` is a phrase of `type` where all `guards` accept its surroundings. */
+/** A match of `matcher` is a phrase of `type` where all `guards` accept its `MatchContext`. */
 export function definePhrase(
   type: Phrase['type'],
   matcher: Matcher<PhraseValue>,

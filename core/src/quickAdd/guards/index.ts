@@ -2,4 +2,4 @@ export * from './names';
 export * from './position';
 export * from './quantities';
 export * from './role';
-export * from './surroundings';
+export * from './matchContext';

@@ -10,10 +10,10 @@ import {
 import {
   CLAUSE_LOOKBEHIND,
   isCapitalized,
-  isListed,
+  isInVocabulary,
   NAME_LOOKAHEAD,
-  type Surroundings,
-} from './surroundings';
+  type MatchContext,
+} from './matchContext';
 
 /** Rejects the title of a work: "watch Monday Night Football", "read Sundays at Tiffany's". */
 export function isNotWorkTitle({
@@ -21,22 +21,24 @@ export function isNotWorkTitle({
   startIndex,
   endIndex,
   precedesPhrase,
-}: Surroundings): boolean {
+}: MatchContext): boolean {
   return (
     precedesPhrase ||
-    !isListed(lexemes[startIndex - 1], MEDIA_VERBS) ||
+    !isInVocabulary(lexemes[startIndex - 1], MEDIA_VERBS) ||
     !isCapitalized(lexemes[startIndex]) ||
     !lexemes.slice(endIndex, endIndex + NAME_LOOKAHEAD).some(isCapitalized)
   );
 }
 
 /** Rejects a capitalized common word inside a name: "renew Psychology Today listing". */
-export function isNotInsideName(surroundings: Surroundings): boolean {
-  const { lexemes, endIndex, next } = surroundings;
-  if (!isCapitalized(lexemes[endIndex - 1]) || endsClause(surroundings)) return true;
+export function isNotInsideName(matchContext: MatchContext): boolean {
+  const { lexemes, endIndex, next } = matchContext;
+  if (!isCapitalized(lexemes[endIndex - 1]) || endsClause(matchContext)) return true;
   return (
-    followsBoundary(surroundings) &&
-    (isListed(next, TASK_VERBS) || !isCapitalized(next) || !isCapitalized(lexemes[endIndex + 1]))
+    followsBoundary(matchContext) &&
+    (isInVocabulary(next, TASK_VERBS) ||
+      !isCapitalized(next) ||
+      !isCapitalized(lexemes[endIndex + 1]))
   );
 }
 
@@ -46,36 +48,38 @@ export function isNotEndOfName({
   startIndex,
   endIndex,
   followsPhrase,
-}: Surroundings): boolean {
+}: MatchContext): boolean {
   if (startIndex < 2 || followsPhrase) return true;
   if (!isCapitalized(lexemes[startIndex - 1]) || !isCapitalized(lexemes[endIndex - 1])) return true;
   const clause = lexemes.slice(Math.max(0, startIndex - CLAUSE_LOOKBEHIND), startIndex);
   return (
-    !isListed(lexemes[0], MEDIA_VERBS) &&
+    !isInVocabulary(lexemes[0], MEDIA_VERBS) &&
     !clause.some(({ sourceText }) => /^[a-z]{4}/.test(sourceText))
   );
 }
 
 /** Rejects the other senses of an abbreviation: "some sun", "retake SAT", "ask Sun for help". */
-export function isNotHomonym(surroundings: Surroundings): boolean {
-  const { lexemes, endIndex, previous } = surroundings;
+export function isNotHomonym(matchContext: MatchContext): boolean {
+  const { lexemes, endIndex, previous } = matchContext;
   const isAcronym =
     /^[A-Z]+$/.test(lexemes[endIndex - 1]?.sourceText ?? '') &&
-    /[a-z]/.test((previous ?? surroundings.next)?.sourceText ?? '');
+    /[a-z]/.test((previous ?? matchContext.next)?.sourceText ?? '');
   const isObject =
-    previous === lexemes[0] && isListed(previous, TASK_VERBS) && !followsEventNoun(surroundings);
+    previous === lexemes[0] &&
+    isInVocabulary(previous, TASK_VERBS) &&
+    !followsEventNoun(matchContext);
   const isSubject =
-    !previous && !precedesBoundary(surroundings) && !isListed(surroundings.next, TASK_VERBS);
+    !previous && !precedesBoundary(matchContext) && !isInVocabulary(matchContext.next, TASK_VERBS);
   return (
-    adjoinsSchedule(surroundings) ||
-    !(isAcronym || isObject || isSubject || isListed(previous, DETERMINERS))
+    adjoinsSchedule(matchContext) ||
+    !(isAcronym || isObject || isSubject || isInVocabulary(previous, DETERMINERS))
   );
 }
 
 /** Rejects "Mrs Friday". "Dr" is no evidence, because "call Dr Friday" can mean the doctor. */
-export function isNotSurname({ lexemes, startIndex }: Surroundings): boolean {
+export function isNotSurname({ lexemes, startIndex }: MatchContext): boolean {
   if (!isCapitalized(lexemes[startIndex])) return true;
   const hasFullStop = lexemes[startIndex - 1]?.text === '.';
   const honorific = lexemes[startIndex - (hasFullStop ? 2 : 1)];
-  return !isListed(honorific, HONORIFICS);
+  return !isInVocabulary(honorific, HONORIFICS);
 }

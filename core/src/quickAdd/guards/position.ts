@@ -13,72 +13,72 @@ import {
   CLAUSE_LOOKBEHIND,
   isBoundary,
   isCapitalized,
-  isListed,
+  isInVocabulary,
   NAME_LOOKAHEAD,
-  type Surroundings,
-} from './surroundings';
+  type MatchContext,
+} from './matchContext';
 
-export function followsSchedule(surroundings: Surroundings): boolean {
-  return surroundings.followsSchedule;
+export function followsSchedule(matchContext: MatchContext): boolean {
+  return matchContext.followsSchedule;
 }
 
-export function adjoinsSchedule(surroundings: Surroundings): boolean {
-  return surroundings.followsSchedule || surroundings.precedesSchedule;
+export function adjoinsSchedule(matchContext: MatchContext): boolean {
+  return matchContext.followsSchedule || matchContext.precedesSchedule;
 }
 
-export function followsBoundary({ lexemes, startIndex, followsPhrase }: Surroundings): boolean {
+export function followsBoundary({ lexemes, startIndex, followsPhrase }: MatchContext): boolean {
   return followsPhrase || isBoundary(lexemes[startIndex - 1]);
 }
 
-export function precedesBoundary({ next, precedesPhrase }: Surroundings): boolean {
+export function precedesBoundary({ next, precedesPhrase }: MatchContext): boolean {
   return precedesPhrase || isBoundary(next);
 }
 
 /** No noun follows: accepts "at 3 with Sam" and rejects "at 3 houses". */
-export function endsClause(surroundings: Surroundings): boolean {
-  return precedesBoundary(surroundings) || isListed(surroundings.next, CONNECTIVES);
+export function endsClause(matchContext: MatchContext): boolean {
+  return precedesBoundary(matchContext) || isInVocabulary(matchContext.next, CONNECTIVES);
 }
 
 /** Accepts "4/8 call the bank" and rejects "1/2 cup sugar". */
-export function precedesVerb(surroundings: Surroundings): boolean {
-  const { lexemes, endIndex, next } = surroundings;
+export function precedesVerb(matchContext: MatchContext): boolean {
+  const { lexemes, endIndex, next } = matchContext;
   return (
-    followsBoundary(surroundings) &&
-    (isListed(next, TASK_VERBS) || isListed(lexemes[endIndex + 1], ARTICLES))
+    followsBoundary(matchContext) &&
+    (isInVocabulary(next, TASK_VERBS) || isInVocabulary(lexemes[endIndex + 1], ARTICLES))
   );
 }
 
 /** Accepts "Friday call the bank" and "Friday dentist", and rejects "Sunday lunch ideas". */
-export function introducesTask(surroundings: Surroundings): boolean {
-  const { lexemes, startIndex, endIndex, next, isOnlyDateForTime } = surroundings;
-  if (precedesVerb(surroundings) || (isOnlyDateForTime && followsBoundary(surroundings)))
+export function introducesTask(matchContext: MatchContext): boolean {
+  const { lexemes, startIndex, endIndex, next, isOnlyDateForTime } = matchContext;
+  if (precedesVerb(matchContext) || (isOnlyDateForTime && followsBoundary(matchContext)))
     return true;
   const following = lexemes.slice(endIndex, endIndex + NAME_LOOKAHEAD);
   return (
     startIndex === 0 &&
     !isCapitalized(next) &&
-    !following.some((lexeme) => isListed(lexeme, DAY_NAMED_NOUNS))
+    !following.some((lexeme) => isInVocabulary(lexeme, DAY_NAMED_NOUNS))
   );
 }
 
 /** Accepts "daily take vitamins" and rejects "daily review". */
-export function precedesImperative(surroundings: Surroundings): boolean {
-  return followsBoundary(surroundings) && isListed(surroundings.next, UNAMBIGUOUS_VERBS);
+export function precedesImperative(matchContext: MatchContext): boolean {
+  return followsBoundary(matchContext) && isInVocabulary(matchContext.next, UNAMBIGUOUS_VERBS);
 }
 
 /** Accepts the clipped style of "Exam Tuesday room 4". */
-export function followsEventNoun({ previous }: Surroundings): boolean {
-  return isListed(previous, EVENT_NOUNS);
+export function followsEventNoun({ previous }: MatchContext): boolean {
+  return isInVocabulary(previous, EVENT_NOUNS);
 }
 
 /** Rejects any match after "if", "why" or "that". */
-export function isInMainClause({ lexemes, startIndex }: Surroundings): boolean {
+export function isInMainClause({ lexemes, startIndex }: MatchContext): boolean {
   const preceding = lexemes.slice(Math.max(0, startIndex - CLAUSE_LOOKBEHIND), startIndex);
   return !preceding.some((lexeme) => SUBORDINATORS.has(lexeme.text));
 }
 
 /** Accepts "next week team lunch" and "on the 3rd rent", and rejects "end of year accounts". */
-export function startsWithAdverbial(surroundings: Surroundings): boolean {
-  const { lexemes, startIndex } = surroundings;
-  return followsBoundary(surroundings) && isListed(lexemes[startIndex], ADVERBIAL_OPENERS);
+export function startsWithAdverbial(matchContext: MatchContext): boolean {
+  const { lexemes, startIndex } = matchContext;
+  return followsBoundary(matchContext) && isInVocabulary(lexemes[startIndex], ADVERBIAL_OPENERS);
 }

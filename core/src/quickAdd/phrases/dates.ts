@@ -27,7 +27,7 @@ import {
   isOffsetFromNow,
   precedesImperative,
   precedesVerb,
-  requireAny,
+  requireAnyGuard,
   startsWithAdverbial,
 } from '../guards';
 import {
@@ -100,8 +100,8 @@ export const ANY_DATE = matchLongest(
   SHORT_NUMERIC_DATE,
 );
 
-const isAdverbial = requireAny(endsClause, followsSchedule, followsEventNoun, introducesTask);
-const isAtClauseEdge = requireAny(endsClause, followsBoundary);
+const isAdverbial = requireAnyGuard(endsClause, followsSchedule, followsEventNoun, introducesTask);
+const isAtClauseEdge = requireAnyGuard(endsClause, followsBoundary);
 
 /** The more meanings the words have, the more guards they need. The first rule wins a tie. */
 export const DATE_PHRASES = [
@@ -127,7 +127,7 @@ export const DATE_PHRASES = [
     'date',
     matchDue(DATE_PREPOSITIONS, NOUN_DATE),
     isNotCount,
-    requireAny(endsClause, precedesVerb, startsWithAdverbial),
+    requireAnyGuard(endsClause, precedesVerb, startsWithAdverbial),
   ),
   // by 4/8
   definePhrase(
@@ -177,7 +177,7 @@ export const DATE_PHRASES = [
     isNotTopic,
     isNotModifier,
     isNotInsideName,
-    requireAny(
+    requireAnyGuard(
       endsClause,
       followsSchedule,
       followsEventNoun,
@@ -227,6 +227,6 @@ export const DATE_PHRASES = [
     })),
     isNotTopic,
     isNotModifier,
-    requireAny(endsClause, precedesImperative, startsWithAdverbial),
+    requireAnyGuard(endsClause, precedesImperative, startsWithAdverbial),
   ),
 ];

@@ -9,8 +9,8 @@ import {
   isNotPrepositionObject,
   isNotTopic,
   precedesBoundary,
-  requireAny,
-  type Surroundings,
+  requireAnyGuard,
+  type MatchContext,
 } from '../guards';
 import { APPROXIMATION_WORDS, ESTIMATE_WORDS } from '../vocabulary/keywords';
 import { DURATION } from './durations';
@@ -22,7 +22,7 @@ const ESTIMATE = matchSequence(
 );
 
 /** Accepts `45 min` and `2h`; rejects `5m` (a length), `24h`, `60 Minutes` and `every 5 min`. */
-function isShorthand({ lexemes, startIndex, previous }: Surroundings): boolean {
+function isShorthand({ lexemes, startIndex, previous }: MatchContext): boolean {
   const [amount, unit] = lexemes.slice(startIndex, startIndex + 2);
   if (amount?.kind !== 'number' || !unit) return false;
   if (isCapitalized(unit) || previous?.text === 'every') return false;
@@ -40,7 +40,7 @@ export const ESTIMATE_PHRASES = [
   definePhrase(
     'estimate',
     matchSequence([ESTIMATE_WORDS, ESTIMATE], ([value]) => value),
-    requireAny(endsClause, followsBoundary),
+    requireAnyGuard(endsClause, followsBoundary),
   ),
   // (30 minutes), 45min
   definePhrase(
@@ -50,6 +50,6 @@ export const ESTIMATE_PHRASES = [
     isNotModifier,
     isNotPrepositionObject,
     precedesBoundary,
-    requireAny(followsBoundary, isShorthand),
+    requireAnyGuard(followsBoundary, isShorthand),
   ),
 ];

@@ -16,8 +16,8 @@ import {
   isNotModifier,
   isNotTopic,
   precedesVerb,
-  requireAny,
-  type Surroundings,
+  requireAnyGuard,
+  type MatchContext,
 } from '../guards';
 import type { NamedEntity, QuickAddOptions } from '../types';
 import { PRIORITY_NAMES } from '../vocabulary/keywords';
@@ -69,8 +69,9 @@ function createMemberResolver({ members = [] }: QuickAddOptions): NameResolver {
     members.map(({ id, name }) => ({ id, name: name.replace(/ .*/, '') })),
   );
   return (name) => {
-    const namesakes = listByFirstName(name);
-    const member = listByName(name)[0] ?? (namesakes.length === 1 ? namesakes[0] : undefined);
+    const firstNameMatches = listByFirstName(name);
+    const member =
+      listByName(name)[0] ?? (firstNameMatches.length === 1 ? firstNameMatches[0] : undefined);
     return member && { assigneeId: member.id };
   };
 }
@@ -109,7 +110,7 @@ function matchMarker(
 }
 
 /** Accepts "p1 expense report" and rejects "P1 incident report". */
-function isLowerCasePrefix({ lexemes, startIndex }: Surroundings): boolean {
+function isLowerCasePrefix({ lexemes, startIndex }: MatchContext): boolean {
   return startIndex === 0 && lexemes[0]?.sourceText === 'p';
 }
 
@@ -135,6 +136,6 @@ export const MARKER_PHRASES = [
     matchSequence(['p', PRIORITY_LEVEL], ([priority]) => ({ priority })),
     isNotTopic,
     isNotModifier,
-    requireAny(endsClause, precedesVerb, isLowerCasePrefix),
+    requireAnyGuard(endsClause, precedesVerb, isLowerCasePrefix),
   ),
 ];

@@ -1,7 +1,7 @@
 import { getDateInWeek, getPeriodEnd } from '../dateArithmetic';
 import { matchLongest, matchOptional, matchSequence } from '../grammar/matchers';
 import { definePhrase, type PhraseValue } from '../grammar/phrase';
-import { endsClause, followsBoundary, requireAny } from '../guards';
+import { endsClause, followsBoundary, requireAnyGuard } from '../guards';
 import { MONDAY, SUNDAY } from '../vocabulary/calendar';
 import {
   COMPLETION_WORDS,
@@ -91,5 +91,5 @@ export const RECURRENCE_MODIFIER_PHRASE = definePhrase(
     })),
     matchSequence([COMPLETION_WORDS], () => ({ fromCompletion: true })),
   ),
-  requireAny(endsClause, followsBoundary),
+  requireAnyGuard(endsClause, followsBoundary),
 );

@@ -18,7 +18,7 @@ import {
   isNotPrepositionObject,
   isNotTopic,
   precedesImperative,
-  requireAny,
+  requireAnyGuard,
 } from '../guards';
 import { NIGHT, TRAILING_DAY_PARTS, WORKDAYS } from '../vocabulary/calendar';
 import {
@@ -131,7 +131,7 @@ export const RECURRENCE_PHRASES = [
   definePhrase(
     'recurrence',
     matchRecurrence(ELLIPTICAL_FREQUENCY),
-    requireAny(endsClause, introducesTask),
+    requireAnyGuard(endsClause, introducesTask),
   ),
   // Mondays
   definePhrase(
@@ -141,7 +141,7 @@ export const RECURRENCE_PHRASES = [
     isNotPrepositionObject,
     isNotTopic,
     isNotModifier,
-    requireAny(endsClause, followsSchedule, introducesTask),
+    requireAnyGuard(endsClause, followsSchedule, introducesTask),
   ),
   // weekly
   definePhrase(
@@ -151,7 +151,7 @@ export const RECURRENCE_PHRASES = [
     isNotTopic,
     isNotModifier,
     isNotEndOfName,
-    requireAny(endsClause, precedesImperative),
+    requireAnyGuard(endsClause, precedesImperative),
   ),
   // 3 days after completion
   definePhrase('recurrence', PERIOD_AFTER_COMPLETION),

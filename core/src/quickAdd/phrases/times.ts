@@ -10,7 +10,7 @@ import {
   followsEventNoun,
   followsSchedule,
   isInMainClause,
-  isListed,
+  isInVocabulary,
   isNotCount,
   isNotEndOfName,
   isNotInsideName,
@@ -22,8 +22,8 @@ import {
   isOffsetFromNow,
   precedesBoundary,
   precedesVerb,
-  requireAny,
-  type Surroundings,
+  requireAnyGuard,
+  type MatchContext,
 } from '../guards';
 import { MIDDAY, MORNING } from '../vocabulary/calendar';
 import { MEDIA_VERBS } from '../vocabulary/context';
@@ -54,7 +54,7 @@ function matchRange(start: Matcher<ClockTime>, end: Matcher<ClockTime>): Matcher
   );
 }
 
-function addToNow([durationMin]: [number], { options }: ParseContext): PhraseValue {
+function resolveOffsetFromNow([durationMin]: [number], { options }: ParseContext): PhraseValue {
   const { date, time } = toLocalDateTime(
     options.now.getTime() + durationMin * MINUTE_MS,
     options.timeZone,
@@ -66,43 +66,44 @@ function addToNow([durationMin]: [number], { options }: ParseContext): PhraseVal
 }
 
 /** Rejects "study Mark 4:39", whose minutes are no multiple of five, and accepts "call Mark 4:30". */
-function isNotCitation(surroundings: Surroundings): boolean {
-  const { lexemes, startIndex, previous } = surroundings;
+function isNotCitation(matchContext: MatchContext): boolean {
+  const { lexemes, startIndex, previous } = matchContext;
   const followsName =
     startIndex > 1 &&
     /^[A-Z]/.test(previous?.sourceText ?? '') &&
     lexemes[startIndex - 2]?.text !== 'to';
   return (
-    !followsName || /[05]$/.test(lexemes[startIndex]?.text ?? '') || followsSchedule(surroundings)
+    !followsName || /[05]$/.test(lexemes[startIndex]?.text ?? '') || followsSchedule(matchContext)
   );
 }
 
 /** Accepts "meeting from 2 to 3" and "work 9-5 Friday", and rejects "lesson 2-3". */
-function isEventTime(surroundings: Surroundings): boolean {
-  const { lexemes, startIndex, precedesSchedule } = surroundings;
+function isEventTime(matchContext: MatchContext): boolean {
+  const { lexemes, startIndex, precedesSchedule } = matchContext;
   const hasPreposition = lexemes[startIndex]?.kind === 'word';
-  if (followsEventNoun(surroundings)) return hasPreposition || precedesSchedule;
+  if (followsEventNoun(matchContext)) return hasPreposition || precedesSchedule;
   return (
-    precedesSchedule && (hasPreposition || (startIndex <= 1 && !isListed(lexemes[0], MEDIA_VERBS)))
+    precedesSchedule &&
+    (hasPreposition || (startIndex <= 1 && !isInVocabulary(lexemes[0], MEDIA_VERBS)))
   );
 }
 
 /** Without a date, "at night" describes a habit rather than tonight. */
-function isNotHabit({ lexemes, endIndex, hasDate }: Surroundings): boolean {
+function isNotHabit({ lexemes, endIndex, hasDate }: MatchContext): boolean {
   return hasDate || lexemes[endIndex - 1]?.text !== 'night';
 }
 
 const TIME_FROM_NOW = matchLongest(
   matchSequence(
     ['in|within|after|due in', `${APPROXIMATION_WORDS}|the next?`, DURATION, 'time|from now?'],
-    addToNow,
+    resolveOffsetFromNow,
   ),
-  matchSequence([DURATION, 'from now'], addToNow),
+  matchSequence([DURATION, 'from now'], resolveOffsetFromNow),
 );
 
 const EVIDENT_TIME = matchLongest(MARKED_TIME, COLON_TIME);
 
-const isAdverbial = requireAny(endsClause, followsBoundary);
+const isAdverbial = requireAnyGuard(endsClause, followsBoundary);
 
 /** The more meanings the words have, the more guards they need. The first rule wins a tie. */
 export const TIME_PHRASES = [
@@ -160,7 +161,7 @@ export const TIME_PHRASES = [
     matchTime('~?', SPOKEN_TIME),
     isNotTopic,
     isNotQuantity,
-    requireAny(precedesBoundary, precedesVerb),
+    requireAnyGuard(precedesBoundary, precedesVerb),
   ),
   // Friday 9.30
   definePhrase('time', matchTime('~?', ANY_TIME), followsSchedule, isNotTopic, precedesBoundary),
@@ -168,7 +169,7 @@ export const TIME_PHRASES = [
   definePhrase(
     'time',
     matchRange(ANY_TIME, ANY_TIME),
-    requireAny(followsSchedule, isEventTime),
+    requireAnyGuard(followsSchedule, isEventTime),
     isNotQuantity,
     isNotTopic,
     endsClause,
@@ -192,6 +193,6 @@ export const TIME_PHRASES = [
     isNotEndOfName,
     isNotHabit,
     isInMainClause,
-    requireAny(endsClause, precedesVerb),
+    requireAnyGuard(endsClause, precedesVerb),
   ),
 ];

@@ -15,7 +15,7 @@ import { t, useFormatter } from '../../i18n';
 import { useAccountQuery, useRow, useSettings } from '../../store/hooks';
 import { useStartFocus } from '../focus/useStartFocus';
 import { abbreviateTitle } from '../tasks/taskLabels';
-import { useCompleteTask } from '../tasks/useCompleteTask';
+import { useTaskCommands } from '../tasks/useTaskCommands';
 import { useOpenTask } from '../tasks/useOpenTask';
 import { useBlockActions } from './useBlockActions';
 
@@ -43,7 +43,7 @@ export function BlockSheets({
   const { moveBlock, resizeBlock, removeBlock } = useBlockActions();
   const openTask = useOpenTask();
   const startFocus = useStartFocus();
-  const completeTask = useCompleteTask();
+  const { toggleCompletion } = useTaskCommands();
   const [picker, setPicker] = useState<'time' | 'length' | null>(null);
   if (!task) return null;
 
@@ -58,7 +58,7 @@ export function BlockSheets({
     { icon: 'clock', label: timeLabel, onPress: () => setPicker('time') },
     { icon: 'watch', label: t('calendar.changeLength'), onPress: () => setPicker('length') },
     { icon: 'play', label: t('calendar.startFocus'), onPress: () => startFocus({ taskId }) },
-    { icon: 'check', label: t('calendar.complete'), onPress: () => completeTask(taskId) },
+    { icon: 'check', label: t('calendar.complete'), onPress: () => toggleCompletion(taskId) },
   ];
   if (task.scheduledStart) {
     actions.push({

@@ -13,7 +13,7 @@ export type ProGate = {
   requirePro: (feature: ProFeature, onGranted?: () => void) => void;
 };
 
-// Route parameters must be serializable, so the callback cannot travel with them.
+// Route parameters must be serializable, so they cannot contain the callback.
 let pendingCallback: (() => void) | undefined;
 
 /** Returns and clears the `onGranted` of the call that opened the paywall. */

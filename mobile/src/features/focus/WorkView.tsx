@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { useSettings } from '../../store/hooks';
 import { playHaptic } from '../../theme';
-import { useCompleteTask } from '../tasks/useCompleteTask';
+import { useTaskCommands } from '../tasks/useTaskCommands';
 import { useCommit } from '../undo/useCommit';
 import { CaptureField } from './CaptureField';
 import { ControlRow, type Control } from './ControlRow';
@@ -40,7 +40,7 @@ type WorkViewProps = {
 };
 
 export function WorkView({ session, task, isOvertime }: WorkViewProps): ReactNode {
-  const completeTask = useCompleteTask();
+  const { toggleCompletion } = useTaskCommands();
   const playSound = usePlaySound();
   const { pause, stop, extend } = useSessionControls(session);
   const { label: breakLabel, startBreak } = useBreak(task?.id);
@@ -56,7 +56,7 @@ export function WorkView({ session, task, isOvertime }: WorkViewProps): ReactNod
   function finishTask(taskId: string): void {
     playHaptic('success');
     playSound('complete');
-    completeTask(taskId);
+    toggleCompletion(taskId);
   }
 
   return (

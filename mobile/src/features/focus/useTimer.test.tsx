@@ -32,7 +32,7 @@ test('renders the digits once per second and the rest only at zero', () => {
   expect(phases).toEqual(['countdown', 'overtime']);
 });
 
-test('catches up as soon as a suspended app resumes', () => {
+test('updates as soon as a suspended app resumes', () => {
   const { result } = renderHook(() => useTimerDisplay(SESSION));
   jest.setSystemTime(Date.now() + 90_000);
   const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;

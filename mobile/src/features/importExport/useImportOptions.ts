@@ -14,7 +14,7 @@ const COLUMN_MAPPINGS: DeviceValue<Record<string, ColumnMapping>> = {
   defaultValue: {},
 };
 
-/** Holds the choices of one preview, and remembers a changed column mapping on this device. */
+/** Holds the choices of one preview, and persists a changed column mapping on this device. */
 export function useImportOptions(
   source: ImportSource,
 ): [ImportOptions, (update: Partial<ImportOptions>) => void] {

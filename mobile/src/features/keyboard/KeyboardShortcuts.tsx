@@ -7,7 +7,7 @@ import { ShortcutsSheet } from './ShortcutsSheet';
 import { getFocusedTaskId } from './taskRows';
 import { useShortcutCommands } from './useShortcutCommands';
 
-function isTyping({ target, isComposing }: KeyboardEvent): boolean {
+function isTextInputEvent({ target, isComposing }: KeyboardEvent): boolean {
   return isComposing || (target instanceof Element && target.matches('input, textarea, select'));
 }
 
@@ -24,7 +24,7 @@ export function KeyboardShortcuts(): ReactNode {
 
   const runShortcut = useEffectEvent(
     ({ command, isRepeatable }: Shortcut, event: KeyboardEvent) => {
-      if (hasOpenModal || event.defaultPrevented || isTyping(event)) return;
+      if (hasOpenModal || event.defaultPrevented || isTextInputEvent(event)) return;
       if (!areCharactersEnabled && isCharacterKey(event)) return;
       // Outside a row, the arrow keys scroll.
       if (event.key.startsWith('Arrow') && !getFocusedTaskId()) return;

@@ -11,7 +11,7 @@ import { useStartFocus } from '../focus/useStartFocus';
 import { openDestination, openTab } from '../more/openDestination';
 import { useQuickAdd } from '../quickAdd/useQuickAdd';
 import { TaskSelectionContext } from '../tasks/taskActionsContext';
-import { useCompleteTask } from '../tasks/useCompleteTask';
+import { useTaskCommands } from '../tasks/useTaskCommands';
 import type { CommandName } from './shortcuts';
 import { findAdjacentRow, focusRow, getDefaultTaskId, getFocusedTaskId } from './taskRows';
 
@@ -26,7 +26,7 @@ export function useShortcutCommands(showShortcuts: () => void): Record<CommandNa
   const { showSnackbar } = useSnackbar();
   const snackbar = useContext(ActiveSnackbarContext);
   const isSelecting = useContext(TaskSelectionContext).size > 0;
-  const toggleCompletion = useCompleteTask();
+  const { toggleCompletion } = useTaskCommands();
   const startFocus = useStartFocus();
 
   function getTargetTask(): Task | undefined {

@@ -21,7 +21,7 @@ import {
   LocationReminderFields,
   type LocationFormValues,
 } from './LocationReminderFields';
-import { PlaceChooser, type ChosenPlace } from './PlaceChooser';
+import { PlaceChooser, type SelectedPlace } from './PlaceChooser';
 import { useLocationPermission } from './useLocationPermission';
 
 /** Fixed, so that the search field does not move as results come and go. */
@@ -67,7 +67,7 @@ export function LocationReminderSheet({
     return requestedStep === 'backgroundDenied' && access === 'granted' ? 'details' : requestedStep;
   }
 
-  function choosePlace({ lat, lng, name }: ChosenPlace): void {
+  function choosePlace({ lat, lng, name }: SelectedPlace): void {
     form.setValue('center', { lat, lng });
     form.setValue('name', name);
     setStep('details');

@@ -15,9 +15,13 @@ import { SPACING } from '../../theme';
 import { useCommit } from '../undo/useCommit';
 
 /** `name` is empty for the current position. */
-export type ChosenPlace = Coordinates & { name: string };
+export type SelectedPlace = Coordinates & { name: string };
 
-export function PlaceChooser({ onChoose }: { onChoose: (place: ChosenPlace) => void }): ReactNode {
+export function PlaceChooser({
+  onChoose,
+}: {
+  onChoose: (place: SelectedPlace) => void;
+}): ReactNode {
   const commit = useCommit();
   const { places, locator } = useServices();
   const savedPlaces = useAccountQuery(({ rows }) => listSavedPlaces(rows));

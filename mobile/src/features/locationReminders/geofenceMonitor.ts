@@ -26,9 +26,9 @@ export function applyGeofenceEvent(account: Account, { id, isInside }: GeofenceE
 /** A state that is kept while its region is not monitored would later look like a crossing. */
 function pruneStates(account: Account, monitoredIds: string[]): void {
   const entries = Object.entries(account.getDeviceValue(GEOFENCE_STATES));
-  const keptEntries = entries.filter(([id]) => monitoredIds.includes(id));
-  if (keptEntries.length < entries.length) {
-    account.setDeviceValue(GEOFENCE_STATES, Object.fromEntries(keptEntries));
+  const retainedEntries = entries.filter(([id]) => monitoredIds.includes(id));
+  if (retainedEntries.length < entries.length) {
+    account.setDeviceValue(GEOFENCE_STATES, Object.fromEntries(retainedEntries));
   }
 }
 

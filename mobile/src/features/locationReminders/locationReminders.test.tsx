@@ -35,7 +35,7 @@ function addHomeReminder(trigger) {
   return phone.commitAction((context) => addLocationReminder(context, taskId, draft));
 }
 
-async function moveThrough(...positions) {
+async function simulatePositions(...positions) {
   for (const position of positions) await runUntilIdle(() => locationManager.moveTo(position));
 }
 
@@ -48,14 +48,14 @@ describe('geofencing', () => {
     ['arrive', HOME, AWAY, 'You’ve arrived at Home'],
     ['leave', AWAY, HOME, 'You’re leaving Home'],
   ])('%s alerts once, at a real crossing only', async (trigger, start, other, expectedBody) => {
-    await moveThrough(start);
+    await simulatePositions(start);
     await addHomeReminder(trigger);
     await phone.terminateApp();
     await phone.launchApp('background');
-    await moveThrough(other);
+    await simulatePositions(other);
     expect(listShownBodies()).toEqual([]);
 
-    await moveThrough(start, other, start);
+    await simulatePositions(start, other, start);
     expect(listShownBodies()).toEqual([expectedBody]);
     expect(locationManager.listMonitoredRegions()).toEqual([]);
     await phone.tablet.requireSync();
@@ -66,7 +66,7 @@ describe('geofencing', () => {
     await addHomeReminder('leave');
     await runUntilIdle(() => locationManager.emitState(locationManager.regions[0], 'Unknown'));
     expect(listShownBodies()).toEqual([]);
-    await moveThrough(AWAY);
+    await simulatePositions(AWAY);
     expect(listShownBodies()).toEqual(['You’re leaving Home']);
   });
 
@@ -76,14 +76,14 @@ describe('geofencing', () => {
     await addHomeReminder('leave');
     await runUntilIdle(undefined, 3_000);
     await runUntilIdle(() => pressButton('Allow notifications'));
-    await moveThrough(AWAY);
+    await simulatePositions(AWAY);
     expect(listShownBodies()).toEqual(['You’re leaving Home']);
   });
 
   test('reopening a task does not count the way travelled while it was done', async () => {
     await addHomeReminder('leave');
     await phone.commitAction((context) => completeTask(context, taskId));
-    await moveThrough(AWAY);
+    await simulatePositions(AWAY);
     await phone.commitAction((context) => reopenTask(context, taskId));
     expect(locationManager.listMonitoredRegions()).toHaveLength(1);
     expect(listShownBodies()).toEqual([]);

@@ -50,7 +50,7 @@ export function usePlanDraft({ date, decisions, commitStep }: PlanFlow): PlanDra
     [context, date, events, includesEvening],
   );
   const suggestions = useMemo(
-    // A task that was just put off until someday must not come back as a suggestion.
+    // A task that was just deferred without a date is excluded from the suggestions.
     () =>
       listSuggestions(context, date).filter(
         ({ task }) => !decisions.some(({ taskId }) => taskId === task.id),

@@ -42,8 +42,8 @@ export function AddReminderOptions({ task, onAddLocation }: AddReminderOptionsPr
   function addReminderAt(fireAt: Instant): boolean {
     hideSnackbar();
     if (commit((context) => addAbsoluteReminder(context, task.id, fireAt))) return true;
-    const hasPassed = fireAt <= toInstant(account.getContext().now);
-    showSnackbar({ message: t(hasPassed ? 'reminders.timePassed' : 'reminders.duplicate') });
+    const isPastDateTime = fireAt <= toInstant(account.getContext().now);
+    showSnackbar({ message: t(isPastDateTime ? 'reminders.timePassed' : 'reminders.duplicate') });
     return false;
   }
 

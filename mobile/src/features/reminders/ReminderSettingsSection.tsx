@@ -45,7 +45,7 @@ export function ReminderSettingsSection(): ReactNode {
   const nextReminder = useAccountQuery(getNextReminder);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
 
-  async function sendTest(): Promise<void> {
+  async function sendTestNotification(): Promise<void> {
     if (permission === 'undetermined' && !hasBanners) await enableNotifications?.();
     if (!hasBanners && (await notifier.getPermission()) !== 'granted') {
       showSnackbar({
@@ -108,7 +108,7 @@ export function ReminderSettingsSection(): ReactNode {
           color="accent"
           chevron={false}
           title={t('reminders.settings.sendTest')}
-          onPress={sendTest}
+          onPress={sendTestNotification}
         />
       </ListCard>
       {hasBanners && (

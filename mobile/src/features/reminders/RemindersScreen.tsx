@@ -53,7 +53,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
   const [alertToSnooze, setAlertToSnooze] = useState<Alert | null>(null);
   const [conflictId, setConflictId] = useState<string | null>(null);
 
-  function clearMissed(): void {
+  function clearMissedAlerts(): void {
     commit((context) => runForEach(context, planAlerts(context).missed, acknowledgeAlert), {
       message: t('reminders.missedCleared'),
     });
@@ -66,7 +66,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
           title={t(`reminders.sections.${item.section}`)}
           {...(item.section === 'missed' && {
             actionLabel: t('reminders.clearMissed'),
-            onAction: clearMissed,
+            onAction: clearMissedAlerts,
           })}
         />
       );

@@ -93,7 +93,7 @@ export async function reconcileAlerts(
     storedAlerts ? Object.entries(storedAlerts) : plan.due.map(({ id, fireAt }) => [id, fireAt]),
   );
 
-  async function removeObsolete(): Promise<void> {
+  async function removeObsoleteAlerts(): Promise<void> {
     // A request for an elapsed alert stays, because Android can deliver it late.
     for (const id of scheduledById.keys()) {
       if (currentIds.has(id)) continue;
@@ -110,7 +110,7 @@ export async function reconcileAlerts(
     }
   }
 
-  async function presentDue(): Promise<void> {
+  async function presentDueAlerts(): Promise<void> {
     const notifications = [...buildNotifications(context, plan.due), ...pushNotifications].filter(
       ({ alert: { id } }) => !submittedAlerts.has(id),
     );
@@ -124,7 +124,7 @@ export async function reconcileAlerts(
     }
   }
 
-  async function schedulePending(): Promise<void> {
+  async function schedulePendingAlerts(): Promise<void> {
     for (const notification of buildNotifications(context, plan.pending)) {
       const { id, fireAt } = notification.alert;
       const isFiring = submittedAlerts.has(id) && toEpochMs(fireAt) - nowMs < MIN_SCHEDULE_DELAY_MS;
@@ -138,10 +138,10 @@ export async function reconcileAlerts(
   }
 
   try {
-    await removeObsolete();
+    await removeObsoleteAlerts();
     if (permission !== 'granted' && !notifier.banners) return;
-    await presentDue();
-    await schedulePending();
+    await presentDueAlerts();
+    await schedulePendingAlerts();
   } finally {
     saveIfChanged(account, SUBMITTED_ALERTS, Object.fromEntries(submittedAlerts));
   }

@@ -18,7 +18,7 @@ export function RefusalBanner({ refusals }: { refusals: readonly Refusal[] }): R
     store.dispatch(refusalsDismissed(refusals));
   }
 
-  function keepCopies(): void {
+  function saveCopies(): void {
     const drafts = texts.map((text) => ({
       ...text,
       title: text.title || t('sync.recoveredTitle'),
@@ -34,7 +34,7 @@ export function RefusalBanner({ refusals }: { refusals: readonly Refusal[] }): R
       message={t('sync.refused', { count: refusals.length })}
       detail={Array.from(reasons).join(' ')}
       actionLabel={texts.length > 0 ? t('sync.keepCopy') : undefined}
-      onAction={keepCopies}
+      onAction={saveCopies}
       onDismiss={dismissRefusals}
     />
   );

@@ -10,7 +10,7 @@ import { useAccountQuery } from '../../store/hooks';
 import { SPACING, useLayout } from '../../theme';
 import { FocusTimeSection } from '../focus/FocusTimeSection';
 import { useStartFocus } from '../focus/useStartFocus';
-import { useCompleteTask } from '../tasks/useCompleteTask';
+import { useTaskCommands } from '../tasks/useTaskCommands';
 import { DetailScrollView } from './DetailScrollView';
 import { NotesSection } from './NotesSection';
 import { SubtaskSection } from './SubtaskSection';
@@ -31,7 +31,7 @@ export function TaskDetailView({ taskId, onClose }: TaskDetailViewProps): ReactN
   const task = useAccountQuery(({ rows }) => getVisibleTask(rows, taskId));
   const { hasSidebar: isPane } = useLayout();
   const startFocus = useStartFocus();
-  const toggleCompletion = useCompleteTask();
+  const { toggleCompletion } = useTaskCommands();
 
   if (!task) {
     return (

@@ -8,7 +8,7 @@ import type { TextInputHandle } from '../../components/TextInput';
 import { t } from '../../i18n';
 import { SPACING, TYPOGRAPHY, useTheme } from '../../theme';
 import { PRIORITY_STYLES } from '../tasks/priorityStyles';
-import { useCompleteTask } from '../tasks/useCompleteTask';
+import { useTaskCommands } from '../tasks/useTaskCommands';
 import { useCommit } from '../undo/useCommit';
 import { useAutosavedTitle } from './useAutosavedTitle';
 
@@ -25,7 +25,7 @@ function getTitleWarning(text: string): string | null {
 export function TaskTitle({ task }: { task: Task }): ReactNode {
   const { colors } = useTheme();
   const commit = useCommit();
-  const toggleCompletion = useCompleteTask();
+  const { toggleCompletion } = useTaskCommands();
   const inputRef = useRef<TextInputHandle>(null);
   const { text, changeText, finishEditing } = useAutosavedTitle(task.title, (title) =>
     commit((context) => updateTask(context, task.id, { title })),

@@ -46,7 +46,7 @@ export function SwipeGesture({
       disabled || button !== 0 ? null : { pointerId, startX: clientX, startY: clientY, offsetX: 0 };
   }
 
-  function followPointer({
+  function trackPointer({
     pointerId,
     buttons,
     clientX,
@@ -85,7 +85,7 @@ export function SwipeGesture({
   return (
     <div
       onPointerDown={startPress}
-      onPointerMove={followPointer}
+      onPointerMove={trackPointer}
       onPointerUp={endPress}
       onPointerCancel={endPress}
       onClickCapture={suppressClick}

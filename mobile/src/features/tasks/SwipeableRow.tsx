@@ -20,11 +20,13 @@ function SwipeBackground({
   label,
   tone,
   direction,
-  isArmed,
+  isPastThreshold,
 }: SwipeAction & SwipeState): ReactNode {
   const { colors } = useTheme();
-  const color = isArmed ? 'onAccent' : tone;
-  const backgroundColor = isArmed ? colors[tone] : getToneColors(colors, tone).backgroundColor;
+  const color = isPastThreshold ? 'onAccent' : tone;
+  const backgroundColor = isPastThreshold
+    ? colors[tone]
+    : getToneColors(colors, tone).backgroundColor;
   const alignItems = direction === 'right' ? 'flex-start' : 'flex-end';
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor, alignItems }]}>
@@ -49,13 +51,13 @@ export function SwipeableRow({
   const [swipe, setSwipe] = useState<SwipeState | null>(null);
 
   const showSwipeState = useCallback((state: SwipeState | null) => {
-    if (state?.isArmed) playHaptic('light');
+    if (state?.isPastThreshold) playHaptic('light');
     setSwipe(state);
   }, []);
 
-  const runArmedAction = useCallback(
-    ({ direction, isArmed }: SwipeState) => {
-      if (isArmed) onSwipe(direction);
+  const runSwipeAction = useCallback(
+    ({ direction, isPastThreshold }: SwipeState) => {
+      if (isPastThreshold) onSwipe(direction);
     },
     [onSwipe],
   );
@@ -65,7 +67,7 @@ export function SwipeableRow({
       disabled={disabled}
       background={swipe && <SwipeBackground {...getAction(swipe.direction)} {...swipe} />}
       onStateChange={showSwipeState}
-      onRelease={runArmedAction}
+      onRelease={runSwipeAction}
     >
       <View collapsable={false} style={swipe && { backgroundColor: colors.surface }}>
         {children}

@@ -61,9 +61,9 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
   );
   const { items, retainItems } = useRetainedItems(liveItems);
   // A row's checkmark paints before the totals and cards around the rows.
-  const surroundings = useMemo(() => ({ header, footer }), [header, footer]);
-  const deferredSurroundings = useDeferredValue(surroundings);
-  const shownSurroundings = items === liveItems ? surroundings : deferredSurroundings;
+  const slots = useMemo(() => ({ header, footer }), [header, footer]);
+  const deferredSlots = useDeferredValue(slots);
+  const renderedSlots = items === liveItems ? slots : deferredSlots;
 
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<TaskListItem>): ReactElement => {
@@ -128,8 +128,8 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      ListHeaderComponent={shownSurroundings.header}
-      ListFooterComponent={shownSurroundings.footer}
+      ListHeaderComponent={renderedSlots.header}
+      ListFooterComponent={renderedSlots.footer}
       ListEmptyComponent={empty}
       onEndReached={() => loadMoreItems(items.length)}
       contentContainerStyle={{

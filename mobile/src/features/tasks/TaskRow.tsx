@@ -16,7 +16,7 @@ import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 import type { SwipeDirection } from './swipeState';
 import { TaskSelectionContext, useTaskActions } from './taskActionsContext';
 import { TaskSummary, type TaskSummaryOptions } from './TaskSummary';
-import { useCompleteTask } from './useCompleteTask';
+import { useTaskCommands } from './useTaskCommands';
 import { useOpenTask, useTaskRowState } from './useOpenTask';
 
 type TaskRowProps = TaskSummaryOptions & {
@@ -45,18 +45,18 @@ export const TaskRow = memo(function TaskRow({
   const { openSheet, setSelected } = useTaskActions();
   const openTask = useOpenTask();
   const { isOpen, rowProps } = useTaskRowState(taskId);
-  const completeTask = useCompleteTask();
+  const { toggleCompletion } = useTaskCommands();
   const startFocus = useStartFocus();
 
-  const toggleCompletion = useCallback(() => {
+  const handleToggle = useCallback(() => {
     onBeforeToggle?.();
-    completeTask(taskId);
-  }, [onBeforeToggle, completeTask, taskId]);
+    toggleCompletion(taskId);
+  }, [onBeforeToggle, toggleCompletion, taskId]);
 
   const runSwipeAction = useCallback(
     (direction: SwipeDirection) =>
-      direction === 'right' ? toggleCompletion() : openSheet('reschedule', [taskId]),
-    [toggleCompletion, openSheet, taskId],
+      direction === 'right' ? handleToggle() : openSheet('reschedule', [taskId]),
+    [handleToggle, openSheet, taskId],
   );
 
   if (!task) return null;
@@ -97,7 +97,7 @@ export const TaskRow = memo(function TaskRow({
             label={t('tasks.completeTask', { title })}
             checked={isDone}
             color={PRIORITY_STYLES[task.priority]?.color}
-            onChange={toggleCompletion}
+            onChange={handleToggle}
             style={styles.leading}
           />
         )}

@@ -22,7 +22,7 @@ import { getScheduleLabels, type ScheduleLabels } from './taskLabels';
 const SEPARATOR = ' · ';
 
 export type TaskSummaryOptions = {
-  /** The date that the surroundings already show. On that date, only times appear. */
+  /** The date that the parent already shows. On that date, only times appear. */
   impliedDate?: LocalDate;
   /** Omits the project's name and colour. */
   hideProjectName?: boolean;

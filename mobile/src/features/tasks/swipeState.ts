@@ -5,8 +5,8 @@ export const TRIGGER_DISTANCE = 88;
 
 export type SwipeDirection = 'left' | 'right';
 
-/** `isArmed` is true while releasing would run the action. */
-export type SwipeState = { direction: SwipeDirection; isArmed: boolean };
+/** `isPastThreshold` is true while releasing would run the action. */
+export type SwipeState = { direction: SwipeDirection; isPastThreshold: boolean };
 
 export type SwipeGestureProps = {
   disabled: boolean;
@@ -22,7 +22,7 @@ export function getSwipeState(offsetX: number): SwipeState {
   'worklet';
   return {
     direction: offsetX > 0 ? 'right' : 'left',
-    isArmed: Math.abs(offsetX) >= TRIGGER_DISTANCE,
+    isPastThreshold: Math.abs(offsetX) >= TRIGGER_DISTANCE,
   };
 }
 
@@ -31,5 +31,5 @@ export function hasSwipeStateChanged(previousOffsetX: number, offsetX: number): 
   if (previousOffsetX === 0) return true;
   const previous = getSwipeState(previousOffsetX);
   const next = getSwipeState(offsetX);
-  return next.direction !== previous.direction || next.isArmed !== previous.isArmed;
+  return next.direction !== previous.direction || next.isPastThreshold !== previous.isPastThreshold;
 }

@@ -12,7 +12,7 @@ import { getMenuTriggerProps } from '../tasks/menuTrigger';
 import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 import { useTaskActions } from '../tasks/taskActionsContext';
 import { TaskSummary } from '../tasks/TaskSummary';
-import { useCompleteTask } from '../tasks/useCompleteTask';
+import { useTaskCommands } from '../tasks/useTaskCommands';
 import { useOpenTask, useTaskRowState } from '../tasks/useOpenTask';
 
 type NowTaskProps = { task: Task; onBeforeComplete: () => void };
@@ -24,7 +24,7 @@ export function NowTask({
   const today = useToday();
   const openTask = useOpenTask();
   const { rowProps } = useTaskRowState(id);
-  const completeTask = useCompleteTask();
+  const { toggleCompletion } = useTaskCommands();
   const { openSheet } = useTaskActions();
   const isDone = useRow('task', id)?.status === 'done';
   const nextSubtask = useAccountQuery(({ rows }) =>
@@ -41,7 +41,7 @@ export function NowTask({
           // The second tap of a double tap must not reopen the task.
           if (isDone) return;
           onBeforeComplete();
-          completeTask(id);
+          toggleCompletion(id);
         }}
       />
       <Touchable

@@ -44,7 +44,7 @@ function listAncestorKeys(rows: Rows, entity: EntityName, row: Row | undefined):
 }
 
 /** Reports whether the server has a tombstone that this device's copy will not revive. */
-function staysDeleted({ localRows, serverRows }: Replicas, { entity, id }: RowKey): boolean {
+function hasFinalTombstone({ localRows, serverRows }: Replicas, { entity, id }: RowKey): boolean {
   const [row, serverRow] = [getRow(localRows, entity, id), getRow(serverRows, entity, id)];
   return !!serverRow?.deleted && (!row || row.deleted || row.updatedAt <= serverRow.updatedAt);
 }
@@ -80,11 +80,11 @@ function resendDifference(entity: EntityName, row: Row, serverRow: Row): TimedCh
 /** The server credits a completion to its sender, who may be another member's recovering device. */
 function reclaimCompletion(task: Task, serverTask: Task, userId: string): TimedChanges[] {
   const { id, completedAt, completedById } = task;
-  const isMiscredited =
+  const hasWrongAttribution =
     completedById === userId &&
     serverTask.completedById !== userId &&
     serverTask.completedAt === completedAt;
-  if (!isMiscredited) return [];
+  if (!hasWrongAttribution) return [];
   const updatedAt = toInstant(toEpochMs(serverTask.updatedAt) + 1);
   return [{ updatedAt, changes: [buildUpdate('task', id, { completedAt })] }];
 }
@@ -94,7 +94,7 @@ function recoverRow(replicas: Replicas, entity: EntityName, row: Row): TimedChan
   // Only the owner can change a project, and re-creating it would transfer its ownership.
   if (entity === 'project' && (row as Row<'project'>).ownerId !== userId) return [];
   const ancestorKeys = listAncestorKeys(localRows, entity, row);
-  if (ancestorKeys.some((key) => staysDeleted(replicas, key))) return [];
+  if (ancestorKeys.some((key) => hasFinalTombstone(replicas, key))) return [];
 
   const project = getRow(localRows, 'project', ancestorKeys.at(-1)?.id ?? null);
   if (project && project.ownerId !== userId && !getRow(serverRows, 'project', project.id)) {

@@ -54,8 +54,8 @@ export function BlockCard({
   const lineHeight = (isNarrow ? NARROW_LINE_HEIGHT : LINE_HEIGHT) * scale;
   const innerHeight = height - 2 * BORDER_WIDTH;
   const lineCount = Math.max(1, Math.floor(innerHeight / lineHeight));
-  const spareHeight = innerHeight - Math.min(lineCount, 3) * lineHeight;
-  const paddingTop = Math.max(0, Math.min(MAX_VERTICAL_PADDING, spareHeight / 2));
+  const remainingHeight = innerHeight - Math.min(lineCount, 3) * lineHeight;
+  const paddingTop = Math.max(0, Math.min(MAX_VERTICAL_PADDING, remainingHeight / 2));
   const visibleLineCount = Math.max(1, Math.floor((innerHeight - paddingTop) / lineHeight));
   const hasCaption = Boolean(caption) && !isNarrow && visibleLineCount > 1;
   const textProps = {

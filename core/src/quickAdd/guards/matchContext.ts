@@ -1,7 +1,7 @@
 // Guards decide from the neighbouring words whether a match is a phrase or part of the title.
 import { type Lexeme } from '../grammar/tokenizer';
 
-export type Surroundings = {
+export type MatchContext = {
   lexemes: readonly Lexeme[];
   startIndex: number;
   endIndex: number;
@@ -19,16 +19,16 @@ export type Surroundings = {
   hasDate: boolean;
 };
 
-export type Guard = (surroundings: Surroundings) => boolean;
+export type Guard = (matchContext: MatchContext) => boolean;
 
 export const NAME_LOOKAHEAD = 3;
 export const CLAUSE_LOOKBEHIND = 6;
 
-export function requireAny(...guards: Guard[]): Guard {
-  return (surroundings) => guards.some((guard) => guard(surroundings));
+export function requireAnyGuard(...guards: Guard[]): Guard {
+  return (matchContext) => guards.some((guard) => guard(matchContext));
 }
 
-export function isListed(lexeme: Lexeme | undefined, words: ReadonlySet<string>): boolean {
+export function isInVocabulary(lexeme: Lexeme | undefined, words: ReadonlySet<string>): boolean {
   return lexeme !== undefined && lexeme.startsWord && words.has(lexeme.text);
 }
 
