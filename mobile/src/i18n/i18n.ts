@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import * as en from './en';
 
 declare module 'i18next' {
@@ -12,7 +11,7 @@ export const i18n = createInstance();
 
 // Without Intl.PluralRules (Hermes), i18next selects `_one` for 1 and `_other` otherwise, which is
 // the English cardinal rule. Ordinals come from `formatOrdinal`.
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: { ...en } } },

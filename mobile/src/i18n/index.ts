@@ -1,4 +1,3 @@
-export { useTranslation } from 'react-i18next';
 export * from './deviceFormatter';
 export * from './formatter';
 export * from './FormatterProvider';
