@@ -70,5 +70,6 @@ export type QuickAddDefaults = {
   plannedDate?: LocalDate | null;
   scheduledStart?: Instant | null;
   status?: TaskStatus;
+  tags?: string[];
   isHabit?: boolean;
 };

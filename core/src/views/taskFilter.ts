@@ -1,5 +1,6 @@
 import type { Project, ProjectKind, ProjectMember, Task } from '../model';
-import { createResultCache, listProjects, type Rows } from '../rows';
+import { getDefaultProject } from '../projects';
+import { createResultCache, listProjects, type AccountContext, type Rows } from '../rows';
 
 /** A task must match every criterion, and any one value of a list. An empty list matches all. */
 export type TaskFilter = {
@@ -49,6 +50,24 @@ export function filterProjects(rows: Rows, { kind, projectIds }: TaskFilter): Pr
     (project) =>
       (kind === null || project.kind === kind) &&
       (projectIds.length === 0 || projectIds.includes(project.id)),
+  );
+}
+
+/**
+ * Returns a project in which a new task matches `filter`. Among several, it never falls back to a
+ * shared one, so that a private task does not reach other members by default.
+ */
+export function getFilterTargetProject(
+  context: AccountContext,
+  filter: TaskFilter,
+): Project | undefined {
+  if (filter.kind === null && filter.projectIds.length === 0) return undefined;
+  const projects = filterProjects(context.rows, filter);
+  if (filter.projectIds.length === 1) return projects[0];
+  const defaultProject = getDefaultProject(context);
+  return (
+    projects.find((project) => project === defaultProject) ??
+    projects.find(({ memberIds }) => memberIds.length === 1)
   );
 }
 

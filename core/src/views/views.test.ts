@@ -13,7 +13,12 @@ import { addDays } from '../time';
 import { listBoardTasks } from './boardColumns';
 import { listDateGroups } from './dateGroups';
 import { countOpenTasks, getProjectProgress, listProjectGroups } from './projectGroups';
-import { DEFAULT_TASK_FILTER, pruneTaskFilter, type TaskFilter } from './taskFilter';
+import {
+  DEFAULT_TASK_FILTER,
+  getFilterTargetProject,
+  pruneTaskFilter,
+  type TaskFilter,
+} from './taskFilter';
 
 function listTitles(tasks: readonly Task[]) {
   return tasks.map(({ title }) => title);
@@ -116,6 +121,21 @@ describe('filters', () => {
     expect(describeGroups(account, { tags: ['calls'], projectIds: [projectId] })).toEqual([
       'undated: B',
     ]);
+  });
+
+  test('a new task goes to a matching project, and to a shared one only if it alone is selected', () => {
+    const account = new TestAccount();
+    const { personalProjectId, workProjectId } = account;
+    const clientProjectId = account.addRow('project', { name: 'Client', kind: 'work' }).id;
+    const getTargetId = (filter: Partial<TaskFilter>) =>
+      getFilterTargetProject(account.context, { ...DEFAULT_TASK_FILTER, ...filter })?.id;
+    expect(getTargetId({ tags: ['calls'] })).toBeUndefined();
+    expect(getTargetId({ kind: 'work' })).toBe(workProjectId);
+    expect(getTargetId({ projectIds: [workProjectId, personalProjectId] })).toBe(personalProjectId);
+
+    addProjectMember(account, workProjectId);
+    expect(getTargetId({ kind: 'work' })).toBe(clientProjectId);
+    expect(getTargetId({ projectIds: [workProjectId] })).toBe(workProjectId);
   });
 
   test('an archived project leaves the views and the stored filter', () => {

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
 import { ROW_PADDING, SPACING } from '../../theme';
 import { TaskSummary } from '../tasks/TaskSummary';
-import { useOpenTask } from '../tasks/useOpenTask';
+import { useOpenTask, useTaskRowState } from '../tasks/useOpenTask';
 import type { BoardDrag } from './boardDrag';
 import { CARD_GAP, CARD_RADIUS } from './boardGeometry';
 
@@ -38,14 +38,19 @@ export const BoardCard = memo(function BoardCard({
   onMovePress,
 }: BoardCardProps): ReactNode {
   const openTask = useOpenTask();
+  const { isOpen } = useTaskRowState(task.id);
   const isDragged = useSyncExternalStore(
     drag.subscribe,
     () => drag.getDraggedCard()?.task.id === task.id,
   );
   return (
     <View testID="board-card" style={[styles.cell, isDragged && styles.dragged]}>
-      <Touchable onPress={() => openTask(task.id)} style={styles.body}>
-        <BoardCardContent task={task} />
+      <Touchable
+        aria-current={isOpen || undefined}
+        onPress={() => openTask(task.id)}
+        style={styles.body}
+      >
+        <BoardCardContent task={task} variant={isOpen ? 'accent' : undefined} />
       </Touchable>
       <IconButton
         variant="plain"

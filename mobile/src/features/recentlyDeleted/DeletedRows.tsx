@@ -1,6 +1,7 @@
 import {
   countProjectTasks,
   countRestorableDays,
+  LIMITS,
   restoreTask,
   type Project,
   type Task,
@@ -27,7 +28,7 @@ function DeletedRow({ row, name, detail, colour, onRestore }: DeletedRowProps): 
   return (
     <ListRow
       dotColor={colour}
-      title={name}
+      title={abbreviateTitle(name, LIMITS.nameLength)}
       subtitle={[detail, t('recentlyDeleted.daysLeft', { count: dayCount })].join(' · ')}
       trailing={
         <InlineButton

@@ -17,7 +17,12 @@ import { t, useFormatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
 import { TYPOGRAPHY, type ColorToken } from '../../theme';
 import { PRIORITY_STYLES } from './priorityStyles';
-import { getScheduleLabels, type ScheduleLabels } from './taskLabels';
+import {
+  abbreviateTitle,
+  getScheduleLabels,
+  INLINE_NAME_LENGTH,
+  type ScheduleLabels,
+} from './taskLabels';
 
 const SEPARATOR = ' · ';
 
@@ -75,9 +80,8 @@ export const TaskSummary = memo(function TaskSummary({
   const { task, project, subtasks, isLate, planLabel, dueLabel } = values;
   const priority = PRIORITY_STYLES[task.priority];
   const assignee = project?.members.find(({ id }) => id === task.assigneeId);
-  const leadingText = [!hideProjectName && project?.name, planLabel]
-    .filter(Boolean)
-    .join(SEPARATOR);
+  const projectName = project && abbreviateTitle(project.name, INLINE_NAME_LENGTH);
+  const leadingText = [!hideProjectName && projectName, planLabel].filter(Boolean).join(SEPARATOR);
   const trailingText = [
     task.estimateMin && formatter.formatDuration(task.estimateMin),
     subtasks.length > 0 && `${subtasks.filter(({ done }) => done).length}/${subtasks.length}`,

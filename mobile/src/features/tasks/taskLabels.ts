@@ -14,11 +14,14 @@ import { t } from '../../i18n/i18n';
 
 const MESSAGE_TITLE_LENGTH = 40;
 
-/** Shortens a title for a snackbar, so that the text after it stays visible. */
-export function abbreviateTitle(title: string): string {
+/** The maximum length of a name that shares its line with other values. */
+export const INLINE_NAME_LENGTH = 20;
+
+/** Shortens `title` to `maxLength` characters, so that the text after it stays visible. */
+export function abbreviateTitle(title: string, maxLength = MESSAGE_TITLE_LENGTH): string {
   const characters = Array.from(title);
-  if (characters.length <= MESSAGE_TITLE_LENGTH) return title;
-  return `${characters.slice(0, MESSAGE_TITLE_LENGTH).join('').trimEnd()}…`;
+  if (characters.length <= maxLength) return title;
+  return `${characters.slice(0, maxLength).join('').trimEnd()}…`;
 }
 
 export function quoteTitle(title: string): string {

@@ -1,13 +1,11 @@
 import {
-  DEFAULT_TASK_FILTER,
   getDateParts,
-  hasFilterCriteria,
   listDateGroups,
   type AccountContext,
   type DateGroup,
   type TaskFilter,
 } from '@nowlane/core';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { t, useFormatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
@@ -16,9 +14,13 @@ import { TaskList, type TaskSection } from '../tasks/TaskList';
 
 const OVERDUE_ROW_LIMIT = 3;
 
-type DateListViewProps = { filter: TaskFilter; onFilterChange: (filter: TaskFilter) => void };
+type DateListViewProps = {
+  filter: TaskFilter;
+  /** Replaces the empty state while `filter` has criteria. */
+  noMatchState: ReactElement | null;
+};
 
-export function DateListView({ filter, onFilterChange }: DateListViewProps): ReactNode {
+export function DateListView({ filter, noMatchState }: DateListViewProps): ReactNode {
   const formatter = useFormatter();
   const { openQuickAdd } = useQuickAdd();
   const groups = useAccountQuery(
@@ -64,15 +66,7 @@ export function DateListView({ filter, onFilterChange }: DateListViewProps): Rea
         collapse: 'expanded',
       }))}
       empty={
-        hasFilterCriteria(filter) ? (
-          <EmptyState
-            illustration="search"
-            title={t('views.noMatchTitle')}
-            message={t('views.noMatchMessage')}
-            actionLabel={t('views.showAll')}
-            onAction={() => onFilterChange(DEFAULT_TASK_FILTER)}
-          />
-        ) : (
+        noMatchState ?? (
           <EmptyState
             illustration="checklist"
             title={t('views.emptyTitle')}

@@ -1,16 +1,10 @@
-import {
-  DEFAULT_TASK_FILTER,
-  hasFilterCriteria,
-  listAssignees,
-  listProjects,
-  listTags,
-  type TaskFilter,
-} from '@nowlane/core';
+import { listAssignees, listProjects, listTags, type TaskFilter } from '@nowlane/core';
 import { memo, type ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { t } from '../../i18n';
 import { useAccount, useAccountQuery } from '../../store/hooks';
+import { useLayout } from '../../theme';
 import { FilterChip } from './FilterChip';
 
 const KINDS = ['personal', 'work'] as const;
@@ -19,6 +13,7 @@ type FilterBarProps = { filter: TaskFilter; onChange: (filter: TaskFilter) => vo
 
 export const FilterBar = memo(function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
   const { userId } = useAccount();
+  const { isWide } = useLayout();
   const projects = useAccountQuery(({ rows }) => listProjects(rows));
   const assignees = useAccountQuery(({ rows }) => listAssignees(rows));
   const usedTags = useAccountQuery(({ rows }) => listTags(rows));
@@ -26,15 +21,17 @@ export const FilterBar = memo(function FilterBar({ filter, onChange }: FilterBar
   const tags = Array.from(new Set([...usedTags, ...filter.tags]));
 
   return (
-    <ChipRow scrollable>
-      {hasFilterCriteria(filter) && (
+    <ChipRow scrollable={!isWide}>
+      {KINDS.map((kind) => (
         <Chip
-          icon="x"
-          label={t('common.clear')}
-          aria-label={t('views.clearFilters')}
-          onPress={() => onChange({ ...DEFAULT_TASK_FILTER, showCompleted: filter.showCompleted })}
+          key={kind}
+          label={t(`projects.kinds.${kind}`)}
+          selected={filter.kind === kind}
+          onPress={() =>
+            onChange({ ...filter, kind: filter.kind === kind ? null : kind, projectIds: [] })
+          }
         />
-      )}
+      ))}
       <FilterChip
         title={t('views.project')}
         options={projects.map(({ id, name, colour }) => ({
@@ -45,6 +42,13 @@ export const FilterBar = memo(function FilterBar({ filter, onChange }: FilterBar
         values={filter.projectIds}
         onChange={(projectIds) => onChange({ ...filter, projectIds, kind: null })}
         emptyText={t('views.noProjects')}
+      />
+      <FilterChip
+        title={t('views.tag')}
+        options={tags.map((tag) => ({ value: tag, label: tag }))}
+        values={filter.tags}
+        onChange={(selectedTags) => onChange({ ...filter, tags: selectedTags })}
+        emptyText={t('views.noTags')}
       />
       <FilterChip
         title={t('views.assignee')}
@@ -58,28 +62,11 @@ export const FilterBar = memo(function FilterBar({ filter, onChange }: FilterBar
         values={filter.assigneeIds}
         onChange={(assigneeIds) => onChange({ ...filter, assigneeIds })}
       />
-      <FilterChip
-        title={t('views.tag')}
-        options={tags.map((tag) => ({ value: tag, label: tag }))}
-        values={filter.tags}
-        onChange={(selectedTags) => onChange({ ...filter, tags: selectedTags })}
-        emptyText={t('views.noTags')}
-      />
       <Chip
         label={t('views.showCompleted')}
         selected={filter.showCompleted}
         onPress={() => onChange({ ...filter, showCompleted: !filter.showCompleted })}
       />
-      {KINDS.map((kind) => (
-        <Chip
-          key={kind}
-          label={t(`projects.kinds.${kind}`)}
-          selected={filter.kind === kind}
-          onPress={() =>
-            onChange({ ...filter, kind: filter.kind === kind ? null : kind, projectIds: [] })
-          }
-        />
-      ))}
     </ChipRow>
   );
 });

@@ -4,6 +4,7 @@ import { MultiOptionSheet } from '../../components/MultiOptionSheet';
 import type { Option, OptionValue } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
+import { abbreviateTitle, INLINE_NAME_LENGTH } from '../tasks/taskLabels';
 
 type FilterChipProps<Value> = {
   title: string;
@@ -22,10 +23,11 @@ export function FilterChip<Value extends OptionValue>({
   const { title, options, values } = props;
   const [isOpen, setIsOpen] = useState(false);
   const [firstOption, ...otherOptions] = options.filter(({ value }) => values.includes(value));
+  const firstLabel = firstOption && abbreviateTitle(firstOption.label, INLINE_NAME_LENGTH);
   const valueLabel =
-    firstOption && otherOptions.length > 0
-      ? t('views.filterValues', { value: firstOption.label, count: otherOptions.length })
-      : firstOption?.label;
+    firstLabel && otherOptions.length > 0
+      ? t('views.filterValues', { value: firstLabel, count: otherOptions.length })
+      : firstLabel;
 
   return (
     <>

@@ -6,7 +6,7 @@ import {
   type TaskFilter,
 } from '@nowlane/core';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { SectionIconButton } from '../../components/SectionIconButton';
 import { t } from '../../i18n';
@@ -17,7 +17,13 @@ import { TaskList, type TaskSection } from '../tasks/TaskList';
 const OPEN_ROW_LIMIT = 8;
 const COMPLETED_ROW_LIMIT = 3;
 
-export function ProjectListView({ filter }: { filter: TaskFilter }): ReactNode {
+type ProjectListViewProps = {
+  filter: TaskFilter;
+  /** Replaces the empty state while `filter` has criteria. */
+  noMatchState: ReactElement | null;
+};
+
+export function ProjectListView({ filter, noMatchState }: ProjectListViewProps): ReactNode {
   const navigation = useNavigation();
   const groups = useAccountQuery(
     useCallback(({ rows }: AccountContext) => listProjectGroups(rows, filter), [filter]),
@@ -58,13 +64,15 @@ export function ProjectListView({ filter }: { filter: TaskFilter }): ReactNode {
     <TaskList
       sections={groups.flatMap(buildSections)}
       empty={
-        <EmptyState
-          illustration="checklist"
-          title={t('projects.emptyTitle')}
-          message={t('projects.emptyMessage')}
-          actionLabel={t('projects.seeProjects')}
-          onAction={() => navigation.navigate('Projects')}
-        />
+        noMatchState ?? (
+          <EmptyState
+            illustration="checklist"
+            title={t('projects.emptyTitle')}
+            message={t('projects.emptyMessage')}
+            actionLabel={t('projects.seeProjects')}
+            onAction={() => navigation.navigate('Projects')}
+          />
+        )
       }
     />
   );

@@ -1,7 +1,14 @@
-import { countOpenTasks, filterProjects, hasFilterCriteria } from '@nowlane/core';
+import {
+  countOpenTasks,
+  DEFAULT_TASK_FILTER,
+  getFilterTargetProject,
+  hasFilterCriteria,
+} from '@nowlane/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -21,18 +28,20 @@ import { VIEW_MODE, VIEW_MODES, type ViewMode } from './viewMode';
 
 export function ViewsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { hasSidebar } = useLayout();
+  const { hasSidebar, fontScale } = useLayout();
   const { hasPro, requirePro } = useProGate();
   const [mode, setMode] = useDeviceValue(VIEW_MODE);
   const [filter, setFilter] = useTaskFilter();
   const openCount = useAccountQuery(({ rows }) => countOpenTasks(rows, filter));
-  const soleProjectId = useAccountQuery(({ rows }) => {
-    const projects = filterProjects(rows, filter);
-    return hasFilterCriteria(filter) && projects.length === 1 ? projects[0]?.id : undefined;
-  });
+  const newTaskProjectId = useAccountQuery(
+    (context) => getFilterTargetProject(context, filter)?.id,
+  );
   const quickAddDefaults = useMemo(
-    () => (soleProjectId ? { projectId: soleProjectId } : {}),
-    [soleProjectId],
+    () => ({
+      projectId: newTaskProjectId,
+      tags: filter.tags.length === 1 ? [...filter.tags] : undefined,
+    }),
+    [newTaskProjectId, filter.tags],
   );
   useQuickAddDefaults(quickAddDefaults);
 
@@ -41,8 +50,21 @@ export function ViewsScreen(): ReactNode {
     else setMode(nextMode);
   }
 
+  function clearFilter(): void {
+    setFilter({ ...DEFAULT_TASK_FILTER, showCompleted: filter.showCompleted });
+  }
+
+  const isFiltered = hasFilterCriteria(filter);
+  const noMatchState = isFiltered ? (
+    <EmptyState
+      illustration="search"
+      title={t('views.noMatchTitle')}
+      message={t('views.noMatchMessage')}
+      actionLabel={t('views.showAll')}
+      onAction={clearFilter}
+    />
+  ) : null;
   const isLocked = mode === 'board' && !hasPro;
-  const countLabel = t('views.openCount', { count: openCount });
   return (
     <Screen
       scrollable={isLocked}
@@ -51,16 +73,24 @@ export function ViewsScreen(): ReactNode {
       header={
         <>
           <ScreenHeader
-            eyebrow={
-              filter.kind ? `${t(`projects.kinds.${filter.kind}`)} · ${countLabel}` : countLabel
-            }
+            eyebrow={t('views.openCount', { count: openCount })}
             title={t('navigation.Views')}
             actions={
-              <IconButton
-                icon="search"
-                label={t('common.search')}
-                onPress={() => navigation.navigate('Search')}
-              />
+              <>
+                {isFiltered && (
+                  <Chip
+                    icon="x"
+                    label={t(fontScale > 1 ? 'common.clear' : 'views.clearFilters')}
+                    aria-label={t('views.clearFilters')}
+                    onPress={clearFilter}
+                  />
+                )}
+                <IconButton
+                  icon="search"
+                  label={t('common.search')}
+                  onPress={() => navigation.navigate('Search')}
+                />
+              </>
             }
           />
           <SegmentedControl
@@ -73,14 +103,14 @@ export function ViewsScreen(): ReactNode {
             }))}
             value={mode}
             onChange={selectMode}
-            style={styles.modeSwitch}
+            style={[styles.modeSwitch, hasSidebar && styles.narrowModeSwitch]}
           />
           <FilterBar filter={filter} onChange={setFilter} />
         </>
       }
     >
-      {mode === 'list' && <DateListView filter={filter} onFilterChange={setFilter} />}
-      {mode === 'project' && <ProjectListView filter={filter} />}
+      {mode === 'list' && <DateListView filter={filter} noMatchState={noMatchState} />}
+      {mode === 'project' && <ProjectListView filter={filter} noMatchState={noMatchState} />}
       {mode === 'board' && hasPro && (
         <BoardView filter={filter} quickAddDefaults={quickAddDefaults} />
       )}
@@ -91,4 +121,6 @@ export function ViewsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   modeSwitch: { marginBottom: SPACING.sm },
+  // Task detail covers the right part of the full-width board.
+  narrowModeSwitch: { maxWidth: 360 },
 });
