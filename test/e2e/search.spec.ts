@@ -37,7 +37,12 @@ test('search covers every field and completed tasks, offline, ignoring case and 
   ]);
   await expectAccessible(page);
 
-  await page.keyboard.type(' station');
+  await page.getByRole('checkbox', { name: 'Complete Groceries' }).click();
+  await expect(page.getByRole('heading', { name: 'Completed · 2' })).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Complete Book the café', checked: true }).click();
+  await expect(page.getByRole('heading', { name: 'Open · 4' })).toBeVisible();
+
+  await page.getByRole('searchbox').fill('cafe station');
   await expect(page.getByTestId('search-result')).toHaveText([/^Plan the trip/]);
   await page.keyboard.type('s');
   await expect(page.getByText('Nothing found')).toBeVisible();
