@@ -15,7 +15,6 @@ async function addTask(page: Page, title: string) {
   await page.getByRole('button', { name: 'Add task', exact: true }).click();
   await page.getByRole('textbox', { name: 'Task', exact: true }).fill(title);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.keyboard.press('Escape');
 }
 
 test('a project is created, filled and edited', async ({ page, user, openApp }) => {
@@ -35,7 +34,7 @@ test('a project is created, filled and edited', async ({ page, user, openApp }) 
   await page.getByRole('radio', { name: 'Work' }).click();
   await page.getByRole('button', { name: 'Create project' }).click();
   await expect(page.getByRole('heading', { name: 'Thesis' })).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Members · 1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 member' })).toBeVisible();
 
   await addTask(page, 'Outline');
   await addTask(page, 'Sources');
@@ -128,6 +127,6 @@ test('Quick add works after the last project is deleted', async ({ page, user, o
 test('a member who is not the owner has no project actions', async ({ page, openApp }) => {
   await openApp(page, DEMO_ACCOUNTS.collaborator, '/more/projects');
   await page.getByRole('button', { name: /^Home/ }).click();
-  await expect(page.getByRole('heading', { name: 'Members · 2' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '2 members', exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'More actions', exact: true })).toHaveCount(0);
 });

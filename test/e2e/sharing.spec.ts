@@ -95,6 +95,7 @@ test('an invitation appears on Today at once, and goes when revoked or declined'
   const guestPage = await createDevice();
   await openApp(guestPage, guest);
   await openApp(page, user, `/project/${projectId}`);
+  await page.getByRole('button', { name: '1 member' }).click();
   const inviteRow = page.getByRole('button', { name: 'Invited, no answer yet' });
   const declineButton = guestPage.getByRole('button', { name: 'Decline' });
 
@@ -126,6 +127,7 @@ test('a removed member loses the project and the assignment', async ({
   await expect(checkbox).toBeVisible();
 
   await openApp(page, user, `/project/${projectId}`);
+  await page.getByRole('button', { name: '2 members' }).click();
   await page.getByRole('button', { name: 'Remove user-' }).click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(checkbox).toBeHidden();
@@ -136,6 +138,7 @@ test('a removed member loses the project and the assignment', async ({
 test('a member leaves a project', async ({ page, user, createUser, openApp }) => {
   const projectId = await createSharedProject(await createUser(), user);
   await openApp(page, user, `/project/${projectId}`);
+  await page.getByRole('button', { name: '2 members' }).click();
   await page.getByRole('button', { name: 'Leave project' }).click();
   await page.getByRole('button', { name: 'Leave', exact: true }).click();
   await expect(page.getByText('You left Garden')).toBeVisible();

@@ -17,9 +17,6 @@ import { ProjectMenu } from './ProjectMenu';
 import { ProjectProgressCard } from './ProjectProgressCard';
 import { useRestoreProject } from './useRestoreProject';
 
-/** Keeps the members in reach below a long list. */
-const OPEN_ROW_LIMIT = 25;
-
 function ProjectContent({ project, isOwner }: { project: Project; isOwner: boolean }): ReactNode {
   const restoreProject = useRestoreProject();
   const { openTasks, completedTasks } = useAccountQuery(({ rows }) => ({
@@ -42,15 +39,14 @@ function ProjectContent({ project, isOwner }: { project: Project; isOwner: boole
             />
           )}
           <ProjectProgressCard project={project} />
+          <ProjectMembers projectId={project.id} />
         </>
       }
-      footer={<ProjectMembers projectId={project.id} />}
       sections={[
         {
           key: 'open',
           title: t('projects.tasks'),
           tasks: openTasks,
-          limit: OPEN_ROW_LIMIT,
           showCount: openTasks.length > 0,
           hideProjectName: true,
           emptyText: t('projects.noOpenTasks'),

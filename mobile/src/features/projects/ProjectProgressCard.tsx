@@ -5,15 +5,15 @@ import { Card } from '../../components/Card';
 import { Dot } from '../../components/Dot';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { t } from '../../i18n';
+import { t, useFormatter } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
 import { SPACING } from '../../theme';
-import { listProjectLabels } from './projectLabels';
 
 export function ProjectProgressCard({ project }: { project: Project }): ReactNode {
   const { openCount, completedCount, fraction } = useAccountQuery(({ rows }) =>
     getProjectProgress(rows, project.id),
   );
+  const { formatPercent } = useFormatter();
   const totalCount = openCount + completedCount;
   return (
     <Card style={styles.card}>
@@ -24,9 +24,11 @@ export function ProjectProgressCard({ project }: { project: Project }): ReactNod
             ? t('projects.progressCount', { completedCount, totalCount })
             : t('projects.noTasksYet')}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {listProjectLabels(project).join(' · ')}
-        </Text>
+        {totalCount > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {formatPercent(fraction)}
+          </Text>
+        )}
       </View>
       <ProgressBar label={t('projects.progress')} progress={fraction} color={project.colour} />
     </Card>
@@ -34,7 +36,7 @@ export function ProjectProgressCard({ project }: { project: Project }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  card: { gap: SPACING.md, marginBottom: SPACING.sm },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   count: { flexGrow: 1 },
 });

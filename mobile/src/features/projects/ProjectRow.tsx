@@ -7,7 +7,15 @@ import { ListRow } from '../../components/ListRow';
 import { ProgressRing } from '../../components/ProgressRing';
 import { t } from '../../i18n';
 import { useAccountQuery } from '../../store/hooks';
-import { listProjectLabels } from './projectLabels';
+
+/** Returns labels such as "Work" and "3 members". It omits the kind `other` and one equal to the name. */
+function listProjectLabels({ name, kind, memberIds }: Project): string[] {
+  const kindLabel = t(`projects.kinds.${kind}`);
+  return [
+    ...(kind === 'other' || kindLabel === name ? [] : [kindLabel]),
+    ...(memberIds.length > 1 ? [t('projects.memberCount', { count: memberIds.length })] : []),
+  ];
+}
 
 export function ProjectRow({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
 export const sharing = {
-  members: 'Members',
   owner: 'Owner',
   you: '{{name}} (you)',
   invite: 'Invite someone',
-  inviteHint: 'Share this project and assign its tasks',
+  inviteShort: 'Invite',
+  inviteCount: '{{count}} invited',
   inviteTitle: 'Invite to {{project}}',
   inviteMessage: 'They can see and edit every task in this project. Joining is free.',
   invitePlaceholder: 'name@example.com',
