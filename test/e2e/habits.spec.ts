@@ -24,7 +24,6 @@ test('creates a habit, checks it in and clears the check-in', async ({ page, use
   await page.getByRole('button', { name: 'New habit' }).click();
   await page.getByRole('textbox', { name: 'Task' }).fill('Stretch');
   await page.getByRole('button', { name: 'Save' }).click();
-  await page.keyboard.press('Escape');
 
   const checkbox = page.getByRole('checkbox', { name: 'Complete Stretch' });
   await checkbox.click();
@@ -42,7 +41,8 @@ test('corrects past days, and a skip keeps the streak', async ({ page, user, ope
   await getDay(page, '8 March: Not done').click();
   await getDay(page, '10 March: Not done').click();
   await expect(page.getByTestId('currentStreak')).toHaveText('Streak1');
-  await expect(page.getByTestId('completionRate')).toContainText('67%');
+  await expect(page.getByTestId('completionRate')).toHaveText('Rate in Mar67%');
+  await expect(page.getByText('2 of 3 days')).toBeVisible();
 
   await page.getByRole('button', { name: 'Skipped', exact: true }).click();
   await getDay(page, '9 March: Not done').click();

@@ -14,7 +14,14 @@ export type HabitHistory = {
   days: ReadonlyMap<LocalDate, HabitDayState>;
   currentStreak: number;
   bestStreak: number;
-  /** Done ÷ (done + missed) days; `null` while there are neither. */
+};
+
+export type HabitProgress = {
+  doneCount: number;
+  /** The done and the missed days. */
+  dueCount: number;
+  skippedCount: number;
+  /** `doneCount` ÷ `dueCount`; `null` while `dueCount` is 0. */
   completionRate: number | null;
 };
 
@@ -113,22 +120,24 @@ function summarizeDays(days: HabitHistory['days']): HabitHistory {
     if (state === 'missed') currentStreak = 0;
     if (state === 'done') bestStreak = Math.max(bestStreak, ++currentStreak);
   }
-  const { doneCount, dueCount } = countHabitDays(Array.from(days.values()));
-  return {
-    days,
-    currentStreak,
-    bestStreak,
-    completionRate: dueCount ? doneCount / dueCount : null,
-  };
+  return { days, currentStreak, bestStreak };
 }
 
-/** `dueCount` counts the done and the missed days. */
-export function countHabitDays(states: readonly (HabitDayState | undefined)[]): {
-  doneCount: number;
-  dueCount: number;
-} {
-  const doneCount = states.filter((state) => state === 'done').length;
-  return { doneCount, dueCount: doneCount + states.filter((state) => state === 'missed').length };
+export function getHabitProgress(
+  { days }: HabitHistory,
+  dates: readonly LocalDate[],
+): HabitProgress {
+  function countDays(state: HabitDayState): number {
+    return dates.filter((date) => days.get(date) === state).length;
+  }
+  const doneCount = countDays('done');
+  const dueCount = doneCount + countDays('missed');
+  return {
+    doneCount,
+    dueCount,
+    skippedCount: countDays('skipped'),
+    completionRate: dueCount ? doneCount / dueCount : null,
+  };
 }
 
 /**

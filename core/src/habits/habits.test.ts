@@ -5,7 +5,7 @@ import { applyChanges } from '../rows';
 import { completeTask, isOpen, isOverdue, listSeriesTasks, setRecurrence } from '../tasks';
 import { addProjectMember, buildRule, commitTask, TestAccount } from '../testing';
 import { addDays, countDaysBetween, listDates } from '../time';
-import { getHabitHistory, listHabits, setHabitDay } from '.';
+import { getHabitHistory, getHabitProgress, listHabits, setHabitDay } from '.';
 
 const SYMBOLS = { done: 'D', doneByMember: 'M', skipped: 'S', missed: 'x', open: 'o' };
 
@@ -59,8 +59,17 @@ describe('history', () => {
     expect(getHistory(account)).toMatchObject({
       currentStreak: 1,
       bestStreak: 3,
+    });
+    expect(getHabitProgress(getHistory(account), listDates('2027-01-01', 31))).toEqual({
+      doneCount: 4,
+      dueCount: 5,
+      skippedCount: 1,
       completionRate: 4 / 5,
     });
+    expect(getHabitProgress(getHistory(account), listDates('2027-01-15', 3)).completionRate).toBe(
+      1 / 2,
+    );
+    expect(getHabitProgress(getHistory(account), ['2027-01-17']).completionRate).toBeNull();
   });
 
   it('offers today after missed days, and is never overdue', () => {

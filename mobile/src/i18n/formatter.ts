@@ -50,6 +50,8 @@ export type Formatter = Omit<FormatterOptions, 'clockFormat'> & {
   formatHour: (hour: number) => string;
   /** "15 Mar" */
   formatDayMonth: (date: LocalDate) => string;
+  /** "15 Mar", in any year. */
+  formatAxisDate: (date: LocalDate) => string;
   /** "Mon 15 Mar" */
   formatShortDate: (date: LocalDate) => string;
   /** "Monday, 15 March" */
@@ -132,6 +134,7 @@ export function createFormatter({ clockFormat, ...options }: FormatterOptions): 
       t('format.range', { start: formatTime(start), end: formatTime(end) }),
     formatHour: (hour) => formatPattern(locale, is24Hour ? 'time24' : 'hour12', hour * HOUR_MS),
     formatDayMonth: (date) => formatDayMonth(date, 'short'),
+    formatAxisDate: (date) => formatDate('shortDayMonth', date),
     formatShortDate: (date) => formatFullDate(date, 'short'),
     formatLongDate: (date) => formatFullDate(date, 'long'),
     formatRelativeDay: (date, direction) =>

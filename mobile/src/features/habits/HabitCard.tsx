@@ -1,7 +1,11 @@
 import {
+  addMonths,
+  countDaysBetween,
   createLocalDate,
   getDateParts,
+  getHabitProgress,
   getSeriesId,
+  listDates,
   type HabitMark,
   type LocalDate,
 } from '@nowlane/core';
@@ -10,6 +14,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { ListRow } from '../../components/ListRow';
 import { MonthHeader } from '../../components/MonthHeader';
 import { Text } from '../../components/Text';
@@ -18,6 +23,7 @@ import { useRow } from '../../store/hooks';
 import { playHaptic, ROW_PADDING, SPACING } from '../../theme';
 import { describeRecurrence } from '../taskFields/describeRecurrence';
 import { useOpenTask } from '../tasks/useOpenTask';
+import { formatHabitProgress } from './formatHabitProgress';
 import { HabitMonthGrid } from './HabitMonthGrid';
 import type { HabitEntry } from './useHabits';
 import { useSetHabitDay } from './useSetHabitDay';
@@ -27,13 +33,15 @@ const MARKS = ['done', 'skipped'] as const;
 type StatisticProps = {
   name: 'currentStreak' | 'bestStreak' | 'completionRate';
   value: string | number;
+  /** The month name in the label of `completionRate`. */
+  month?: string;
 };
 
-function Statistic({ name, value }: StatisticProps): ReactNode {
+function Statistic({ name, value, month = '' }: StatisticProps): ReactNode {
   return (
     <Card accessible variant="raised" testID={name} style={styles.statistic}>
       <Text variant="caption" color="textSecondary">
-        {t(`habits.statistics.${name}`)}
+        {t(`habits.statistics.${name}`, { month })}
       </Text>
       <Text variant="heading">{value}</Text>
     </Card>
@@ -52,6 +60,9 @@ export const HabitCard = memo(function HabitCard({ habit, history }: HabitEntry)
   ]);
   const { year, month } = getDateParts(formatter.today);
   const firstDate = createLocalDate(year, month + monthOffset, 1);
+  const dates = listDates(firstDate, countDaysBetween(firstDate, addMonths(firstDate, 1)));
+  const progress = getHabitProgress(history, dates);
+  const progressLabel = formatHabitProgress(progress);
 
   function toggleDay(date: LocalDate): void {
     const isCleared = date > formatter.today || history.days.get(date) === selectedMark;
@@ -72,7 +83,8 @@ export const HabitCard = memo(function HabitCard({ habit, history }: HabitEntry)
           <Statistic name="bestStreak" value={history.bestStreak} />
           <Statistic
             name="completionRate"
-            value={formatter.formatPercent(history.completionRate)}
+            month={formatter.formatMonth(getDateParts(firstDate).month, 'short')}
+            value={formatter.formatPercent(progress.completionRate)}
           />
         </View>
         <MonthHeader
@@ -80,19 +92,29 @@ export const HabitCard = memo(function HabitCard({ habit, history }: HabitEntry)
           onPrevious={() => setMonthOffset(monthOffset - 1)}
           onNext={monthOffset < 0 ? () => setMonthOffset(monthOffset + 1) : undefined}
         />
-        <HabitMonthGrid firstDate={firstDate} days={history.days} onPressDay={toggleDay} />
+        <HabitMonthGrid
+          firstDate={firstDate}
+          dates={dates}
+          days={history.days}
+          onPressDay={toggleDay}
+        />
         <View style={styles.marks}>
-          <Text variant="caption" color="textSecondary" style={styles.hint}>
-            {t('habits.markAs')}
-          </Text>
-          {MARKS.map((mark) => (
-            <Chip
-              key={mark}
-              label={t(`habits.states.${mark}`)}
-              selected={mark === selectedMark}
-              onPress={() => setSelectedMark(mark)}
-            />
-          ))}
+          <View style={styles.hint}>
+            {progressLabel ? <Text variant="label">{progressLabel}</Text> : null}
+            <Text variant="caption" color="textSecondary">
+              {t('habits.markAs')}
+            </Text>
+          </View>
+          <ChipRow>
+            {MARKS.map((mark) => (
+              <Chip
+                key={mark}
+                label={t(`habits.states.${mark}`)}
+                selected={mark === selectedMark}
+                onPress={() => setSelectedMark(mark)}
+              />
+            ))}
+          </ChipRow>
         </View>
       </View>
     </Card>
@@ -110,5 +132,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  hint: { flex: 1, minWidth: 80 },
+  hint: { flex: 1, minWidth: 120 },
 });

@@ -1,11 +1,4 @@
-import {
-  addMonths,
-  countDaysBetween,
-  getWeekStart,
-  listDates,
-  type HabitHistory,
-  type LocalDate,
-} from '@nowlane/core';
+import { countDaysBetween, getWeekStart, type HabitHistory, type LocalDate } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -17,15 +10,21 @@ import { getDayAppearance } from './dayAppearance';
 type HabitMonthGridProps = {
   /** The first day of the month. */
   firstDate: LocalDate;
+  /** Every day of the month. */
+  dates: readonly LocalDate[];
   days: HabitHistory['days'];
   onPressDay: (date: LocalDate) => void;
 };
 
-export function HabitMonthGrid({ firstDate, days, onPressDay }: HabitMonthGridProps): ReactNode {
+export function HabitMonthGrid({
+  firstDate,
+  dates,
+  days,
+  onPressDay,
+}: HabitMonthGridProps): ReactNode {
   const { colors } = useTheme();
   const { today, weekStart, formatLongDate } = useFormatter();
   const leadingCellCount = countDaysBetween(getWeekStart(firstDate, weekStart), firstDate);
-  const dates = listDates(firstDate, countDaysBetween(firstDate, addMonths(firstDate, 1)));
   const cells = [...Array<null>(leadingCellCount).fill(null), ...dates];
 
   function renderCell(index: number): ReactNode {
@@ -49,7 +48,7 @@ export function HabitMonthGrid({ firstDate, days, onPressDay }: HabitMonthGridPr
         onPress={() => onPressDay(date)}
         style={styles.cell}
       >
-        <View style={[styles.day, !isFuture && style]}>
+        <View style={[styles.day, style]}>
           <Text
             variant="label"
             weight={date === today ? 'bold' : undefined}

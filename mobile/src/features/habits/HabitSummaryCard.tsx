@@ -1,27 +1,26 @@
-import { addDays, countHabitDays, listDates } from '@nowlane/core';
+import { addDays, getHabitProgress, listDates } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Dot } from '../../components/Dot';
 import { Text } from '../../components/Text';
-import { t } from '../../i18n';
 import { useToday } from '../../store/hooks';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { getDayAppearance } from './dayAppearance';
+import { formatHabitProgress } from './formatHabitProgress';
 import type { HabitEntry } from './useHabits';
 
 const WEEK_COUNT = 3;
 const CELL_GAP = 6;
 
-/** The last three weeks of a habit, read-only. */
+/** The last weeks of a habit, read-only. An unscheduled day is a dot, so it cannot look missed. */
 export function HabitSummaryCard({ habit, history }: HabitEntry): ReactNode {
   const { colors } = useTheme();
   const today = useToday();
+  const [firstDate = today] = history.days.keys();
   const weeks = Array.from({ length: WEEK_COUNT }, (_, weekIndex) =>
-    listDates(addDays(today, (weekIndex - WEEK_COUNT) * 7 + 1), 7).map((date) =>
-      history.days.get(date),
-    ),
-  );
-  const { doneCount, dueCount } = countHabitDays(weeks.flat());
+    listDates(addDays(today, (weekIndex - WEEK_COUNT) * 7 + 1), 7),
+  ).filter((dates) => dates.some((date) => date >= firstDate || date === today));
 
   return (
     <Card accessible style={styles.card}>
@@ -29,17 +28,17 @@ export function HabitSummaryCard({ habit, history }: HabitEntry): ReactNode {
         <Text variant="button" numberOfLines={1} style={styles.title}>
           {habit.title}
         </Text>
-        {dueCount > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {t('habits.doneOfDue', { doneCount, count: dueCount })}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary">
+          {formatHabitProgress(getHabitProgress(history, weeks.flat()))}
+        </Text>
       </View>
-      {weeks.map((states, weekIndex) => (
+      {weeks.map((dates, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
-          {states.map((state, dayIndex) => (
-            <View key={dayIndex} style={styles.cell}>
-              <View style={[styles.day, getDayAppearance(colors, state).style]} />
+          {dates.map((date) => (
+            <View key={date} style={styles.cell}>
+              <View style={[styles.day, getDayAppearance(colors, history.days.get(date)).style]}>
+                {!history.days.has(date) && <Dot color={colors.border} size={6} />}
+              </View>
             </View>
           ))}
         </View>
@@ -50,9 +49,15 @@ export function HabitSummaryCard({ habit, history }: HabitEntry): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: CELL_GAP },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: CELL_GAP },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    marginBottom: CELL_GAP,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   week: { flexDirection: 'row', gap: CELL_GAP },
   cell: { flex: 1 },
-  day: { height: 28, borderRadius: RADII.checkbox },
+  day: { height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.checkbox },
 });

@@ -29,9 +29,6 @@ export function getDayAppearance(
     case 'missed':
       return { style: { backgroundColor: colors.surfaceRaised }, textColor: 'textSecondary' };
     case undefined:
-      return {
-        style: { borderWidth: BORDER_WIDTH, borderColor: colors.surfaceRaised },
-        textColor: 'textSecondary',
-      };
+      return { style: {}, textColor: 'textSecondary' };
   }
 }

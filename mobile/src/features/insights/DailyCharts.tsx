@@ -10,7 +10,7 @@ import { ChartSection, MAX_LABELED_BAR_COUNT } from './ChartSection';
 
 /** Adds the date to each bar of `createBar`. A long range has one axis label per week. */
 function useDayBars(days: readonly DayActivity[], createBar: (day: DayActivity) => Bar): Bar[] {
-  const { formatWeekday, formatDayMonth, formatRelativeDay } = useFormatter();
+  const { formatWeekday, formatAxisDate, formatRelativeDay } = useFormatter();
   return days.map((day, index) => {
     const { valueLabel, ...bar } = createBar(day);
     const description = t('insights.chart.value', {
@@ -25,7 +25,7 @@ function useDayBars(days: readonly DayActivity[], createBar: (day: DayActivity) 
         axisLabel: formatWeekday(getWeekday(day.date), 'narrow'),
       };
     const hasAxisLabel = (days.length - 1 - index) % 7 === 3;
-    return { ...bar, description, axisLabel: hasAxisLabel ? formatDayMonth(day.date) : undefined };
+    return { ...bar, description, axisLabel: hasAxisLabel ? formatAxisDate(day.date) : undefined };
   });
 }
 
@@ -40,7 +40,7 @@ export function CompletedChart({ insights }: { insights: Insights }): ReactNode 
 
 export function FocusChart({ insights }: { insights: Insights }): ReactNode {
   const { colors } = useTheme();
-  const { formatDuration, formatLongDuration } = useFormatter();
+  const { formatDuration } = useFormatter();
   const bars = useDayBars(insights.days, ({ focusSec, overtimeSec }) => {
     const focusMin = Math.round(focusSec / 60);
     const overtimeMin = Math.round(overtimeSec / 60);
@@ -64,7 +64,7 @@ export function FocusChart({ insights }: { insights: Insights }): ReactNode {
         <View style={styles.legend}>
           <Dot color={colors.danger} />
           <Text variant="caption" color="textSecondary" style={styles.legendText}>
-            {t('insights.totalOvertime', { duration: formatLongDuration(totalOvertimeMin) })}
+            {t('insights.totalOvertime', { duration: formatDuration(totalOvertimeMin) })}
           </Text>
         </View>
       )}

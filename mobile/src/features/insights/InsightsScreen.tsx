@@ -81,7 +81,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactNo
         />
       }
     >
-      {!hasInlineChips && <ChipRow style={styles.rangeChips}>{rangeChips}</ChipRow>}
+      {!hasInlineChips && <ChipRow>{rangeChips}</ChipRow>}
       {insights.completedCount === 0 && insights.focusSec < 60 ? (
         <EmptyState
           illustration="chart"
@@ -104,6 +104,5 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>): ReactNo
 }
 
 const styles = StyleSheet.create({
-  rangeChips: { marginBottom: SPACING.sm },
   habits: { gap: SPACING.md },
 });

@@ -42,7 +42,7 @@ export function StatisticTiles({ insights }: { insights: Insights }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: SPACING.sm },
   tile: { flexGrow: 1, minWidth: '48%', gap: SPACING.xs, padding: 14 },
   wideTile: { minWidth: '23%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

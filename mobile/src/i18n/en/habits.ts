@@ -22,7 +22,7 @@ export const habits = {
   streak: '{{count}} in a row',
   noStreak: 'A good day to start',
   history: 'History',
-  statistics: { currentStreak: 'Streak', bestStreak: 'Best', completionRate: 'Rate' },
+  statistics: { currentStreak: 'Streak', bestStreak: 'Best', completionRate: 'Rate in {{month}}' },
   markAs: 'Tap a day to mark it',
   day: '{{date}}: {{state}}',
   states: {
@@ -38,6 +38,7 @@ export const habits = {
     skipped: '{{day}}: “{{title}}” skipped',
     cleared: '{{day}}: “{{title}}” not done',
   },
+  skippedCount: '{{count}} skipped',
   doneOfDue_one: '{{doneCount}} of {{count}} day',
   doneOfDue_other: '{{doneCount}} of {{count}} days',
 } as const;
