@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createTask, getRow, listOpenTasks, listSubtasks, listTemplates } from '@nowlane/core';
-import { DEMO_ACCOUNTS } from '../../dev/demo/demoAccounts';
+import {
+  createTask,
+  createTemplate,
+  getRow,
+  listOpenTasks,
+  listSubtasks,
+  listTemplates,
+} from '@nowlane/core';
 import { expectAccessible } from './support/accessibility';
 import { expect, test, type TestUser } from './support/fixtures';
 
@@ -86,15 +92,30 @@ test('saves a task as a template', async ({ page, user, openApp }) => {
     .toMatchObject([{ name: 'Publish a post', items: ['Draft', 'Proofread'] }]);
 });
 
-test('after the trial, built-in templates stay available and a new one opens the paywall', async ({
+test('after the trial, existing templates stay available and a new one opens the paywall', async ({
   page,
+  user,
   openApp,
 }) => {
-  await openApp(page, DEMO_ACCOUNTS.expiredTrial, '/more/templates');
+  await user.commitAndSync((context) =>
+    createTemplate(context, { name: 'Packing', items: ['Passport'] }),
+  );
+  await user.http.post('/dev/expire-plan');
+  await openApp(page, user, '/more/templates');
+  const lockedButton = page.getByRole('button', { name: /^New template.*Pro$/ });
+  await expect(lockedButton).toBeVisible();
   await page.getByRole('button', { name: 'Grocery run' }).tap();
   await expect(page.getByRole('button', { name: 'Add to my tasks' })).toBeEnabled();
   await page.getByRole('button', { name: 'Close' }).tap();
 
-  await page.getByRole('button', { name: /^New template.*Pro$/ }).tap();
+  await page.getByRole('button', { name: 'Packing' }).tap();
+  await page.getByRole('button', { name: 'Edit template' }).tap();
+  await page.getByLabel('Steps, one per line').fill('Tickets');
+  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await expect
+    .poll(async () => listTemplates(await fetchRows(user)))
+    .toMatchObject([{ name: 'Packing', items: ['Tickets'] }]);
+
+  await lockedButton.tap();
   await expect(page).toHaveURL(/\/pro\?feature=customTemplates/);
 });
