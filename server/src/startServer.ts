@@ -25,10 +25,7 @@ export type RunningServer = {
   close: () => Promise<void>;
 };
 
-export function createContext(
-  config: Config,
-  dependencies: ServerDependencies = {},
-): ServerContext {
+function createContext(config: Config, dependencies: ServerDependencies = {}): ServerContext {
   const logger = dependencies.logger ?? createLogger(config.LOG_LEVEL);
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   const liveRelay = new LiveRelay(config.DATABASE_URL, pool, logger);
@@ -48,7 +45,7 @@ export function createContext(
   };
 }
 
-export async function closeContext(context: ServerContext): Promise<void> {
+async function closeContext(context: ServerContext): Promise<void> {
   await context.liveRelay.close();
   await Promise.all([
     context.pool.end(),

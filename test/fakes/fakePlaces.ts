@@ -1,6 +1,6 @@
 import type { Place, Places } from '@nowlane/mobile/src/services/location/places';
 
-export const FAKE_PLACES: Place[] = [
+const FAKE_PLACES: Place[] = [
   { name: 'Corner Pharmacy', locality: 'Testville', lat: 10, lng: 20 },
   { name: 'Town Library', locality: 'Testville', lat: 10.02, lng: 20.01 },
 ];

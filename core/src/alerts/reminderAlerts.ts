@@ -10,6 +10,7 @@ import {
   getRow,
   listDateCandidates,
   listReminders,
+  SINGLE_KEY,
   type AccountContext,
   type Rows,
 } from '../rows';
@@ -30,7 +31,6 @@ export const MAX_FOLLOW_UPS_PER_DAY = 12;
 
 /** The largest difference between a UTC date and a date in the zone of a rule or an account. */
 const DATE_MARGIN_DAYS = 2;
-const ALL_KEY = 'all';
 
 type Firing = Pick<Alert, 'fireAt' | 'occurrenceDate'>;
 
@@ -44,7 +44,7 @@ const triggeredRemindersByDate = createRowIndex(
     type === 'location' && sent && !handledAt && !deleted ? [getDateKey(updatedAt)] : [],
 );
 const openRecurringTasks = createRowIndex('task', (task) =>
-  task.recurrenceId && isOpen(task) ? [ALL_KEY] : [],
+  task.recurrenceId && isOpen(task) ? [SINGLE_KEY] : [],
 );
 
 const getFiringCache = createResultCache<Record<string, Firing[]>>();
@@ -150,7 +150,7 @@ export function listReminderAlerts(context: AccountContext, range: AlertRange): 
       getDateKey(range.startAt),
       getDateKey(range.endAt),
     ),
-    ...openRecurringTasks.getRows(rows, ALL_KEY).flatMap(({ id }) => listReminders(rows, id)),
+    ...openRecurringTasks.getRows(rows, SINGLE_KEY).flatMap(({ id }) => listReminders(rows, id)),
   ]);
   return Array.from(reminders).flatMap((reminder) => {
     const task = getAlertableTask(rows, reminder.taskId);

@@ -1,3 +1,4 @@
+import { sumValues } from '../math';
 import type { Change, Task } from '../model';
 import { getOccurrence, listOccurrencesBetween } from '../recurrence';
 import {
@@ -27,7 +28,7 @@ import {
   setTimeBlock,
   updateTask,
 } from '../tasks';
-import { addDays, type LocalDate } from '../time';
+import { addDays, MAX_DATE, type LocalDate } from '../time';
 import { getRangeSpan, type CalendarRange } from './calendarEvents';
 import { getTaskSpan, intersectsSpan, type TimeSpan } from './timeSpan';
 
@@ -35,8 +36,6 @@ import { getTaskSpan, intersectsSpan, type TimeSpan } from './timeSpan';
 export type CalendarEntry = { id: string; task: Task; state: 'open' | 'done' | 'preview' } & (
   { span: TimeSpan; date: null } | { span: null; date: LocalDate | null }
 );
-
-const MAX_DATE = '9999-12-31';
 
 function getUntimedDate({ plannedDate, dueDate }: Task): LocalDate | null {
   return plannedDate ?? dueDate;
@@ -154,9 +153,8 @@ export function listUnscheduledTasks(context: AccountContext, limit: number, que
 }
 
 export function countUnscheduledTasks(context: AccountContext): number {
-  return listOwnAssigneeKeys(context).reduce(
-    (count, key) => count + unscheduledTasksByAssignee.countRows(context.rows, key),
-    0,
+  return sumValues(listOwnAssigneeKeys(context), (key) =>
+    unscheduledTasksByAssignee.countRows(context.rows, key),
   );
 }
 

@@ -1,5 +1,6 @@
 // A grid minute counts wall-clock minutes from the start of a logical day, so a block stays beside
 // its hour label on the day of a daylight-saving change.
+import { clampNumber } from '../math';
 import type { ZoneContext } from '../rows';
 import {
   fromLogicalDateTime,
@@ -48,7 +49,7 @@ export function snapToGrid(
   min = 0,
   max: number = MINUTES_PER_DAY - GRID_STEP_MIN,
 ): number {
-  return Math.max(min, Math.min(max, Math.round(minutes / GRID_STEP_MIN) * GRID_STEP_MIN));
+  return clampNumber(Math.round(minutes / GRID_STEP_MIN) * GRID_STEP_MIN, min, max);
 }
 
 /** `segments` must be sorted by start. */

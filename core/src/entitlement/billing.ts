@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { clampNumber } from '../math';
 import { DAY_MS, toEpochMs, type InstantInput } from '../time';
 import { hasProAccess, TRIAL_DAYS, type Plan, type PlanPeriod } from './entitlement';
 
@@ -26,7 +27,7 @@ export function getActivePlan(period: PlanPeriod, now: InstantInput): Plan {
 export function countTrialDaysLeft({ plan, activeUntil }: PlanPeriod, now: InstantInput): number {
   if (plan !== 'trial' || activeUntil === null) return 0;
   const dayCount = Math.ceil((toEpochMs(activeUntil) - toEpochMs(now)) / DAY_MS);
-  return Math.min(TRIAL_DAYS, Math.max(0, dayCount));
+  return clampNumber(dayCount, 0, TRIAL_DAYS);
 }
 
 /** Reports whether `purchase` gives more than `current`; an older receipt never shortens access. */

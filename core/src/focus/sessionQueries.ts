@@ -1,3 +1,4 @@
+import { sumValues } from '../math';
 import type { FocusSession } from '../model';
 import {
   compareStrings,
@@ -87,5 +88,5 @@ export function listFocusSpans(sessions: readonly FocusSession[], now: InstantIn
 
 /** Returns the work time of `sessions`, in which overlapping work counts once. */
 export function sumFocusSec(sessions: readonly FocusSession[], now: InstantInput): number {
-  return listFocusSpans(sessions, now).reduce((totalSec, { workSec }) => totalSec + workSec, 0);
+  return sumValues(listFocusSpans(sessions, now), ({ workSec }) => workSec);
 }

@@ -1,3 +1,4 @@
+import { sumValues } from '../math';
 import { getRow, type AccountContext } from '../rows';
 import { listTaskSessions, sumFocusSec } from './sessionQueries';
 
@@ -10,7 +11,7 @@ export function compareTaskTime({ rows, now }: AccountContext, taskId: string): 
   return {
     plannedSec: estimateMin
       ? estimateMin * 60
-      : sessions.reduce((totalSec, { plannedSec }) => totalSec + plannedSec, 0),
+      : sumValues(sessions, ({ plannedSec }) => plannedSec),
     actualSec: sumFocusSec(sessions, now),
   };
 }

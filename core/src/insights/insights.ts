@@ -1,5 +1,6 @@
 import { getDefaultEndAt, getTimerState, listSessionsBetween, sumFocusSec } from '../focus';
 import { isHabitCorrection } from '../habits';
+import { sumValues } from '../math';
 import type { FocusSession } from '../model';
 import { getAccountDate, type AccountContext } from '../rows';
 import {
@@ -52,10 +53,7 @@ function sumActivity(
   now: Date,
 ): ActivityTotals {
   const focusSec = sumFocusSec(sessions, now);
-  const overtimeSec = sessions.reduce(
-    (totalSec, session) => totalSec + getOvertimeSec(session, now),
-    0,
-  );
+  const overtimeSec = sumValues(sessions, (session) => getOvertimeSec(session, now));
   return { completedCount: tasks.length, focusSec, overtimeSec: Math.min(overtimeSec, focusSec) };
 }
 

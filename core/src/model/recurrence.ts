@@ -9,13 +9,17 @@ import {
   type RowBase,
 } from './primitives';
 
+export const MAX_RECURRENCE_INTERVAL = 999;
+/** Selects the last match in `byMonthDays` and `bySetPositions`. */
+export const LAST_POSITION = -1;
+
 /** 1-based from the start of the month; -1 is the last. */
 const monthOrdinalSchema = z.union([z.int().min(1).max(31), z.literal(-1)]);
 
 export const recurrenceFieldsSchema = z.object({
   /** `custom` repeats every `interval` months on `byMonthDays` or `bySetPositions`. */
   rule: z.enum(['daily', 'weekdays', 'weekly', 'monthly', 'yearly', 'custom']),
-  interval: z.int().min(1).max(999),
+  interval: z.int().min(1).max(MAX_RECURRENCE_INTERVAL),
   /** 0 is Sunday and 1 is Monday. */
   byWeekday: z.array(weekdaySchema).max(7),
   /** Clamped to the length of each month. A yearly rule takes its month from `startDate`. */

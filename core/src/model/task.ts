@@ -12,7 +12,7 @@ import {
 
 export const TASK_STATUSES = ['todo', 'doing', 'done'] as const;
 
-export const tagSchema = textSchema.trim().min(1).max(LIMITS.tagLength);
+const tagSchema = textSchema.trim().min(1).max(LIMITS.tagLength);
 
 const durationMinSchema = z.int().min(1).max(LIMITS.estimateMin);
 

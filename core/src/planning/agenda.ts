@@ -1,4 +1,5 @@
 import { listSessionsBetween, sumFocusSec } from '../focus';
+import { sumValues } from '../math';
 import type { CalendarEvent, Task } from '../model';
 import { isTaskActive, type AccountContext } from '../rows';
 import { countUndatedTasks, isRelevantToUser } from '../tasks';
@@ -225,9 +226,7 @@ export function getAgenda(
     currentEvent:
       busyEvents.find(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs) ?? null,
     nextFixedItem: findNextFixedItem([...busyEvents, ...fixedTasks], nowMs),
-    remainingMin: Math.round(
-      workIntervals.reduce((totalMin, interval) => totalMin + getIntervalMin(interval), 0),
-    ),
+    remainingMin: Math.round(sumValues(workIntervals, getIntervalMin)),
     projectedFinishAt:
       finishMs > 0 && finishMs <= getDayInterval(context, today).endMs ? toInstant(finishMs) : null,
     isRunningLate: isRunningLate(context, groups.current),

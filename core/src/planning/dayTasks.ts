@@ -18,7 +18,7 @@ import {
   listCompletedTasksBetween,
   listDateKeys,
 } from '../tasks';
-import { addDays, type LocalDate } from '../time';
+import { addDays, MAX_DATE, type LocalDate } from '../time';
 
 export type DayTasks = {
   /** Due or planned on the day. A missed habit carries the deadline of its occurrence on the day. */
@@ -30,8 +30,6 @@ export type DayTasks = {
   /** Due by this day, and planned for a later one. */
   replanned: Task[];
 };
-
-const MAX_DATE = '9999-12-31';
 
 const openTasksByFirstDate = createRowIndex(
   'task',

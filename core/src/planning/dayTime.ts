@@ -20,6 +20,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
   toEpochMs,
+  WEEKEND_DAYS,
   type InstantInput,
   type LocalDate,
 } from '../time';
@@ -37,8 +38,6 @@ import {
 export const DUE_SOON_DAYS = 3;
 
 export const HIGH_PRIORITY = 3;
-
-const WEEKEND_DAYS = [0, 6];
 
 /** Working hours count as over when less than this remains. */
 const MIN_WORKING_TIME_MS = 15 * MINUTE_MS;

@@ -1,4 +1,5 @@
 import type { TimeSpan } from '../calendar';
+import { sumValues } from '../math';
 import { MINUTE_MS, toEpochMs, toInstant } from '../time';
 
 /** A `TimeSpan` in epoch milliseconds, for arithmetic. `endMs` is exclusive. */
@@ -35,10 +36,5 @@ export function listFreeIntervals(
 }
 
 export function sumFreeMin(window: Interval, busyIntervals: readonly Interval[]): number {
-  return Math.floor(
-    listFreeIntervals(window, busyIntervals).reduce(
-      (totalMin, interval) => totalMin + getIntervalMin(interval),
-      0,
-    ),
-  );
+  return Math.floor(sumValues(listFreeIntervals(window, busyIntervals), getIntervalMin));
 }

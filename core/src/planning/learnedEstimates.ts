@@ -1,4 +1,5 @@
 import { listTaskSessions, sumFocusSec } from '../focus';
+import { clampNumber } from '../math';
 import type { Task } from '../model';
 import { compareStrings, createRowIndex, type AccountContext } from '../rows';
 import { SCHEDULE_STEP_MIN } from './scheduleDay';
@@ -50,7 +51,7 @@ function computeFactorValue({ rows, now }: AccountContext, scopeId: string): num
     if (ratios.length === MAX_SAMPLE_COUNT) break;
   }
   if (ratios.length < MIN_SAMPLE_COUNT) return null;
-  return Math.round(Math.min(MAX_FACTOR, Math.max(MIN_FACTOR, getMedian(ratios))) * 10) / 10;
+  return Math.round(clampNumber(getMedian(ratios), MIN_FACTOR, MAX_FACTOR) * 10) / 10;
 }
 
 /** Returns an estimator that computes the factor of each series and project once. */

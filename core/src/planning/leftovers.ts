@@ -1,4 +1,5 @@
 // Decisions about unfinished tasks, in Plan my day and Wrap up.
+import { sumValues } from '../math';
 import type { CalendarEvent, Change, Task } from '../model';
 import { runActions, type AccountContext, type ActionContext } from '../rows';
 import { completeTask, getDueDate, setDeadline, setPlannedDate, skipOccurrence } from '../tasks';
@@ -111,7 +112,7 @@ export function spreadOverWeek(
 
   const days = listDates(firstDate, SPREAD_DAY_COUNT).map((date) => {
     const { freeMin, flexibleTasks } = getDayCommitments(context, date, events);
-    const committedMin = flexibleTasks.reduce((total, task) => total + getRequiredMin(task), 0);
+    const committedMin = sumValues(flexibleTasks, getRequiredMin);
     return { date, availableMin: freeMin * MAX_LIGHT_LOAD_RATIO - committedMin, assignedMin: 0 };
   });
 

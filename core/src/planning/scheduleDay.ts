@@ -1,3 +1,4 @@
+import { sumValues } from '../math';
 import { compareStrings } from '../rows';
 import { MINUTE_MS } from '../time';
 import { getIntervalMin, listFreeIntervals, type Interval } from './intervals';
@@ -70,7 +71,7 @@ export function scheduleDay({
 
   function getReason(durationMin: number): UnscheduledReason {
     if (getIntervalMin(remainingWindow) === 0) return 'dayOver';
-    const freeMin = gaps.reduce((totalMin, gap) => totalMin + getIntervalMin(gap), 0);
+    const freeMin = sumValues(gaps, getIntervalMin);
     return freeMin < durationMin ? 'dayFull' : 'noGap';
   }
 

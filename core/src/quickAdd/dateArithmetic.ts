@@ -6,9 +6,11 @@ import {
   getDaysInMonth,
   getWeekday,
   getWeekStart,
+  MONDAY,
+  WORKDAYS,
   type LocalDate,
 } from '../time';
-import { MONDAY, WORKDAYS, type Period } from './vocabulary/calendar';
+import type { Period } from './vocabulary/calendar';
 
 /** The longest gap between two leap years. */
 const MAX_LEAP_GAP_YEARS = 8;

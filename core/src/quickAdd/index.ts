@@ -5,5 +5,4 @@ export * from './parseAccountText';
 export * from './parsePhrase';
 export * from './parseQuickAdd';
 export { splitPastedText, type PastedLine, type PastedTask } from './pastedText';
-export { createSuppressedPhrase } from './suppression';
 export type * from './types';

@@ -2,9 +2,11 @@ import { RECURRENCE_DEFAULTS, type RecurrenceRule } from '../model';
 import { listOccurrences, setRuleEndDate } from '../recurrence';
 import {
   addDays,
+  ALL_WEEKDAYS,
   createLocalDate,
   getDateParts,
   getWeekday,
+  WORKDAYS,
   type LocalDate,
   type LocalTime,
 } from '../time';
@@ -12,7 +14,6 @@ import { addPeriod, findNextAnnualDate, findNextMonthDay, findNextWeekday } from
 import type { ParseContext } from './grammar/context';
 import type { DateValue, Frequency, PhraseValue } from './grammar/phrase';
 import { createWeeklyFrequency } from './phrases/frequencies';
-import { ALL_WEEKDAYS, WORKDAYS } from './vocabulary/calendar';
 
 /** An `until` in a later year has no ISO 8601 form, and is equivalent to no end. */
 const MAX_YEAR = 9998;

@@ -6,6 +6,7 @@ import {
   fromLocalDateTime,
   fromLogicalDateTime,
   getLogicalDate,
+  MAX_DATE,
   toEpochDay,
   toEpochMs,
   toLocalDateTime,
@@ -23,8 +24,6 @@ export type OccurrenceCompletion = {
   completedAt: InstantInput;
   dayStartHour?: number;
 };
-
-const MAX_DATE = '9999-12-31';
 
 /** Ten times the longest gap of the rarest yearly pattern, a fifth weekday in February. */
 const MAX_EMPTY_PERIODS = 400;

@@ -4,7 +4,9 @@ import {
   getDateParts,
   getWeekday,
   getWeekStart,
+  MONDAY,
   toEpochDay,
+  WORKDAYS,
   type LocalDate,
 } from '../time';
 
@@ -15,9 +17,6 @@ export type PeriodSequence = {
   /** Returns the matching epoch days of one period, ascending and distinct. */
   listEpochDays: (periodIndex: number) => number[];
 };
-
-const MONDAY = 1;
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 function sortDistinct(values: readonly number[]): number[] {
   return Array.from(new Set(values)).sort((a, b) => a - b);
@@ -79,7 +78,7 @@ export function createPeriodSequence(rule: RecurrenceRule): PeriodSequence {
     case 'daily':
       return createFixedPeriods(rule.startDate, rule.interval, [0]);
     case 'weekdays':
-      return createWeekPeriods(rule, MONDAY_TO_FRIDAY);
+      return createWeekPeriods(rule, WORKDAYS);
     case 'weekly':
       return createWeekPeriods(
         rule,

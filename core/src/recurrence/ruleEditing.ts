@@ -1,5 +1,5 @@
 // The edits that the recurrence editor's controls make to a rule.
-import { RECURRENCE_DEFAULTS, type RecurrenceRule } from '../model';
+import { LAST_POSITION, RECURRENCE_DEFAULTS, type RecurrenceRule } from '../model';
 import {
   fromLocalDateTime,
   getDateParts,
@@ -20,7 +20,6 @@ export type DayPattern = Pick<
 >;
 
 const NO_DAY_FILTERS = { byWeekday: [], byMonthDay: null, byMonthDays: [], bySetPositions: [] };
-const LAST_POSITION = -1;
 const MIN_WEEKS_PER_MONTH = 4;
 
 export function getFrequency({ rule }: Pick<RecurrenceRule, 'rule'>): RecurrenceFrequency {

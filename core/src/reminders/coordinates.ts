@@ -1,3 +1,5 @@
+import { clampNumber } from '../math';
+
 export type Coordinates = { lat: number; lng: number };
 export type Displacement = { eastM: number; northM: number };
 
@@ -14,7 +16,7 @@ function normalizeLongitude(lng: number): number {
 
 export function addDisplacement(origin: Coordinates, { eastM, northM }: Displacement): Coordinates {
   return {
-    lat: Math.max(-90, Math.min(90, origin.lat + northM / METRES_PER_DEGREE)),
+    lat: clampNumber(origin.lat + northM / METRES_PER_DEGREE, -90, 90),
     lng: normalizeLongitude(origin.lng + eastM / getMetresPerLongitudeDegree(origin.lat)),
   };
 }

@@ -13,6 +13,7 @@ import {
   getRow,
   getVisibleTask,
   listReminders,
+  SINGLE_KEY,
   type ActionContext,
   type Rows,
 } from '../rows';
@@ -26,22 +27,20 @@ export type LocationReminderDraft = Region & { trigger: LocationTrigger; placeNa
 /** `id` is the id of the reminder. */
 export type Geofence = Region & { id: string };
 
-const ALL_KEY = 'all';
-
 const unsentLocationReminders = createRowIndex(
   'reminder',
-  ({ deleted, type, sent }) => (type === 'location' && !deleted && !sent ? [ALL_KEY] : []),
+  ({ deleted, type, sent }) => (type === 'location' && !deleted && !sent ? [SINGLE_KEY] : []),
   compareByCreation,
 );
 const savedPlaces = createRowIndex(
   'savedPlace',
-  ({ deleted }) => (deleted ? [] : [ALL_KEY]),
+  ({ deleted }) => (deleted ? [] : [SINGLE_KEY]),
   compareByCreation,
 );
 
 function listRequestedGeofences(rows: Rows): Geofence[] {
   return unsentLocationReminders
-    .getRows(rows, ALL_KEY)
+    .getRows(rows, SINGLE_KEY)
     .flatMap(({ id, taskId, lat, lng, radiusM }) =>
       lat !== null && lng !== null && getAlertableTask(rows, taskId)
         ? [{ id, lat, lng, radiusM }]
@@ -87,7 +86,7 @@ export function triggerLocationReminder(
 }
 
 export function listSavedPlaces(rows: Rows): readonly SavedPlace[] {
-  return savedPlaces.getRows(rows, ALL_KEY);
+  return savedPlaces.getRows(rows, SINGLE_KEY);
 }
 
 /** A `name` that is already saved, in any letter case, moves that place. */

@@ -2,6 +2,9 @@ import type { EntityName, Row } from '../model';
 import { findInsertionIndex, type Comparator } from './ordering';
 import { diffTables, EMPTY_TABLE, type Rows, type RowTable } from './rowTables';
 
+/** The key of an index that holds a single list. */
+export const SINGLE_KEY = 'all';
+
 export type RowIndex<R> = {
   /** Returns the same array until a row under `key` changes, so selectors need no memoization. */
   getRows: (rows: Rows, key: string) => readonly R[];

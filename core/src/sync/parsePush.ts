@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { sumValues } from '../math';
 import {
   ENTITIES,
   ENTITY_NAMES,
@@ -51,9 +52,8 @@ function createFieldSchemas(entity: EntityName): FieldSchemas {
 
 export function parsePushEnvelope(body: unknown): PushEnvelope {
   const envelope = parseInput(pushEnvelopeSchema, body);
-  const changeCount = envelope.mutations.reduce(
-    (count, { changes }) => count + Math.max(1, Array.isArray(changes) ? changes.length : 0),
-    0,
+  const changeCount = sumValues(envelope.mutations, ({ changes }) =>
+    Math.max(1, Array.isArray(changes) ? changes.length : 0),
   );
   if (changeCount > LIMITS.changesPerPush) throw createLimitError('changesPerPush', 413);
   return envelope;

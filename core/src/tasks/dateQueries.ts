@@ -1,4 +1,5 @@
 // Date ranges in this module are inclusive and consist of logical dates.
+import { sumValues } from '../math';
 import type { Task } from '../model';
 import {
   compareByCompletion,
@@ -13,10 +14,8 @@ import {
   listProjects,
   type AccountContext,
 } from '../rows';
-import type { LocalDate } from '../time';
+import { MIN_DATE, type LocalDate } from '../time';
 import { getDueDate, getPlannedDate, isOpen } from './taskProperties';
-
-const MIN_DATE = '0001-01-01';
 
 export function listDateKeys(task: Task): string[] {
   return [task.dueAt ?? task.dueDate, task.scheduledStart ?? task.plannedDate]
@@ -76,9 +75,8 @@ export function listUndatedTasks(context: AccountContext): Task[] {
 
 /** Returns the length of `listUndatedTasks` without building the list. */
 export function countUndatedTasks(context: AccountContext): number {
-  return listOwnAssigneeKeys(context).reduce(
-    (count, key) => count + undatedTasksByAssignee.countRows(context.rows, key),
-    0,
+  return sumValues(listOwnAssigneeKeys(context), (key) =>
+    undatedTasksByAssignee.countRows(context.rows, key),
   );
 }
 

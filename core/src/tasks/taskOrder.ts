@@ -1,3 +1,4 @@
+import { clampNumber } from '../math';
 import type { Change, Task } from '../model';
 import { buildDiff, getVisibleTask, type ActionContext, type RowBucket, type Rows } from '../rows';
 
@@ -56,7 +57,7 @@ export function reorderTask(
   const list = tasks.filter(({ id }) => id !== taskId);
   if (!task || list.length === 0 || tasks[index]?.id === taskId) return [];
 
-  let start = Math.max(0, Math.min(index, list.length));
+  let start = clampNumber(index, 0, list.length);
   let end = start + 1;
   list.splice(start, 0, task);
   while (!canFitOrders(end - start, list[start - 1]?.order, list[end]?.order)) {

@@ -9,6 +9,7 @@ import {
   getRow,
   isTaskVisible,
   listProjects,
+  SINGLE_KEY,
   type AccountContext,
   type ProjectState,
   type Rows,
@@ -17,12 +18,10 @@ import { isOpen } from './taskProperties';
 
 export type CompletionState = 'open' | 'done';
 
-type TaskFilter = (rows: Rows, tasks: readonly Task[]) => readonly Task[];
-
-const SINGLE_KEY = 'all';
+type ProjectFilter = (rows: Rows, tasks: readonly Task[]) => readonly Task[];
 
 /** Caches per index list, so a result keeps its identity until that list or a project changes. */
-function createProjectFilter(states: readonly ProjectState[]): TaskFilter {
+function createProjectFilter(states: readonly ProjectState[]): ProjectFilter {
   const getResult = createResultCache<Task[]>();
   return (rows, tasks) =>
     getResult(tasks, [rows.project], () => {

@@ -7,6 +7,7 @@ import {
   getRow,
   getVisibleTask,
   listSubtasks,
+  SINGLE_KEY,
   type ActionContext,
   type Rows,
 } from '../rows';
@@ -15,8 +16,6 @@ import { createTask, type TaskDraft } from '../tasks';
 export type TemplateContent = Pick<Template, 'name' | 'items'>;
 
 export type TemplateTarget = Pick<TaskDraft, 'projectId' | 'plannedDate'>;
-
-const SINGLE_KEY = 'all';
 
 const templates = createRowIndex(
   'template',

@@ -10,6 +10,9 @@ export type LocalTime = string;
 /** `month` is 1 to 12. */
 export type DateParts = { year: number; month: number; day: number };
 
+export const MIN_DATE: LocalDate = '0001-01-01';
+export const MAX_DATE: LocalDate = '9999-12-31';
+
 function padNumber(value: number, length: number): string {
   return String(value).padStart(length, '0');
 }

@@ -1,4 +1,5 @@
 export * from './calendar';
 export * from './units';
+export * from './weekdays';
 export * from './zonedTime';
 export * from './zoneOffset';

@@ -4,7 +4,7 @@ import axios, { isAxiosError, type AxiosInstance } from 'axios';
 const REQUEST_TIMEOUT_MS = 30_000;
 
 /** The `code` of an `ApiError` for which the API sent no error body. */
-export const UNREACHABLE = 'UNREACHABLE';
+const UNREACHABLE = 'UNREACHABLE';
 
 export type HttpClient = AxiosInstance;
 

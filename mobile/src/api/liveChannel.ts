@@ -4,6 +4,7 @@ import {
   type LiveClientMessage,
   type LiveServerMessage,
 } from '@nowlane/core';
+import { createEmitter } from '../services/emitter';
 import { getRetryDelayMs } from './backoff';
 import type { Authorization } from './httpClient';
 
@@ -18,7 +19,7 @@ export function createLiveChannel(
   apiUrl: string,
   { token, onUnauthorized }: Authorization,
 ): LiveChannel {
-  const listeners = new Set<(message: LiveServerMessage) => void>();
+  const emitter = createEmitter<LiveServerMessage>();
   let activeSocket: WebSocket | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -42,7 +43,7 @@ export function createLiveChannel(
     socket.onmessage = (event) => {
       failureCount = 0;
       const message = JSON.parse(String(event.data)) as LiveServerMessage;
-      for (const listener of listeners) listener(message);
+      emitter.emitEvent(message);
     };
     socket.onclose = ({ code }) => {
       if (code === LIVE_UNAUTHORIZED_CLOSE_CODE) return onUnauthorized?.();
@@ -53,9 +54,6 @@ export function createLiveChannel(
   return {
     connect: openSocket,
     disconnect: closeSocket,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
   };
 }

@@ -7,6 +7,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 import { Platform } from 'react-native';
+import { createEmitter } from '../services/emitter';
 
 /** The ids of a modal's enclosing modals, followed by its own id. */
 type ModalPath = readonly string[];
@@ -14,24 +15,15 @@ type ModalPath = readonly string[];
 export const ModalPathContext = createContext<ModalPath>([]);
 
 const openPaths: ModalPath[] = [];
-const listeners = new Set<() => void>();
+const emitter = createEmitter();
 /** iOS only: the presented modals, and those whose dismissal started less than a frame ago. */
 const presentedIds = new Set<string>();
 const dismissingIds = new Set<string>();
 
-function subscribeToStack(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-function notifyListeners(): void {
-  listeners.forEach((listener) => listener());
-}
-
 function scheduleDismissalEnd(id: string): void {
   requestAnimationFrame(() => {
     dismissingIds.delete(id);
-    notifyListeners();
+    emitter.emitEvent();
   });
 }
 
@@ -40,10 +32,10 @@ function registerModal(id: string, path: ModalPath): () => void {
   const childIndex = openPaths.findIndex((openPath) => openPath.includes(id));
   openPaths.splice(childIndex === -1 ? openPaths.length : childIndex, 0, path);
   dismissingIds.forEach(scheduleDismissalEnd);
-  notifyListeners();
+  emitter.emitEvent();
   return () => {
     openPaths.splice(openPaths.indexOf(path), 1);
-    notifyListeners();
+    emitter.emitEvent();
   };
 }
 
@@ -73,8 +65,8 @@ export function useModalLayer(): { path: ModalPath; isTop: boolean; isPresented:
   const id = useId();
   const parentPath = useContext(ModalPathContext);
   const path = useMemo(() => [...parentPath, id], [parentPath, id]);
-  const isTop = useSyncExternalStore(subscribeToStack, () => openPaths.at(-1) === path);
-  const isPresented = useSyncExternalStore(subscribeToStack, () => canPresentModal(id));
+  const isTop = useSyncExternalStore(emitter.subscribe, () => openPaths.at(-1) === path);
+  const isPresented = useSyncExternalStore(emitter.subscribe, () => canPresentModal(id));
 
   useLayoutEffect(() => registerModal(id, path), [id, path]);
   useLayoutEffect(
@@ -87,5 +79,5 @@ export function useModalLayer(): { path: ModalPath; isTop: boolean; isPresented:
 
 /** Returns whether any sheet or dialog is open. */
 export function useHasOpenModal(): boolean {
-  return useSyncExternalStore(subscribeToStack, () => openPaths.length > 0);
+  return useSyncExternalStore(emitter.subscribe, () => openPaths.length > 0);
 }

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Provider, useStore } from 'react-redux';
+import { createEmitter } from '../services/emitter';
 import type { AccountStore } from '../store/accountStore';
 
 const useAccountStore = useStore.withTypes<AccountStore>();
@@ -8,18 +9,15 @@ type StoreView = AccountStore & { refreshState: () => void };
 
 /** Returns a view of `store` whose state changes only on `refreshState`. */
 function createStoreView(store: AccountStore): StoreView {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let state = store.getState();
   return {
     ...store,
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     refreshState() {
       state = store.getState();
-      for (const listener of listeners) listener();
+      emitter.emitEvent();
     },
   };
 }

@@ -1,3 +1,5 @@
+import { createEmitter } from './emitter';
+
 /** A value outside React, in the form that `useSyncExternalStore` reads. */
 export type ObservableValue<T> = {
   getValue: () => T;
@@ -6,17 +8,14 @@ export type ObservableValue<T> = {
 };
 
 export function createObservableValue<T>(initialValue: T): ObservableValue<T> {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let currentValue = initialValue;
   return {
     getValue: () => currentValue,
     setValue(value) {
       currentValue = value;
-      for (const listener of listeners) listener();
+      emitter.emitEvent();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
   };
 }

@@ -1,5 +1,6 @@
 import type { SignInResponse } from '@nowlane/core';
 import { deleteAccount, revokeToken } from '../api/auth';
+import { createEmitter } from '../services/emitter';
 import { openAccount, type Account, type AccountOptions, type Credentials } from './account';
 import {
   adoptLostAccountData,
@@ -41,16 +42,13 @@ export class AccountManager {
   private lastTransition: Promise<unknown> = Promise.resolve();
   private cleanups: (() => void)[] = [];
   private readonly effects: AccountEffect[] = [];
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
 
   constructor(private readonly options: AccountManagerOptions) {}
 
   readonly getState = (): SessionState => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.emitter.subscribe;
 
   /** Must be called before `restoreSession` completes. */
   addAccountEffect(effect: AccountEffect): void {
@@ -121,7 +119,7 @@ export class AccountManager {
 
   private setState(state: SessionState): void {
     this.state = state;
-    for (const listener of this.listeners) listener();
+    this.emitter.emitEvent();
   }
 
   private enqueueTransition(runTransition: () => Promise<void>): Promise<void> {

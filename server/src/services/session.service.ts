@@ -24,7 +24,7 @@ export function hashToken(token: string): Buffer {
 }
 
 /** Returns the bearer token of a new session. */
-export async function createSession(context: ServerContext, userId: string): Promise<string> {
+async function createSession(context: ServerContext, userId: string): Promise<string> {
   const token = createToken();
   await insertSession(context.pool, userId, hashToken(token), context.getNow());
   return token;

@@ -1,3 +1,5 @@
+import { LAST_POSITION, MAX_RECURRENCE_INTERVAL } from '../../model';
+import { WORKDAYS } from '../../time';
 import { createValidDate } from '../dateArithmetic';
 import {
   matchList,
@@ -9,15 +11,13 @@ import {
   memoizeMatcher,
 } from '../grammar/matchers';
 import type { Frequency } from '../grammar/phrase';
-import { FREQUENCY_ADVERBS, WORKDAYS, type Period } from '../vocabulary/calendar';
+import { FREQUENCY_ADVERBS, type Period } from '../vocabulary/calendar';
 import { EVERY_WORDS, LIST_SEPARATORS } from '../vocabulary/keywords';
 import { DAY_AND_MONTH, MONTH, NUMERIC_DAY_AND_MONTH } from './calendarDates';
 import { PERIOD_NAME } from './durations';
 import { CARDINAL, INTEGER, matchInRange, ORDINAL } from './numbers';
 import { PLURAL_WEEKDAY, WEEKDAY_GROUP, WEEKDAY_LIST } from './weekdays';
 
-const LAST_POSITION = -1;
-const MAX_INTERVAL = 999;
 const LEAP_YEAR = 2000;
 const RULES_BY_UNIT = { day: 'daily', week: 'weekly', month: 'monthly', year: 'yearly' } as const;
 
@@ -28,7 +28,7 @@ export function createWeeklyFrequency(byWeekday: number[], interval = 1): Freque
 
 export function createFrequency({ unit, count }: Period): Frequency | null {
   if (unit === 'workday') return count === 1 ? createWeeklyFrequency(WORKDAYS) : null;
-  return count >= 1 && count <= MAX_INTERVAL
+  return count >= 1 && count <= MAX_RECURRENCE_INTERVAL
     ? { rule: RULES_BY_UNIT[unit], interval: count }
     : null;
 }
@@ -198,5 +198,5 @@ const YEARLY_FREQUENCY = matchLongest(
 export const ANCHORED_FREQUENCY = matchSequence(
   [matchLongest(WEEKLY_FREQUENCY, MONTHLY_FREQUENCY, YEARLY_FREQUENCY)],
   ([frequency]) =>
-    frequency.interval >= 1 && frequency.interval <= MAX_INTERVAL ? frequency : null,
+    frequency.interval >= 1 && frequency.interval <= MAX_RECURRENCE_INTERVAL ? frequency : null,
 );

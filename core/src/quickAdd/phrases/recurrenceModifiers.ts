@@ -1,8 +1,8 @@
+import { MONDAY, SUNDAY } from '../../time';
 import { getDateInWeek, getPeriodEnd } from '../dateArithmetic';
 import { matchLongest, matchOptional, matchSequence } from '../grammar/matchers';
 import { definePhrase, type PhraseValue } from '../grammar/phrase';
 import { endsClause, followsBoundary, requireAnyGuard } from '../guards';
-import { MONDAY, SUNDAY } from '../vocabulary/calendar';
 import {
   COMPLETION_WORDS,
   EXCEPT_WORDS,

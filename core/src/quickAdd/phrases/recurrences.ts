@@ -1,3 +1,4 @@
+import { WORKDAYS } from '../../time';
 import {
   matchList,
   matchLongest,
@@ -20,7 +21,7 @@ import {
   precedesImperative,
   requireAnyGuard,
 } from '../guards';
-import { NIGHT, TRAILING_DAY_PARTS, WORKDAYS } from '../vocabulary/calendar';
+import { NIGHT, TRAILING_DAY_PARTS } from '../vocabulary/calendar';
 import {
   COMPLETION_WORDS,
   EVERY_WORDS,

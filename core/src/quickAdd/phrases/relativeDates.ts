@@ -1,4 +1,13 @@
-import { addDays, getDateParts, getWeekday, type LocalDate } from '../../time';
+import {
+  addDays,
+  FRIDAY,
+  getDateParts,
+  getWeekday,
+  MONDAY,
+  SATURDAY,
+  SUNDAY,
+  type LocalDate,
+} from '../../time';
 import {
   addPeriod,
   createValidDate,
@@ -15,14 +24,7 @@ import {
   type Matcher,
 } from '../grammar/matchers';
 import type { DateValue } from '../grammar/phrase';
-import {
-  CALENDAR_PERIODS,
-  FRIDAY,
-  MONDAY,
-  RELATIVE_DAYS,
-  SATURDAY,
-  SUNDAY,
-} from '../vocabulary/calendar';
+import { CALENDAR_PERIODS, RELATIVE_DAYS } from '../vocabulary/calendar';
 import {
   APPROXIMATION_WORDS,
   NEXT_WORDS,

@@ -1,3 +1,4 @@
+import { SATURDAY, SUNDAY, WEEKEND_DAYS, WORKDAYS } from '../../time';
 import type { Vocabulary } from '../grammar/matchers';
 
 export type PeriodUnit = 'day' | 'workday' | 'week' | 'month' | 'year';
@@ -5,14 +6,6 @@ export type Period = { unit: PeriodUnit; count: number };
 
 /** `defaultHour` applies without a clock time; an ambiguous one is in the 12 hours from `firstHour`. */
 export type DayPart = { defaultHour: number; firstHour: number };
-
-export const SUNDAY = 0;
-export const MONDAY = 1;
-export const FRIDAY = 5;
-export const SATURDAY = 6;
-export const WORKDAYS = [1, 2, 3, 4, 5];
-export const WEEKEND_DAYS = [SUNDAY, SATURDAY];
-export const ALL_WEEKDAYS = [SUNDAY, ...WORKDAYS, SATURDAY];
 
 export const WEEKDAY_NAMES: Vocabulary<number> = {
   'sunday|sun|sun.': 0,

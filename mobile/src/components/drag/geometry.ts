@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 export type Point = { x: number; y: number };
 export type Rect = Point & { width: number; height: number };
 
-export const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
+const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
 
 /** Returns the bounds of `view` in window coordinates, in which drag events are also given. */
 export function measureView(view: View | null): Rect {

@@ -5,6 +5,7 @@ import type { ScrollView, View } from 'react-native';
 import type { DragHandlers } from '../../components/drag/Draggable';
 import { createEdgeAutoScroll } from '../../components/drag/edgeAutoScroll';
 import { measureView, type Point, type Rect } from '../../components/drag/geometry';
+import { createEmitter } from '../../services/emitter';
 import { playHaptic, SCREEN_PADDING } from '../../theme';
 import { COLUMN_GAP, findNearestGap } from './boardGeometry';
 
@@ -53,14 +54,10 @@ export function createBoardDrag({
   onDrop,
 }: BoardDragOptions): BoardDrag {
   const columns = new Set<ColumnHandle>();
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let draggedCard: DraggedCard | null = null;
   let target: Location | null = null;
   let pointer: Point = { x: 0, y: 0 };
-
-  function notifyListeners(): void {
-    for (const listener of listeners) listener();
-  }
 
   function measureColumns(): Pick<Location, 'column' | 'rect'>[] {
     return Array.from(columns, (column) => ({
@@ -93,7 +90,7 @@ export function createBoardDrag({
     const { column, rect, contentY, gap } = target;
     const board = measureView(boardRef.current);
     onTargetMove({ x: rect.x - board.x, y: Math.max(rect.y, contentY + gap.y) - board.y });
-    if (column.status !== previousTarget?.column.status) notifyListeners();
+    if (column.status !== previousTarget?.column.status) emitter.emitEvent();
   }
 
   const horizontalScroll = createEdgeAutoScroll((distance) => {
@@ -126,10 +123,7 @@ export function createBoardDrag({
       columns.add(column);
       return () => columns.delete(column);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     getDraggedCard: () => draggedCard,
     getTargetStatus: () => target?.column.status ?? null,
 
@@ -169,7 +163,7 @@ export function createBoardDrag({
       if (draggedCard && location) dropCard(draggedCard.task, location);
       draggedCard = null;
       target = null;
-      notifyListeners();
+      emitter.emitEvent();
     },
   };
 }

@@ -2,6 +2,7 @@ import {
   getFrequency,
   listMonthlyPatterns,
   listRuleWeekdays,
+  MAX_RECURRENCE_INTERVAL,
   RECURRENCE_FREQUENCIES,
   setFrequency,
   toggleRuleWeekday,
@@ -17,8 +18,6 @@ import { Stepper } from '../../components/Stepper';
 import { t, useFormatter } from '../../i18n';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { describeInterval, describeMonthDays } from './describeRecurrence';
-
-const MAX_INTERVAL = 999;
 
 export type RuleControlProps = { rule: RecurrenceRule; onChange: (rule: RecurrenceRule) => void };
 
@@ -84,7 +83,7 @@ export function RecurrencePatternControls({ rule, onChange }: RuleControlProps):
             label={t('recurrence.interval')}
             value={rule.interval}
             min={1}
-            max={MAX_INTERVAL}
+            max={MAX_RECURRENCE_INTERVAL}
             onChange={(interval) => onChange({ ...rule, interval })}
           />
         }

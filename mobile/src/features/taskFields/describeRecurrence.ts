@@ -3,12 +3,11 @@ import {
   getFrequency,
   getRuleEndDate,
   listRuleWeekdays,
+  WORKDAYS,
   type RecurrenceRule,
 } from '@nowlane/core';
 import type { Formatter } from '../../i18n/formatter';
 import { t } from '../../i18n/i18n';
-
-const MONDAY_TO_FRIDAY = '1,2,3,4,5';
 
 export function describeInterval(rule: RecurrenceRule): string {
   return t(`recurrence.every.${getFrequency(rule)}`, { count: rule.interval });
@@ -42,7 +41,7 @@ export function describeMonthDays(rule: RecurrenceRule, formatter: Formatter): s
       position < 0 ? t('recurrence.last') : formatOrdinal(position),
     );
     const weekdays =
-      String(rule.byWeekday) === MONDAY_TO_FRIDAY
+      String(rule.byWeekday) === String(WORKDAYS)
         ? t('recurrence.weekday')
         : describeWeekdays(rule.byWeekday, formatter);
     labels.push(t('recurrence.nthWeekday', { positions: formatList(positions), weekdays }));

@@ -38,7 +38,6 @@ type TaskListProps = {
   footer?: ReactElement | null;
   /** Shown between the header and the footer when no section has content. */
   empty?: ReactElement | null;
-  testID?: string;
 };
 
 function getItemKey({ key }: TaskListItem): string {
@@ -50,7 +49,7 @@ function getItemType({ type }: TaskListItem): string {
 }
 
 /** A virtualised list of task sections, for `<Screen scrollable={false} padded={false}>`. */
-export function TaskList({ sections, header, footer, empty, testID }: TaskListProps): ReactNode {
+export function TaskList({ sections, header, footer, empty }: TaskListProps): ReactNode {
   const contentStyle = useScrollContentStyle();
   const selectionInset = useContext(TaskSelectionContext).size > 0 ? SELECTION_BAR_HEIGHT : 0;
   const [sectionStates, setSectionStates] = useState<SectionStates>({});
@@ -123,7 +122,6 @@ export function TaskList({ sections, header, footer, empty, testID }: TaskListPr
 
   return (
     <VirtualList
-      testID={testID}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

@@ -28,7 +28,7 @@ export function quoteTitle(title: string): string {
   return t('tasks.quotedTitle', { title: abbreviateTitle(title) });
 }
 
-export function formatOccurrence({ date, dueAt }: Occurrence, formatter: Formatter): string {
+function formatOccurrence({ date, dueAt }: Occurrence, formatter: Formatter): string {
   return dueAt ? formatter.formatDateTime(dueAt) : formatter.formatRelativeDay(date);
 }
 

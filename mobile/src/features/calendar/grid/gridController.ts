@@ -12,6 +12,7 @@ import type { ScrollView, View } from 'react-native';
 import type { DragStart } from '../../../components/drag/Draggable';
 import { createEdgeAutoScroll } from '../../../components/drag/edgeAutoScroll';
 import { containsPoint, measureView, type Point } from '../../../components/drag/geometry';
+import { createEmitter } from '../../../services/emitter';
 import { playHaptic } from '../../../theme';
 import { GRID_PADDING, type GridMetrics } from './gridMetrics';
 import type { GridDropHandlers } from './gridTypes';
@@ -59,7 +60,7 @@ export class GridController {
   private scrollOffset = 0;
   private gesture: Gesture | null = null;
   private state: DragState | null = null;
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
   private readonly autoScroll = createEdgeAutoScroll((distance) => {
     this.scrollToOffset(this.scrollOffset + distance);
     if (this.gesture) this.moveDrag(this.gesture.pointer);
@@ -101,10 +102,7 @@ export class GridController {
     return this.state;
   }
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 
   startDrag(item: DragItem, start: DragStart): void {
     const { point } = start;
@@ -192,6 +190,6 @@ export class GridController {
 
   private setState(state: DragState | null): void {
     this.state = state;
-    for (const listener of this.listeners) listener();
+    this.emitter.emitEvent();
   }
 }
