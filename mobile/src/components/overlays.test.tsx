@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { useState } from 'react';
+import { createRef, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { pressButton } from '../../jest/interactions';
 import { renderComponent } from '../../jest/renderComponent';
@@ -10,6 +10,7 @@ import { MultiOptionSheet } from './MultiOptionSheet';
 import { OptionSheet } from './OptionSheet';
 import { Sheet } from './Sheet';
 import { useSnackbar } from './SnackbarProvider';
+import { TextInput, type TextInputHandle } from './TextInput';
 
 jest.useFakeTimers();
 
@@ -37,6 +38,20 @@ describe('Sheet', () => {
     pressButton('Dismiss');
     fireEvent(screen.getByText('Repeat'), 'requestClose');
     expect(onClose).toHaveBeenCalledTimes(3);
+  });
+
+  test('focuses an input natively on iOS, and after a delay on Android', () => {
+    const isAndroid = Platform.OS === 'android';
+    const inputRef = createRef<TextInputHandle>();
+    renderComponent(
+      <Sheet visible title="New project" onClose={onClose}>
+        <TextInput ref={inputRef} autoFocus aria-label="Name" />
+      </Sheet>,
+    );
+    expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', !isAndroid);
+    expect(inputRef.current?.focus).not.toHaveBeenCalled();
+    advanceTime(200);
+    expect(inputRef.current?.focus).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
   });
 
   test('shows a nested sheet together with its parent', () => {

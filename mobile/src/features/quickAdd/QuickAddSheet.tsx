@@ -10,6 +10,7 @@ import {
 } from '@nowlane/core';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { scheduleInputFocus } from '../../components/scheduleInputFocus';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { TextInputHandle } from '../../components/TextInput';
@@ -43,8 +44,7 @@ export function QuickAddSheet({ defaults, onClose }: QuickAddSheetProps): ReactN
   // Typing continues after every edit by a chip, a suggestion or a picker.
   useEffect(() => {
     if (pickerField) return inputRef.current?.blur();
-    const frameId = requestAnimationFrame(() => inputRef.current?.focus());
-    return () => cancelAnimationFrame(frameId);
+    return scheduleInputFocus(inputRef);
   }, [pickerField, draft]);
 
   function insertSuggestion(name: string): void {
