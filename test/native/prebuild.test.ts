@@ -33,6 +33,24 @@ beforeAll(async () => {
 
 afterAll(() => rmSync(temporaryDirectory, { recursive: true, force: true }));
 
+test('the development project generates the same manifest, property list and entitlements', async () => {
+  const devDirectory = join(temporaryDirectory, 'dev');
+  for (const name of ['app.config.js', 'package.json']) {
+    cpSync(join(ROOT_DIRECTORY, 'dev', name), join(devDirectory, name));
+  }
+  await runExpo('cli', ['prebuild', '--no-install'], devDirectory);
+
+  for (const path of [
+    'android/app/src/main/AndroidManifest.xml',
+    'ios/Nowlane/Info.plist',
+    'ios/Nowlane/Nowlane.entitlements',
+  ]) {
+    expect(readFileSync(join(devDirectory, path), 'utf8')).toBe(
+      readFileSync(join(projectDirectory, path), 'utf8'),
+    );
+  }
+});
+
 describe('iOS', () => {
   function readText(path) {
     return readFileSync(join(projectDirectory, 'ios', path), 'utf8');
@@ -174,6 +192,33 @@ describe('Android', () => {
     expect(existsSync(join(mainDirectory, 'assets/fonts/Manrope_700Bold.ttf'))).toBe(true);
   });
 
+  test('replaces the public widget image provider with one that serves only the launcher', async () => {
+    const libraryManifest = await XML.readXMLAsync({
+      path: join(
+        ROOT_DIRECTORY,
+        'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml',
+      ),
+    });
+    const { $: library, application } = libraryManifest.manifest;
+    const [{ $: libraryProvider }, ...otherLibraryProviders] = application[0].provider;
+    expect(otherLibraryProviders).toEqual([]);
+
+    const { provider } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    expect(provider.map(({ $ }) => $)).toEqual([
+      { 'android:name': library.package + libraryProvider['android:name'], 'tools:node': 'remove' },
+      { ...libraryProvider, 'android:name': 'app.nowlane.widget.LauncherImageProvider' },
+    ]);
+    expect(
+      readFileSync(
+        join(mainDirectory, 'java/app/nowlane/widget/LauncherImageProvider.java'),
+        'utf8',
+      ),
+    ).toMatch(/^package app\.nowlane\.widget;.*class LauncherImageProvider /s);
+    expect(
+      manifest.manifest.queries[0].intent.flatMap(({ category }) => listAttributeValues(category)),
+    ).toContain('android.intent.category.HOME');
+  });
+
   test('receives links and shared text', () => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest);
     function listFilterData(actionName) {
@@ -186,6 +231,12 @@ describe('Android', () => {
     expect(activity.$['android:launchMode']).toBe('singleTask');
     expect(listAttributeValues(listFilterData('VIEW'), 'scheme')).toContain('nowlane');
     expect(listAttributeValues(listFilterData('SEND'), 'mimeType')).toEqual(['text/plain']);
+  });
+
+  test('resets the intent of a recreated activity before the libraries read it', () => {
+    expect(readFileSync(join(mainDirectory, 'java/app/nowlane/MainActivity.kt'), 'utf8')).toMatch(
+      /fun onCreate\(savedInstanceState: .*savedInstanceState != null.*setIntent\(.*super\.onCreate\(/s,
+    );
   });
 
   test('declares the app icon actions', async () => {
