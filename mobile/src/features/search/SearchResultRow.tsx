@@ -11,7 +11,7 @@ import { useAccountQuery } from '../../store/hooks';
 import { ROW_PADDING, SPACING, useTheme } from '../../theme';
 import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 import { TaskSummary } from '../tasks/TaskSummary';
-import { useCompleteTask } from '../tasks/useCompleteTask';
+import { useTaskCommands } from '../tasks/useTaskCommands';
 import { useTaskRowState } from '../tasks/useOpenTask';
 
 const FIELD_ICONS: Record<SearchExcerpt['field'], IconName> = {
@@ -30,7 +30,7 @@ export function SearchResultRow({ task, terms, onPress }: SearchResultRowProps):
   const { colors } = useTheme();
   const { isOpen, rowProps } = useTaskRowState(task.id);
   const excerpt = useAccountQuery(({ rows }) => getSearchExcerpt(rows, task, terms));
-  const completeTask = useCompleteTask();
+  const { toggleCompletion } = useTaskCommands();
   const isDone = task.status === 'done';
   return (
     <View style={styles.row}>
@@ -38,7 +38,7 @@ export function SearchResultRow({ task, terms, onPress }: SearchResultRowProps):
         label={t('tasks.completeTask', { title: task.title })}
         checked={isDone}
         color={PRIORITY_STYLES[task.priority]?.color}
-        onChange={() => completeTask(task.id)}
+        onChange={() => toggleCompletion(task.id)}
         style={styles.checkbox}
       />
       <Touchable
