@@ -8,8 +8,8 @@ import {
 } from '@nowlane/core';
 import { expect, vi } from 'vitest';
 import type { Backend } from '../support/backends';
+import { createEmail } from '../support/email';
 import { buildErrorResponse } from '../support/expectedErrors';
-import { createEmail } from '../support/protocolClient';
 import type { ContractTest } from './fixtures';
 
 async function requestCode(backend: Backend, email = createEmail()) {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildCreate, buildUpdate } from '@nowlane/core';
 import { expect } from 'vitest';
-import { buildCreates, createEmail, ProtocolClient } from '../support/protocolClient';
+import { createEmail } from '../support/email';
+import { buildCreates, ProtocolClient } from '../support/protocolClient';
 import type { ContractTest } from './fixtures';
 
 export function defineConcurrencyTests(test: ContractTest) {
@@ -21,10 +22,10 @@ export function defineConcurrencyTests(test: ContractTest) {
     expect(await phone.pullRow('task', id)).toMatchObject({ updatedAt: mutation.updatedAt });
   });
 
-  test('of two users who create the same id, one is refused', async ({ phone, stranger }) => {
+  test('of two users who create the same id, one is refused', async ({ phone, nonMember }) => {
     const id = randomUUID();
     const results = await Promise.all(
-      [phone, stranger].map((device) =>
+      [phone, nonMember].map((device) =>
         device.pushChanges(buildCreate('task', id, { projectId: device.workId, title: 'T' })),
       ),
     );

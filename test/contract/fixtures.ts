@@ -1,6 +1,7 @@
 import { test } from 'vitest';
 import type { Backend } from '../support/backends';
-import { createEmail, ProtocolClient } from '../support/protocolClient';
+import { createEmail } from '../support/email';
+import { ProtocolClient } from '../support/protocolClient';
 
 type Fixtures = {
   backend: Backend;
@@ -10,7 +11,7 @@ type Fixtures = {
   tablet: ProtocolClient;
   /** Another user, in New York, who is a member of that account's Work project. */
   member: ProtocolClient;
-  stranger: ProtocolClient;
+  nonMember: ProtocolClient;
 };
 
 export const LOCATION_FIELDS = {
@@ -25,7 +26,7 @@ export function createContractTest(getBackend: () => Backend) {
     backend: ({ task: _task }, use) => use(getBackend()),
     phone: async ({ backend }, use) => use(await ProtocolClient.signIn(backend)),
     tablet: async ({ phone }, use) => use(await phone.addDevice()),
-    stranger: async ({ backend }, use) => use(await ProtocolClient.signIn(backend)),
+    nonMember: async ({ backend }, use) => use(await ProtocolClient.signIn(backend)),
     member: async ({ backend, phone }, use) => {
       const member = await ProtocolClient.signIn(backend, createEmail(), 'America/New_York');
       await phone.setWorkMembers(member);

@@ -1,8 +1,9 @@
 import { buildDelete, buildUpdate, LIMITS } from '@nowlane/core';
 import { updateServerRow } from '@nowlane/core/sync';
 import { expect } from 'vitest';
+import { createEmail } from '../support/email';
 import { buildErrorResponse, buildRefusal } from '../support/expectedErrors';
-import { buildCreates, createEmail } from '../support/protocolClient';
+import { buildCreates } from '../support/protocolClient';
 import type { ContractTest } from './fixtures';
 
 export function defineLimitTests(test: ContractTest) {

@@ -233,15 +233,15 @@ export function defineMergeTests(test: ContractTest) {
     expect((await phone.pushChanges(...changes)).status).toBe(200);
   });
 
-  test('server-owned fields are never taken from a client', async ({ phone, stranger }) => {
+  test('server-owned fields are never taken from a client', async ({ phone, nonMember }) => {
     const { userId } = phone;
     const user = phone.getRow('user', userId)!;
     const projectId = await phone.createRow('project', {
       name: 'P',
-      ownerId: stranger.userId,
-      memberIds: [stranger.userId],
+      ownerId: nonMember.userId,
+      memberIds: [nonMember.userId],
     });
-    const taskId = await phone.createTask({ projectId, creatorId: stranger.userId });
+    const taskId = await phone.createTask({ projectId, creatorId: nonMember.userId });
     await phone.updateRow('user', userId, {
       displayName: 'Ada',
       email: 'other@example.com',

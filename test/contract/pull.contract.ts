@@ -23,20 +23,20 @@ export function definePullTests(test: ContractTest) {
     });
   });
 
-  test('a page can end inside one version', async ({ phone, stranger }) => {
+  test('a page can end inside one version', async ({ phone, nonMember }) => {
     for (let batchIndex = 0; batchIndex < 3; batchIndex++) {
       await phone.pushChanges(
         ...buildCreates(700, 'task', { projectId: phone.workId, title: 'T' }),
       );
     }
-    await phone.setWorkMembers(stranger);
-    const pages = await stranger.pull();
+    await phone.setWorkMembers(nonMember);
+    const pages = await nonMember.pull();
     expect(pages.map(({ rows }) => Object.values(rows).flat().length)).toEqual([
       LIMITS.rowsPerPull,
       101,
     ]);
     expect(pages[0].remainingCount).toBe(101);
-    expect(stranger.listRows('task')).toHaveLength(2_100);
+    expect(nonMember.listRows('task')).toHaveLength(2_100);
   });
 
   test('long notes end a page at about 2 MB', async ({ phone }) => {
@@ -108,9 +108,11 @@ export function definePullTests(test: ContractTest) {
     phone,
     tablet,
     member,
-    stranger,
+    nonMember,
   }) => {
-    const listeners = new Map([phone, stranger, tablet, member].map((device) => [device, vi.fn()]));
+    const listeners = new Map(
+      [phone, nonMember, tablet, member].map((device) => [device, vi.fn()]),
+    );
     for (const [device, listener] of listeners) await backend.subscribe(device.token, listener);
 
     // Hints of the setup can still be in transit between instances, so the check may repeat.
@@ -120,7 +122,7 @@ export function definePullTests(test: ContractTest) {
       for (const device of [tablet, member]) {
         await vi.waitFor(() => expect(listeners.get(device)).toHaveBeenCalledWith('pull'), 10_000);
       }
-      for (const device of [phone, stranger]) expect(listeners.get(device)).not.toHaveBeenCalled();
+      for (const device of [phone, nonMember]) expect(listeners.get(device)).not.toHaveBeenCalled();
     }, 20_000);
   });
 }

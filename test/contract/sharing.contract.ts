@@ -24,9 +24,9 @@ async function pullTaskTreeIds(device: ProtocolClient) {
 }
 
 export function defineSharingTests(test: ContractTest) {
-  test('the id of a recurrence gives no access to it', async ({ phone, stranger }) => {
+  test('the id of a recurrence gives no access to it', async ({ phone, nonMember }) => {
     const { recurrenceId } = await createTaskTree(phone);
-    const taskId = await stranger.createTask();
+    const taskId = await nonMember.createTask();
     const reference = buildUpdate('task', taskId, { recurrenceId });
     const otherRule = buildCreate('recurrence', recurrenceId, {
       rule: 'weekly',
@@ -34,9 +34,9 @@ export function defineSharingTests(test: ContractTest) {
       timeZone: 'UTC',
     });
     for (const changes of [[reference], [otherRule, reference]]) {
-      expect(await stranger.pushChanges(...changes)).toMatchObject(buildRefusal(404, 'NOT_FOUND'));
+      expect(await nonMember.pushChanges(...changes)).toMatchObject(buildRefusal(404, 'NOT_FOUND'));
     }
-    expect(await stranger.pullRows('recurrence')).toEqual([]);
+    expect(await nonMember.pullRows('recurrence')).toEqual([]);
   });
 
   test('a member can reference an old recurrence that no task uses', async ({
@@ -64,30 +64,30 @@ export function defineSharingTests(test: ContractTest) {
     expect(await phone.pullRow('task', taskId)).toMatchObject({ projectId: phone.workId });
   });
 
-  test('joining delivers the project, and leaving removes it', async ({ phone, stranger }) => {
+  test('joining delivers the project, and leaving removes it', async ({ phone, nonMember }) => {
     const tree = await createTaskTree(phone);
-    expect(await pullTaskTreeIds(stranger)).toEqual([]);
+    expect(await pullTaskTreeIds(nonMember)).toEqual([]);
 
-    await phone.setWorkMembers(stranger);
-    expect(await pullTaskTreeIds(stranger)).toEqual(Object.values(tree));
-    expect(stranger.getRow('project', phone.workId)!.members).toMatchObject([
+    await phone.setWorkMembers(nonMember);
+    expect(await pullTaskTreeIds(nonMember)).toEqual(Object.values(tree));
+    expect(nonMember.getRow('project', phone.workId)!.members).toMatchObject([
       { email: phone.email },
-      { email: stranger.email },
+      { email: nonMember.email },
     ]);
-    await stranger.updateRow('task', tree.taskId, { assigneeId: stranger.userId });
-    const reminderId = await stranger.createRow('reminder', { taskId: tree.taskId });
-    await stranger.pull();
+    await nonMember.updateRow('task', tree.taskId, { assigneeId: nonMember.userId });
+    const reminderId = await nonMember.createRow('reminder', { taskId: tree.taskId });
+    await nonMember.pull();
 
     await phone.setWorkMembers();
-    for (const device of [stranger, await stranger.addDevice()]) {
+    for (const device of [nonMember, await nonMember.addDevice()]) {
       expect(await pullTaskTreeIds(device)).toEqual([]);
       expect(device.getRow('project', phone.workId)).toBeUndefined();
     }
     expect(await phone.pullRow('task', tree.taskId)).toMatchObject({ assigneeId: null });
-    expect((await stranger.pushChanges(buildDelete('task', tree.taskId))).status).toBe(403);
+    expect((await nonMember.pushChanges(buildDelete('task', tree.taskId))).status).toBe(403);
 
-    await phone.setWorkMembers(stranger);
-    expect(await stranger.pullRow('reminder', reminderId)).toMatchObject({ deleted: true });
+    await phone.setWorkMembers(nonMember);
+    expect(await nonMember.pullRow('reminder', reminderId)).toMatchObject({ deleted: true });
   });
 
   test('a moved task takes its subtasks and rule with it', async ({ phone, member }) => {
@@ -101,21 +101,21 @@ export function defineSharingTests(test: ContractTest) {
     expect(member.getRow('task', tree.taskId)).toMatchObject({ assigneeId: null });
   });
 
-  test('a stranger can change no row', async ({ phone, stranger }) => {
+  test('a non-member can change no row', async ({ phone, nonMember }) => {
     const { taskId, subtaskId } = await createTaskTree(phone);
     const deletedId = await phone.createTask();
     await phone.updateRow('task', deletedId, { deleted: true });
-    const ownTaskId = await stranger.createTask();
+    const ownTaskId = await nonMember.createTask();
     const changes = [
       buildUpdate('user', phone.userId, { displayName: 'X' }),
       buildUpdate('settings', phone.userId, { workMin: 1 }),
       buildDelete('project', phone.workId),
       buildCreate('project', phone.workId, { name: 'X' }),
-      buildUpdate('task', taskId, { projectId: stranger.workId }),
+      buildUpdate('task', taskId, { projectId: nonMember.workId }),
       buildUpdate('task', ownTaskId, { projectId: phone.workId }),
       buildCreate('task', randomUUID(), { projectId: phone.workId, title: 'X' }),
       buildCreate('task', deletedId, {
-        projectId: stranger.workId,
+        projectId: nonMember.workId,
         title: 'X',
         predecessorId: ownTaskId,
       }),
@@ -134,7 +134,7 @@ export function defineSharingTests(test: ContractTest) {
     ];
     await phone.pull();
     for (const change of changes) {
-      expect(await stranger.pushChanges(change), JSON.stringify(change)).toMatchObject(
+      expect(await nonMember.pushChanges(change), JSON.stringify(change)).toMatchObject(
         buildRefusal(403, 'FORBIDDEN'),
       );
     }
@@ -168,13 +168,13 @@ export function defineSharingTests(test: ContractTest) {
     expect(await phone.pullRows('notification')).toEqual([]);
   });
 
-  test('an assignee who is not a member is stored as null', async ({ phone, stranger }) => {
-    for (const assigneeId of [stranger.userId, randomUUID()]) {
+  test('an assignee who is not a member is stored as null', async ({ phone, nonMember }) => {
+    for (const assigneeId of [nonMember.userId, randomUUID()]) {
       expect(await phone.pullRow('task', await phone.createTask({ assigneeId }))).toMatchObject({
         assigneeId: null,
       });
     }
-    expect(await stranger.pullRows('notification')).toEqual([]);
+    expect(await nonMember.pullRows('notification')).toEqual([]);
   });
 
   test('a new display name reaches the other members', async ({ phone, member }) => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildCreate, getRow } from '@nowlane/core';
 import { fetchMail, fetchSignInCode } from '../../dev/demo/inboxClient';
+import { createEmail } from '../support/email';
 import { expectAccessible } from './support/accessibility';
-import { createEmail, expect, test, type TestUser } from './support/fixtures';
+import { expect, test, type TestUser } from './support/fixtures';
 import { createSharedProject } from './support/sharing';
 
 async function createSeedTask(owner: TestUser, fields: object): Promise<string> {

@@ -1,6 +1,7 @@
 import { fetchSignInCode } from '../../dev/demo/inboxClient';
+import { createEmail } from '../support/email';
 import { expectAccessible } from './support/accessibility';
-import { createEmail, expect, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test('signs in with a mailed code, stays signed in after a reload, and signs out', async ({
   page,

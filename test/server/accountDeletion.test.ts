@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createEmail, ProtocolClient } from '../support/protocolClient';
+import { createEmail } from '../support/email';
+import { ProtocolClient } from '../support/protocolClient';
 import { inviteToWork } from './fixtures';
 import { createSharedAccount, setUpBackendWithProviders } from './sharedAccount';
 
@@ -42,7 +43,7 @@ async function deleteAccount(client: ProtocolClient): Promise<void> {
 // This test comes first, because it expects the database to hold only its own accounts.
 test('no table keeps a trace of a deleted account', async () => {
   const backend = getBackend();
-  const { owner, member, removedMember, stranger, invitee, rowIds } =
+  const { owner, member, removedMember, nonMember, invitee, rowIds } =
     await createSharedAccount(backend);
   const credential = await issuer.issueCredential('apple', {
     sub: randomUUID(),
@@ -58,9 +59,9 @@ test('no table keeps a trace of a deleted account', async () => {
     completedAt: backend.clock.getNow(),
   });
   await owner.createTask({ assigneeId: member.userId });
-  await inviteToWork(stranger, owner.email);
+  await inviteToWork(nonMember, owner.email);
   const secondEmail = createEmail();
-  const { token } = await inviteToWork(stranger, secondEmail);
+  const { token } = await inviteToWork(nonMember, secondEmail);
   await owner.sendRequest('POST', '/invites/accept', { token });
 
   // A new table fails here until this test fills it.
@@ -68,7 +69,7 @@ test('no table keeps a trace of a deleted account', async () => {
   expect(emptyTables).toEqual([]);
   expect(issuer.refreshTokens.size).toBe(1);
 
-  for (const client of [owner, removedMember, member, stranger, invitee]) {
+  for (const client of [owner, removedMember, member, nonMember, invitee]) {
     await deleteAccount(client);
     expect(await listRowsContaining([client.userId, client.email, secondEmail])).toEqual([]);
   }
@@ -79,15 +80,15 @@ test('no table keeps a trace of a deleted account', async () => {
 });
 
 test('a shared project passes to its earliest member and keeps its tasks', async () => {
-  const { owner, member, stranger, invitee, rowIds } = await createSharedAccount(getBackend());
-  await owner.setWorkMembers(member, stranger);
+  const { owner, member, nonMember, invitee, rowIds } = await createSharedAccount(getBackend());
+  await owner.setWorkMembers(member, nonMember);
   const taskId = await owner.createTask({ assigneeId: owner.userId });
   await Promise.all([member.pull(), invitee.pull()]);
   await deleteAccount(owner);
 
   expect(await member.pullRow('project', rowIds.project)).toMatchObject({
     ownerId: member.userId,
-    members: [{ id: member.userId }, { id: stranger.userId }],
+    members: [{ id: member.userId }, { id: nonMember.userId }],
   });
   expect(member.getRow('task', taskId)).toMatchObject({ creatorId: null, assigneeId: null });
   expect((await member.addDevice()).getRow('recurrence', rowIds.recurrence)).toBeDefined();

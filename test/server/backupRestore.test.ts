@@ -9,8 +9,8 @@ import {
 import { exportJson } from '@nowlane/core/import';
 import { getAccountContent, listVisibleTasks, planFileImport } from '@nowlane/core/testing';
 import { expect, onTestFinished, test } from 'vitest';
+import { createEmail } from '../support/email';
 import { openHeadlessAccount } from '../support/headlessAccount';
-import { createEmail } from '../support/protocolClient';
 import { endPlan, setUpServerBackend } from './fixtures';
 
 const BACKUP = readFileSync(

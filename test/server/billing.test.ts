@@ -31,9 +31,9 @@ describe('with a receipt verifier', () => {
     expect((await redeemReceipt(phone, receipt)).body).toEqual({ ...entitlement, plan: 'none' });
   });
 
-  test('a receipt serves one account', async ({ phone, stranger }) => {
+  test('a receipt serves one account', async ({ phone, nonMember }) => {
     const receipt = buildReceipt(phone, 'yearly');
-    const clients = [phone, stranger];
+    const clients = [phone, nonMember];
     const responses = await Promise.all(clients.map((client) => redeemReceipt(client, receipt)));
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
     expect((await Promise.all(clients.map(fetchPlan))).sort()).toEqual(['trial', 'yearly']);

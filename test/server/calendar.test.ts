@@ -5,7 +5,7 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { sendHttpRequest } from '../support/backends';
 import { createTestDatabase } from '../support/database';
-import { createEmail } from '../support/protocolClient';
+import { createEmail } from '../support/email';
 import { startTestServer } from '../support/server';
 
 const EVENTS_PATH = '/calendar/events?firstDate=2027-03-08&lastDate=2027-03-09';
@@ -162,11 +162,11 @@ test('without a plan, a calendar can only be listed and disconnected', async () 
 });
 
 test('another user cannot read, replace or disconnect a calendar', async () => {
-  const [owner, stranger] = [await createClient(), await createClient()];
+  const [owner, nonMember] = [await createClient(), await createClient()];
   const { id } = (await owner.connectCalendar()).body;
-  expect(await stranger.readCalendars()).toEqual([]);
-  expect((await stranger.connectCalendar({ integrationId: id })).status).toBe(404);
-  await stranger.sendRequest('DELETE', `/integrations/${id}`);
+  expect(await nonMember.readCalendars()).toEqual([]);
+  expect((await nonMember.connectCalendar({ integrationId: id })).status).toBe(404);
+  await nonMember.sendRequest('DELETE', `/integrations/${id}`);
   expect(await listStoredRows(owner)).toHaveLength(1);
 });
 

@@ -33,15 +33,15 @@ function buildTask({ personalId }, title = 'Task') {
 
 test('independent mutations share a transaction and keep their authors', async ({
   phone,
-  stranger,
+  nonMember,
 }) => {
   const title = randomUUID();
-  const pushes = [phone, stranger].map((device) => [device, buildTask(device, title)]);
+  const pushes = [phone, nonMember].map((device) => [device, buildTask(device, title)]);
   expect(await pushConcurrently(...pushes)).toEqual([200, 200]);
 
   const transactionsSql = 'SELECT DISTINCT xmin::text FROM tasks WHERE title = $1';
   expect((await getContext().pool.query(transactionsSql, [title])).rowCount).toBe(1);
-  for (const device of [phone, stranger]) {
+  for (const device of [phone, nonMember]) {
     expect(await device.pullRows('task')).toMatchObject([{ creatorId: device.userId }]);
   }
 });
@@ -60,8 +60,11 @@ test('simultaneous edits to one task are all merged', async ({ phone, tablet, me
   });
 });
 
-test("a mutation gains no access from another user's in its group", async ({ phone, stranger }) => {
-  expect(await pushConcurrently([stranger, buildTask(phone)], [phone, buildTask(phone)])).toEqual([
+test("a mutation gains no access from another user's in its group", async ({
+  phone,
+  nonMember,
+}) => {
+  expect(await pushConcurrently([nonMember, buildTask(phone)], [phone, buildTask(phone)])).toEqual([
     403, 200,
   ]);
   expect(await phone.pullRows('task')).toHaveLength(1);
@@ -69,16 +72,19 @@ test("a mutation gains no access from another user's in its group", async ({ pho
 
 test('a value that PostgreSQL rejects refuses only its own mutation', async ({
   phone,
-  stranger,
+  nonMember,
 }) => {
   await getContext().pool.query("ALTER TABLE tasks ADD CHECK (title <> 'Rejected')");
   expect(
-    await pushConcurrently([stranger, buildTask(stranger, 'Rejected')], [phone, buildTask(phone)]),
+    await pushConcurrently(
+      [nonMember, buildTask(nonMember, 'Rejected')],
+      [phone, buildTask(phone)],
+    ),
   ).toEqual([400, 200]);
   expect(await phone.pullRows('task')).toHaveLength(1);
 });
 
-test('a locked project delays only the mutations that need it', async ({ phone, stranger }) => {
+test('a locked project delays only the mutations that need it', async ({ phone, nonMember }) => {
   const lockHolder = await connectClient(getContext().config.DATABASE_URL);
   onTestFinished(() => lockHolder.end());
   await lockHolder.query('BEGIN');
@@ -86,19 +92,19 @@ test('a locked project delays only the mutations that need it', async ({ phone, 
 
   const [blockedPush, otherPush] = await startPushes(
     [phone, buildTask(phone)],
-    [stranger, buildTask(stranger)],
+    [nonMember, buildTask(nonMember)],
   );
   expect(await otherPush).toBe(200);
   await lockHolder.query('ROLLBACK');
   expect(await blockedPush).toBe(200);
 });
 
-test('simultaneous tokens each resolve to their own session', async ({ phone, stranger }) => {
-  const sessions = [stranger.token, 'unknown', phone.token].map((token) =>
+test('simultaneous tokens each resolve to their own session', async ({ phone, nonMember }) => {
+  const sessions = [nonMember.token, 'unknown', phone.token].map((token) =>
     authenticateToken(getContext(), token),
   );
   expect(await Promise.allSettled(sessions)).toMatchObject([
-    { value: { userId: stranger.userId } },
+    { value: { userId: nonMember.userId } },
     { reason: { code: 'UNAUTHORIZED' } },
     { value: { userId: phone.userId } },
   ]);

@@ -1,8 +1,9 @@
 import { DAY_MS, INVITE_LIFETIME_DAYS } from '@nowlane/core';
 import { expect } from 'vitest';
 import { createContractTest } from '../contract/fixtures';
+import { createEmail } from '../support/email';
 import { buildErrorResponse } from '../support/expectedErrors';
-import { createEmail, ProtocolClient } from '../support/protocolClient';
+import { ProtocolClient } from '../support/protocolClient';
 import { endPlan, inviteToWork, setUpServerBackend } from './fixtures';
 
 const INVITE_LIMIT = 5;
@@ -38,11 +39,11 @@ test('an invitation waits for an address that has no account', async ({ backend,
 test('a token works once, for any account, and a preview does not use it', async ({
   backend,
   phone,
-  stranger,
+  nonMember,
 }) => {
   const { token } = await inviteToWork(phone, createEmail());
-  const guests = [stranger, await ProtocolClient.signIn(backend)];
-  expect((await stranger.sendRequest('POST', '/invites/preview', { token })).status).toBe(200);
+  const guests = [nonMember, await ProtocolClient.signIn(backend)];
+  expect((await nonMember.sendRequest('POST', '/invites/preview', { token })).status).toBe(200);
   expect(await phone.sendRequest('POST', '/invites/accept', { token })).toMatchObject(
     buildErrorResponse(409, 'ALREADY_MEMBER'),
   );
@@ -62,46 +63,46 @@ test.for([
   ],
   ['expired', (owner) => owner.backend.clock.advance(INVITE_LIFETIME_DAYS * DAY_MS)],
   ['for a deleted project', (owner) => owner.updateRow('project', owner.workId, { deleted: true })],
-])('an invitation that is %s cannot be accepted', async ([, closeInvite], { phone, stranger }) => {
-  const { id, token } = await inviteToWork(phone, stranger.email);
-  await closeInvite(phone, stranger, id);
-  expect((await stranger.sendRequest('GET', '/invites')).body).toEqual([]);
+])('an invitation that is %s cannot be accepted', async ([, closeInvite], { phone, nonMember }) => {
+  const { id, token } = await inviteToWork(phone, nonMember.email);
+  await closeInvite(phone, nonMember, id);
+  expect((await nonMember.sendRequest('GET', '/invites')).body).toEqual([]);
   for (const reference of [{ id }, { token }]) {
-    expect(await stranger.sendRequest('POST', '/invites/accept', reference)).toMatchObject(
+    expect(await nonMember.sendRequest('POST', '/invites/accept', reference)).toMatchObject(
       INVITE_CLOSED,
     );
   }
 });
 
-test('sending again replaces the link and notifies once', async ({ phone, stranger }) => {
-  const first = await inviteToWork(phone, stranger.email);
-  const { token } = await inviteToWork(phone, stranger.email);
-  expect(await stranger.pullRows('notification')).toMatchObject([
+test('sending again replaces the link and notifies once', async ({ phone, nonMember }) => {
+  const first = await inviteToWork(phone, nonMember.email);
+  const { token } = await inviteToWork(phone, nonMember.email);
+  expect(await nonMember.pullRows('notification')).toMatchObject([
     { kind: 'invite', title: 'Work', actorId: phone.userId, deleted: false },
   ]);
   expect(
-    await stranger.sendRequest('POST', '/invites/accept', { token: first.token }),
+    await nonMember.sendRequest('POST', '/invites/accept', { token: first.token }),
   ).toMatchObject(INVITE_CLOSED);
 
-  await stranger.sendRequest('POST', '/invites/accept', { token });
-  expect(await stranger.pullRows('notification')).toMatchObject([{ deleted: true }]);
+  await nonMember.sendRequest('POST', '/invites/accept', { token });
+  expect(await nonMember.pullRows('notification')).toMatchObject([{ deleted: true }]);
 });
 
-test('inviting needs a plan; joining, working and leaving do not', async ({ phone, stranger }) => {
-  const { token } = await inviteToWork(phone, stranger.email);
-  await Promise.all([endPlan(phone), endPlan(stranger)]);
+test('inviting needs a plan; joining, working and leaving do not', async ({ phone, nonMember }) => {
+  const { token } = await inviteToWork(phone, nonMember.email);
+  await Promise.all([endPlan(phone), endPlan(nonMember)]);
   expect(await postInvite(phone, createEmail())).toMatchObject(
     buildErrorResponse(403, 'PLAN_REQUIRED', { feature: 'collaboration' }),
   );
 
-  await stranger.sendRequest('POST', '/invites/accept', { token });
-  const taskId = await stranger.createTask({
+  await nonMember.sendRequest('POST', '/invites/accept', { token });
+  const taskId = await nonMember.createTask({
     projectId: phone.workId,
-    assigneeId: stranger.userId,
+    assigneeId: nonMember.userId,
   });
-  await stranger.sendRequest('DELETE', `/projects/${phone.workId}/members/${stranger.userId}`);
+  await nonMember.sendRequest('DELETE', `/projects/${phone.workId}/members/${nonMember.userId}`);
   expect(await phone.pullRow('task', taskId)).toMatchObject({ assigneeId: null });
-  expect(await stranger.pullRow('project', phone.workId)).toBeUndefined();
+  expect(await nonMember.pullRow('project', phone.workId)).toBeUndefined();
 });
 
 test('refuses a member and a malformed address', async ({ phone, member }) => {

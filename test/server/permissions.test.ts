@@ -3,14 +3,14 @@ import { buildUpdate, ENTITY_NAMES } from '@nowlane/core';
 import { expect, test } from 'vitest';
 import { getFakeCalendarAddress } from '../../dev/demo/fakeCalendarAddress';
 import { getFakeNotionToken } from '../../dev/demo/fakeNotionToken';
-import { createEmail } from '../support/protocolClient';
+import { createEmail } from '../support/email';
 import { listRegisteredRoutes } from '../support/registeredRoutes';
 import { createSharedAccount, setUpBackendWithProviders } from './sharedAccount';
 
 const { issuer, getBackend } = await setUpBackendWithProviders();
 
 /** The order of the columns below. The owner acts last, because a success can consume the target. */
-const ROLES = ['signedOut', 'stranger', 'removedMember', 'member', 'owner'];
+const ROLES = ['signedOut', 'nonMember', 'removedMember', 'member', 'owner'];
 
 function allowAnonymous(status: number) {
   return [status, status, status, status, status];
@@ -175,10 +175,10 @@ test.for(Object.entries(ENTITY_PERMISSIONS))('%s rows', async ([entity, permissi
 });
 
 test('a member removes nobody else, and the owner cannot leave', async () => {
-  const { owner, member, stranger } = await createSharedAccount(getBackend());
-  await owner.setWorkMembers(member, stranger);
+  const { owner, member, nonMember } = await createSharedAccount(getBackend());
+  await owner.setWorkMembers(member, nonMember);
   for (const [actor, target] of [
-    [member, stranger],
+    [member, nonMember],
     [member, owner],
     [owner, owner],
   ]) {

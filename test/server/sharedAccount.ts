@@ -33,7 +33,7 @@ export async function setUpBackendWithProviders() {
  * project has a member and had another, who created a task in it.
  */
 export async function createSharedAccount(backend: ServerBackend) {
-  const [owner, member, removedMember, stranger, invitee] = await Promise.all(
+  const [owner, member, removedMember, nonMember, invitee] = await Promise.all(
     Array.from({ length: 5 }, () => ProtocolClient.signIn(backend)),
   );
   const projectId = owner.workId;
@@ -76,5 +76,5 @@ export async function createSharedAccount(backend: ServerBackend) {
   });
   const [{ id: integrationId }] = (await owner.sendRequest('GET', '/integrations')).body;
   const invite = await inviteToWork(owner, invitee.email);
-  return { owner, member, removedMember, stranger, invitee, rowIds, integrationId, invite };
+  return { owner, member, removedMember, nonMember, invitee, rowIds, integrationId, invite };
 }

@@ -6,8 +6,8 @@ import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { sendHttpRequest, startServerBackend } from '../support/backends';
 import { createTestDatabase } from '../support/database';
+import { createEmail } from '../support/email';
 import { buildErrorResponse } from '../support/expectedErrors';
-import { createEmail } from '../support/protocolClient';
 import { startTestServer } from '../support/server';
 
 async function startServerWithSmtp() {

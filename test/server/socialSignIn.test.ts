@@ -3,8 +3,8 @@ import { afterAll, expect, onTestFinished } from 'vitest';
 import { startIdentityIssuer } from '../../dev/server/identityIssuer';
 import { createContractTest } from '../contract/fixtures';
 import { startServerBackend } from '../support/backends';
+import { createEmail } from '../support/email';
 import { buildErrorResponse } from '../support/expectedErrors';
-import { createEmail } from '../support/protocolClient';
 import { setUpServerBackend } from './fixtures';
 
 const IDENTITY_REFUSED = buildErrorResponse(400, 'IDENTITY_REFUSED');

@@ -5,6 +5,7 @@ import { connectClient, dispatchReminders, signInAccount } from '@nowlane/server
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { sendHttpRequest, TestClock } from '../support/backends';
 import { createTestDatabase } from '../support/database';
+import { createEmail } from '../support/email';
 import { openHeadlessAccount } from '../support/headlessAccount';
 import { createTestEnvironment, spawnServerProcess, startTestServer } from '../support/server';
 import { SimulatedDevice, syncDevices } from './simulatedDevice';
@@ -44,7 +45,7 @@ it('loses and repeats nothing when one of two instances is killed under load', a
       return response;
     },
   };
-  const email = `${randomUUID()}@example.com`;
+  const email = createEmail();
   const devices = await Promise.all(
     Array.from({ length: DEVICE_COUNT }, () => SimulatedDevice.signIn(backend, email)),
   );
@@ -85,7 +86,7 @@ it('pushes no reminder twice when an instance is killed while it dispatches', as
   liveRelay.on('event', ({ message }) => {
     if (message?.type === 'push') relayedIds.push(message.message.alert.reminderId);
   });
-  const profile = { email: `${randomUUID()}@example.com`, timezone: 'UTC' };
+  const profile = { email: createEmail(), timezone: 'UTC' };
   const account = await openHeadlessAccount(
     healthyInstance.url,
     await signInAccount(healthyInstance.context, profile),

@@ -22,6 +22,7 @@ import { rotateEpoch, runWrite, signInAccount } from '@nowlane/server';
 import { afterEach, beforeEach, expect, it } from 'vitest';
 import { sendHttpRequest, TestClock } from '../support/backends';
 import { createTestDatabase } from '../support/database';
+import { createEmail } from '../support/email';
 import { startTestServer } from '../support/server';
 import { createDevices, SimulatedDevice, syncDevices } from './simulatedDevice';
 
@@ -205,7 +206,7 @@ it('does not let a stale device revive a task that was added and deleted after t
 it.each(['session', 'account'])(
   'recovers the rows of a user without a plan when the backup lacks the %s',
   async (missingRecord) => {
-    const email = `${randomUUID()}@example.com`;
+    const email = createEmail();
     if (missingRecord === 'session') await backend.signIn(email, 'UTC');
     const restoreBackup = await createBackup();
     const device = await SimulatedDevice.signIn(backend, email);

@@ -15,6 +15,7 @@ import { commitAction } from '@nowlane/mobile/src/store/commitAction';
 import { runSyncRound } from '@nowlane/mobile/src/store/sync/syncRound';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import type { Backend } from '../support/backends';
+import { createEmail } from '../support/email';
 
 /** Wraps the API to observe, delay, repeat or fail requests. */
 export type Network = (api: SyncApi) => SyncApi;
@@ -120,7 +121,7 @@ export async function createDevices(
   backend: Parameters<typeof SimulatedDevice.signIn>[0],
   count = 2,
 ) {
-  const email = `${randomUUID()}@example.com`;
+  const email = createEmail();
   const devices: SimulatedDevice[] = [];
   while (devices.length < count) devices.push(await SimulatedDevice.signIn(backend, email));
   return devices;

@@ -24,10 +24,7 @@ import {
 import { updateServerRow } from '@nowlane/core/sync';
 import { expect } from 'vitest';
 import type { Backend } from './backends';
-
-export function createEmail(): string {
-  return `${randomUUID()}@example.com`;
-}
+import { createEmail } from './email';
 
 /** One signed-in device that speaks the wire protocol directly and holds only pulled rows. */
 export class ProtocolClient {

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { emailSchema, idSchema } from '../model';
 
 export const INVITE_LIFETIME_DAYS = 30;
+/** Matches `scheme` in mobile/app.json. */
+export const APP_LINK_PREFIX = 'nowlane://';
 export const INVITATION_PATH = 'invitation';
 
 export const inviteRequestSchema = z.object({ email: emailSchema });

@@ -32,7 +32,7 @@ export function insertServerRow<E extends EntityName>(
   });
 }
 
-/** Updates a row, if it exists, at a timestamp that beats every write that it has received. */
+/** Updates a row, if it exists, at a timestamp later than every write that it has received. */
 export function updateServerRow<E extends EntityName>(
   draft: WriteDraft,
   entity: E,

@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { BORDER_WIDTH, useTheme } from '../theme';
 
-type DividerProps = { inset?: number; style?: StyleProp<ViewStyle> };
+type DividerProps = { inset?: number };
 
-export function Divider({ inset = 0, style }: DividerProps): ReactNode {
+export function Divider({ inset = 0 }: DividerProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View
-      style={[
-        { height: BORDER_WIDTH, marginHorizontal: inset, backgroundColor: colors.border },
-        style,
-      ]}
+      style={{ height: BORDER_WIDTH, marginHorizontal: inset, backgroundColor: colors.border }}
     />
   );
 }

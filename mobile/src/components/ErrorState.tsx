@@ -2,17 +2,13 @@ import type { ReactNode } from 'react';
 import { t } from '../i18n';
 import { EmptyState } from './EmptyState';
 
-type ErrorStateProps = { title?: string; message: string; onRetry?: () => void };
+type ErrorStateProps = { message: string; onRetry?: () => void };
 
-export function ErrorState({
-  title = t('common.errorTitle'),
-  message,
-  onRetry,
-}: ErrorStateProps): ReactNode {
+export function ErrorState({ message, onRetry }: ErrorStateProps): ReactNode {
   return (
     <EmptyState
       illustration="offline"
-      title={title}
+      title={t('common.errorTitle')}
       message={message}
       actionLabel={t('common.retry')}
       actionIcon="refresh-cw"

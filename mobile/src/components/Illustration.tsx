@@ -6,14 +6,14 @@ import { ILLUSTRATION_PATHS } from './illustrationPaths';
 
 export type IllustrationName = keyof typeof ILLUSTRATION_PATHS;
 
-type IllustrationProps = { name: IllustrationName; width?: number };
+type IllustrationProps = { name: IllustrationName };
 
-export function Illustration({ name, width = 180 }: IllustrationProps): ReactNode {
+export function Illustration({ name }: IllustrationProps): ReactNode {
   const { colors } = useTheme();
   const { filled, stroked, faint } = ILLUSTRATION_PATHS[name];
   return (
     <View aria-hidden>
-      <Svg width={width} height={(width * 120) / 180} viewBox="0 0 180 120">
+      <Svg width={180} height={120} viewBox="0 0 180 120">
         <G
           fill="none"
           stroke={colors.accent}

@@ -1,5 +1,4 @@
-/** Matches `scheme` in app.json. */
-export const APP_LINK_PREFIX = 'nowlane://';
+import { APP_LINK_PREFIX } from '@nowlane/core';
 
 /** @param path A path of `navigation/linking.ts`, or `quick-add`. */
 export function buildAppLink(path = ''): string {

@@ -1,5 +1,5 @@
+import { APP_LINK_PREFIX } from '@nowlane/core';
 import type { LinkingOptions } from '@react-navigation/native';
-import { APP_LINK_PREFIX } from '../config/appLinks';
 import type { StackParamList } from '../config/routes';
 import { subscribeToLinks, takePendingLink } from '../features/externalEntry/pendingEntries';
 

@@ -1,12 +1,11 @@
 import {
+  APP_LINK_PREFIX,
   INVITATION_PATH,
   INVITE_LIFETIME_DAYS,
   type Project,
   type ProjectMember,
 } from '@nowlane/core';
 import type { MailMessage } from './mailer';
-
-const APP_LINK_PREFIX = 'nowlane://';
 
 /** Keeps a name from adding lines to a message or reversing the text around it. */
 function toSingleLine(name: string): string {

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { signInThroughInbox } from '../../../dev/demo/inboxClient';
+import { createEmail } from '../../support/email';
 import { openHeadlessAccount, type HeadlessAccount } from '../../support/headlessAccount';
 
 export { expect };
@@ -22,10 +22,6 @@ type Fixtures = {
   /** Every test fails on an uncaught exception, a console error or a console warning. */
   watchConsole: (context: BrowserContext) => void;
 };
-
-export function createEmail(): string {
-  return `user-${randomUUID().slice(0, 8)}@example.com`;
-}
 
 export const test = base.extend<Fixtures>({
   baseURL: process.env.E2E_BASE_URL,

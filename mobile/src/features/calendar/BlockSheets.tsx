@@ -57,8 +57,8 @@ export function BlockSheets({
     { icon: 'file-text', label: t('calendar.openTask'), onPress: () => openTask(taskId) },
     { icon: 'clock', label: timeLabel, onPress: () => setPicker('time') },
     { icon: 'watch', label: t('calendar.changeLength'), onPress: () => setPicker('length') },
-    { icon: 'play', label: t('calendar.startFocus'), onPress: () => startFocus({ taskId }) },
-    { icon: 'check', label: t('calendar.complete'), onPress: () => toggleCompletion(taskId) },
+    { icon: 'play', label: t('focus.actions.start'), onPress: () => startFocus({ taskId }) },
+    { icon: 'check', label: t('tasks.complete'), onPress: () => toggleCompletion(taskId) },
   ];
   if (task.scheduledStart) {
     actions.push({

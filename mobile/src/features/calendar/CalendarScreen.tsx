@@ -56,7 +56,7 @@ export function CalendarScreen(): ReactNode {
           <>
             <IconButton
               icon="zap"
-              label={t('calendar.planDay')}
+              label={t('planning.title')}
               onPress={() => navigation.navigate('PlanDay')}
             />
             <CalendarOptions date={date} onChangeDate={setSelectedDate} />

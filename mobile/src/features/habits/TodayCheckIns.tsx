@@ -33,7 +33,7 @@ function CheckInRow({ habit, history }: HabitEntry): ReactNode {
       subtitle={getSubtitle()}
       leading={
         <Checkbox
-          label={t('habits.checkIn', { title })}
+          label={t('tasks.completeTask', { title })}
           checked={state === 'done' || state === 'doneByMember'}
           disabled={state === 'doneByMember'}
           onChange={(checked) => setHabitDay(today, checked ? 'done' : null)}

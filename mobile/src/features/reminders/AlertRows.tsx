@@ -28,7 +28,7 @@ export function MissedAlertRow({ alert, onSnooze }: MissedAlertRowProps): ReactN
       onPress={() => openTask(id)}
       leading={
         <Checkbox
-          label={t('reminders.completeLabel', { title })}
+          label={t('tasks.completeTask', { title })}
           checked={false}
           onChange={() =>
             commit((context) => completeAlertTask(context, alert), {

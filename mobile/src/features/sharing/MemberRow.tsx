@@ -21,7 +21,7 @@ export function MemberRow({ project, member }: MemberRowProps): ReactNode {
     <>
       <ListRow
         leading={<Avatar name={name} />}
-        title={isSelf ? t('sharing.you', { name }) : name}
+        title={isSelf ? t('taskFields.currentUser', { name }) : name}
         subtitle={member.email}
         trailing={
           member.id === project.ownerId ? (

@@ -32,7 +32,7 @@ export function TaskDetailMenu({ task, onDeleted }: TaskDetailMenuProps): ReactN
     },
     isRepeating && {
       icon: 'slash',
-      label: t('taskDetail.stopRepeating'),
+      label: t('recurrence.stop'),
       onPress: () => commands.stopRepeating(task.id),
     },
     hasDoneSubtasks && {

@@ -43,7 +43,7 @@ export function TaskDetailView({ taskId, onClose }: TaskDetailViewProps): ReactN
 
   const menu = <TaskDetailMenu task={task} onDeleted={() => onClose?.()} />;
   const mainButton = isOpen(task) ? (
-    <Button icon="play" label={t('taskDetail.startFocus')} onPress={() => startFocus({ taskId })} />
+    <Button icon="play" label={t('focus.actions.start')} onPress={() => startFocus({ taskId })} />
   ) : (
     <Button
       variant="secondary"

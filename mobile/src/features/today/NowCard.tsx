@@ -101,7 +101,7 @@ export function NowCard({ task, agenda, onSkip, onBeforeComplete }: NowCardProps
           <Button
             compact
             icon="play"
-            label={t('today.now.startFocus')}
+            label={t('focus.actions.start')}
             aria-label={t('today.now.startFocusOn', { title })}
             onPress={() => startFocus({ taskId })}
             style={styles.primaryAction}
@@ -110,7 +110,7 @@ export function NowCard({ task, agenda, onSkip, onBeforeComplete }: NowCardProps
             <Button
               compact
               variant="secondary"
-              label={t('today.now.shortStart', { minutes: SHORT_START_MIN })}
+              label={t('focus.actions.startShort', { minutes: SHORT_START_MIN })}
               onPress={() => startFocus({ taskId, plannedMin: SHORT_START_MIN })}
               style={styles.shortStart}
             />

@@ -68,7 +68,7 @@ export function ReplanBanner({ isRunningLate }: { isRunningLate: boolean }): Rea
           onClose={() => finishReplan()}
           footer={
             <View style={styles.actions}>
-              <Button label={t('planning.moveToTomorrow')} onPress={moveToTomorrow} />
+              <Button label={t('tasks.moveToTomorrow')} onPress={moveToTomorrow} />
               <Button variant="text" label={t('today.late.keep')} onPress={() => finishReplan()} />
             </View>
           }

@@ -13,7 +13,6 @@ export const habits = {
   today: 'Today',
   todayProgress: '{{doneCount}} of {{totalCount}} done',
   nothingToday: 'No habit is planned for today.',
-  checkIn: 'Complete {{title}}',
   skip: 'Skip',
   skipToday: 'Skip {{title}} today',
   unskip: 'Unskip',

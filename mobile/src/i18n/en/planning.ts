@@ -8,7 +8,6 @@ export const planning = {
   choicesSaved: 'Your choices are saved',
   movedToTomorrow_one: 'Moved {{count}} task to tomorrow',
   movedToTomorrow_other: 'Moved {{count}} tasks to tomorrow',
-  moveToTomorrow: 'Move to tomorrow',
 
   decisions: {
     today: 'Do today',

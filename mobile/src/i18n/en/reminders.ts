@@ -34,7 +34,6 @@ export const reminders = {
   blockStartsAt: '{{time}} · Time block',
   snoozeLabel: 'Snooze {{title}}',
   snoozeTitle: 'Remind me again in',
-  completeLabel: 'Complete {{title}}',
   bannerLabel: 'Notification',
   dismissBanner: 'Dismiss notification',
   moreBanners: '{{body}} · {{count}} more',

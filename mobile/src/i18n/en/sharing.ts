@@ -1,6 +1,5 @@
 export const sharing = {
   owner: 'Owner',
-  you: '{{name}} (you)',
   invite: 'Invite someone',
   inviteShort: 'Invite',
   inviteCount: '{{count}} invited',

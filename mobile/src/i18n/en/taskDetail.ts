@@ -13,7 +13,6 @@ export const taskDetail = {
   assign: 'Assign',
   assignee: 'Assigned to',
 
-  startFocus: 'Start focus',
   reopen: 'Reopen task',
   completed: 'Completed',
   completedBy: 'Completed by {{name}}',
@@ -21,7 +20,6 @@ export const taskDetail = {
   archived: 'This project is archived',
   archivedDetail: 'Its tasks stay off Today and send no reminders.',
 
-  stopRepeating: 'Stop repeating',
   saveAsTemplate: 'Save as template',
   deleteTitle: 'Delete this task?',
   deleteMessage: 'You can restore it from Recently deleted for {{count}} days.',

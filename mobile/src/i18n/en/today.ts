@@ -15,10 +15,8 @@ export const today = {
     timeUntil: '{{duration}} until {{title}}',
     eventUntil: '{{title}} until {{time}}',
     nextSubtask: 'Next: {{title}}',
-    startFocus: 'Start focus',
     startFocusOn: 'Start focus on {{title}}',
     openFocus: 'Back to focus',
-    shortStart: 'Just {{minutes}} min',
     skip: 'Not now',
   },
 
