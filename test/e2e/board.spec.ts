@@ -1,17 +1,10 @@
-import {
-  buildUpdate,
-  createTask,
-  listOpenTasks,
-  listTasksByStatus,
-  reorderTask,
-  runActions,
-} from '@nowlane/core';
-import { buildRule } from '@nowlane/core/testing';
+import { buildUpdate, createTask, listOpenTasks, reorderTask, runActions } from '@nowlane/core';
+import { buildRule, listTasksByStatus } from '@nowlane/core/testing';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect, test, type TestUser } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
-import { createTasks, fetchTask } from './support/taskData';
+import { createTasks, fetchRows, fetchTask } from './support/taskData';
 
 function getColumn(page: Page, name: string) {
   return page.getByRole('group', { name, exact: true });
@@ -37,8 +30,7 @@ async function expectCards(page: Page, columnName: string, titles: string[]) {
 }
 
 async function fetchOpenTitles(user: TestUser) {
-  await user.requireSync();
-  return listOpenTasks(user.getContext().rows).map(({ title }) => title);
+  return listOpenTasks(await fetchRows(user)).map(({ title }) => title);
 }
 
 async function showBoard(page: Page) {

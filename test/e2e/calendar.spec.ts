@@ -5,6 +5,7 @@ import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
 import { getButton } from './support/locators';
+import { fetchRows } from './support/taskData';
 
 /** A Wednesday on which London time equals UTC. */
 const NOW = '2026-01-14T10:00:00Z';
@@ -67,8 +68,7 @@ for (const [input, drag] of Object.entries({ touch: dragByTouch, mouse: dragByMo
     await expect(resizedBlock).toBeVisible();
     await expect
       .poll(async () => {
-        await user.requireSync();
-        return getRow(user.getContext().rows, 'task', taskId);
+        return getRow(await fetchRows(user), 'task', taskId);
       })
       .toMatchObject({ scheduledStart: '2026-01-17T10:15:00.000Z', estimateMin: 90 });
   });

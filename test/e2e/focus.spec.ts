@@ -9,6 +9,7 @@ import {
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
+import { fetchRows } from './support/taskData';
 
 const START_TIME = '2026-03-11T10:00:00Z';
 const TITLE = 'Draft the proposal';
@@ -35,8 +36,7 @@ function setVisibility(page, visibilityState) {
 
 function pollRows(user, selectValue) {
   return expect.poll(async () => {
-    await user.requireSync();
-    return selectValue(user.getContext().rows);
+    return selectValue(await fetchRows(user));
   });
 }
 

@@ -4,15 +4,14 @@ import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { chooseFile, downloadExport, IMPORT_FIXTURE_DIRECTORY } from './support/files';
-import { createTasks, fetchTask } from './support/taskData';
+import { createTasks, fetchRows, fetchTask } from './support/taskData';
 
 function buildCsvFile(content, encoding = 'utf8') {
   return { name: 'Errands.csv', mimeType: 'text/csv', buffer: Buffer.from(content, encoding) };
 }
 
 async function fetchTaskCount(user) {
-  await user.requireSync();
-  return listVisibleTasks(user.getContext().rows).length;
+  return listVisibleTasks(await fetchRows(user)).length;
 }
 
 test('previews a Todoist file, imports it, and adds nothing the second time', async ({

@@ -10,6 +10,7 @@ import {
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect, test, type TestUser } from './support/fixtures';
+import { fetchRows } from './support/taskData';
 
 const HOME = { lat: 51.46, lng: -0.115 };
 
@@ -25,8 +26,7 @@ async function openPicker(page: Page) {
 }
 
 async function pullReminders(user: TestUser, taskId: string) {
-  await user.requireSync();
-  return listReminders(user.getContext().rows, taskId);
+  return listReminders(await fetchRows(user), taskId);
 }
 
 test('acceptance 8: with location denied, the picker explains and offers a time reminder', async ({

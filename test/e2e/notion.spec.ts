@@ -4,6 +4,7 @@ import { expectAccessible } from './support/accessibility';
 import { chooseFile, IMPORT_FIXTURE_DIRECTORY } from './support/files';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
+import { fetchRows } from './support/taskData';
 
 async function submitToken(page, token) {
   await page.getByRole('textbox', { name: 'Integration secret' }).fill(token);
@@ -11,8 +12,7 @@ async function submitToken(page, token) {
 }
 
 async function fetchTasks(user) {
-  await user.requireSync();
-  return listVisibleTasks(user.getContext().rows);
+  return listVisibleTasks(await fetchRows(user));
 }
 
 test('connects, imports a database, and updates its tasks on a second import', async ({

@@ -4,7 +4,7 @@ import { DEMO_ACCOUNTS } from '../../dev/demo/demoAccounts';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { selectTab } from './support/tabBar';
-import { createTasks, fetchTask, getProjectId } from './support/taskData';
+import { createTasks, fetchRows, fetchTask, getProjectId } from './support/taskData';
 
 async function selectProjectAction(page: Page, name: string) {
   await page.getByRole('button', { name: 'More actions', exact: true }).click();
@@ -51,8 +51,7 @@ test('a project is created, filled and edited', async ({ page, user, openApp }) 
   await page.keyboard.press('Escape');
   await expect
     .poll(async () => {
-      await user.requireSync();
-      return listProjects(user.getContext().rows).at(-1);
+      return listProjects(await fetchRows(user)).at(-1);
     })
     .toMatchObject({ name: 'Dissertation', colour: '#b088e8', kind: 'work' });
 

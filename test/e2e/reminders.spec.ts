@@ -12,6 +12,7 @@ import {
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { expect, test, type TestUser } from './support/fixtures';
+import { fetchRows } from './support/taskData';
 
 const TITLE = 'Call the dentist';
 
@@ -51,11 +52,6 @@ async function advanceClock(page: Page, durationMs: number) {
   await page.clock.fastForward(durationMs);
 }
 
-async function pullRows(user: TestUser) {
-  await user.requireSync();
-  return user.getContext().rows;
-}
-
 test('a reminder fires once on each device, although it is also pushed', async ({
   page,
   user,
@@ -83,7 +79,7 @@ test('a reminder fires once on each device, although it is also pushed', async (
   await expect(page.getByRole('heading', { name: 'Missed' })).toBeVisible();
   await page.getByRole('checkbox', { name: `Complete ${TITLE}` }).click();
   await expect(getBanner(tablet)).toBeHidden();
-  expect(getRow(await pullRows(user), 'task', taskId)?.status).toBe('done');
+  expect(getRow(await fetchRows(user), 'task', taskId)?.status).toBe('done');
   expect(systemTitles).toEqual([TITLE]);
 });
 
@@ -102,7 +98,7 @@ test('the banner snoozes a reminder and starts its timer', async ({ page, user, 
   await advanceClock(page, 2 * MINUTE_MS);
   await getBanner(page).getByRole('button', { name: 'Start focus' }).click();
   await expect(page).toHaveURL(/\/focus/);
-  await expect.poll(async () => getRunningSession(await pullRows(user))?.taskId).toBe(taskId);
+  await expect.poll(async () => getRunningSession(await fetchRows(user))?.taskId).toBe(taskId);
 });
 
 test('a reminder that fired while the app was closed is listed under the bell', async ({
@@ -140,7 +136,7 @@ test('Task detail adds and removes reminders, and keeps the picker open on a ref
 
   await expect(page.getByRole('button', { name: 'Reminders: 1 hour before' })).toBeVisible();
   await expect
-    .poll(async () => listReminders(await pullRows(user), taskId))
+    .poll(async () => listReminders(await fetchRows(user), taskId))
     .toMatchObject([{ offsetMin: 60, followUpEnabled: true }]);
 
   await page.getByRole('button', { name: 'Reminders: 1 hour before' }).click();
@@ -171,7 +167,7 @@ test('notes that lost a conflict can be restored from the inbox', async ({
   await expect(page.getByRole('dialog')).toContainText('Ask about the crown');
   await page.getByRole('button', { name: 'Keep both' }).click();
   await expect
-    .poll(async () => getRow(await pullRows(user), 'task', taskId)?.notes)
+    .poll(async () => getRow(await fetchRows(user), 'task', taskId)?.notes)
     .toBe('Bring the card\n\nAsk about the crown');
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeHidden();
 });

@@ -6,7 +6,7 @@ import { expect, test, type TestUser } from './support/fixtures';
 import { dragByMouse, dragByTouch, getCenter } from './support/gestures';
 import { getButton } from './support/locators';
 import { selectTab } from './support/tabBar';
-import { createTasks, fetchTask } from './support/taskData';
+import { createTasks, fetchRows, fetchTask } from './support/taskData';
 
 function getRow(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title} `) });
@@ -29,8 +29,7 @@ async function selectRows(page: Page, [firstTitle, ...otherTitles]: string[]) {
 }
 
 async function fetchOpenTasks(user: TestUser) {
-  await user.requireSync();
-  return listOpenTasks(user.getContext().rows);
+  return listOpenTasks(await fetchRows(user));
 }
 
 test('acceptance 3: completing a weekdays task due Friday creates one due Monday', async ({

@@ -8,12 +8,8 @@ import {
   listTemplates,
 } from '@nowlane/core';
 import { expectAccessible } from './support/accessibility';
-import { expect, test, type TestUser } from './support/fixtures';
-
-async function fetchRows(user: TestUser) {
-  await user.requireSync();
-  return user.getContext().rows;
-}
+import { expect, test } from './support/fixtures';
+import { fetchRows } from './support/taskData';
 
 test('applies a built-in template to a project and a day', async ({ page, user, openApp }) => {
   await page.clock.install({ time: new Date('2024-03-06T10:00:00Z') });

@@ -23,8 +23,6 @@ export type ImportSource = {
   | { format: 'backup'; backup: Backup }
 );
 
-export type ImportFormat = ImportSource['format'];
-
 /** The limit of a JSON file. The backup of a full account exceeds `LIMITS.bytesPerFile`. */
 export const MAX_IMPORT_BYTES = 256 * 1024 * 1024;
 

@@ -12,7 +12,6 @@ export const inviteTokenSchema = z.object({ token: z.string().max(200) });
 /** An id works for the invited address only. The mailed token works for any account. */
 export const inviteReferenceSchema = z.union([z.object({ id: idSchema }), inviteTokenSchema]);
 
-export type InviteRequest = z.output<typeof inviteRequestSchema>;
 export type InviteReference = z.output<typeof inviteReferenceSchema>;
 
 /** A declined invite is stored as `revoked`. */

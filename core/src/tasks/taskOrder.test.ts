@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { listSubtasks } from '../rows';
-import { buildRule, commitTask, TestAccount } from '../testing';
+import { buildRule, commitTask, listTasksByStatus, TestAccount } from '../testing';
 import {
   listOpenTasks,
-  listTasksByStatus,
   moveSubtask,
   moveSubtaskToIndex,
   moveTaskOnBoard,

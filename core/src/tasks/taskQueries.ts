@@ -1,4 +1,4 @@
-import type { Task, TaskStatus } from '../model';
+import type { Task } from '../model';
 import { countRestorableDays } from '../projects';
 import {
   compareByCreation,
@@ -44,11 +44,6 @@ const openTasks = createRowIndex(
   (task) => (isOpen(task) ? [SINGLE_KEY] : []),
   compareByOrder,
 );
-const tasksByStatus = createRowIndex(
-  'task',
-  (task) => (task.deleted ? [] : [task.status]),
-  compareByOrder,
-);
 const tasksByProject = createRowIndex(
   'task',
   (task) => (task.deleted ? [] : [getProjectKey(task.projectId, isOpen(task) ? 'open' : 'done')]),
@@ -70,11 +65,6 @@ const deletedTasks = createRowIndex(
 /** Returns every open task of the active projects, by `order`. */
 export function listOpenTasks(rows: Rows): readonly Task[] {
   return filterActiveTasks(rows, openTasks.getRows(rows, SINGLE_KEY));
-}
-
-/** Returns one board column of the active projects, by `order`. */
-export function listTasksByStatus(rows: Rows, status: TaskStatus): readonly Task[] {
-  return filterActiveTasks(rows, tasksByStatus.getRows(rows, status));
 }
 
 /** Returns tasks by `order`, also for an archived or deleted project. */

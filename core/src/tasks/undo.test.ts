@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import * as core from '..';
-import { buildRule, commitTask, TestAccount } from '../testing';
+import { buildRule, commitTask, listTasksByStatus, TestAccount } from '../testing';
 
 function createFixture() {
   const account = new TestAccount();
@@ -58,7 +58,7 @@ it.each([
   [
     'moveTaskOnBoard',
     taskId,
-    { status: 'done', tasks: core.listTasksByStatus(account.rows, 'done'), index: 1 },
+    { status: 'done', tasks: listTasksByStatus(account.rows, 'done'), index: 1 },
   ],
   ['reorderTask', allDayId, core.listOpenTasks(account.rows), 0],
   ['skipOccurrence', taskId],

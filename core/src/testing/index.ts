@@ -1,3 +1,4 @@
 export * from './importHelpers';
 export * from './taskBuilders';
+export * from './taskLists';
 export * from './testAccount';

@@ -3,6 +3,7 @@ import {
   listProjects,
   listRows,
   runForEach,
+  type Rows,
   type Task,
   type TaskDraft,
 } from '@nowlane/core';
@@ -17,10 +18,15 @@ export async function createTasks(
   await user.commitAndSync((context) => runForEach(context, taskDrafts, createTask));
 }
 
+/** Returns the rows that the server holds for `user`. */
+export async function fetchRows(user: TestUser): Promise<Rows> {
+  await user.requireSync();
+  return user.getContext().rows;
+}
+
 /** Returns the server's version of the first task that has `title`. */
 export async function fetchTask(user: TestUser, title: string): Promise<Task> {
-  await user.requireSync();
-  const task = listRows(user.getContext().rows, 'task').find((other) => other.title === title);
+  const task = listRows(await fetchRows(user), 'task').find((other) => other.title === title);
   if (!task) throw new Error(`No task has the title "${title}"`);
   return task;
 }

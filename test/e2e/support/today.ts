@@ -1,5 +1,6 @@
 import { createTasks, listOpenTasks, type TaskDraft } from '@nowlane/core';
 import { test as base, type TestUser } from './fixtures';
+import { fetchRows } from './taskData';
 
 /** A Wednesday on which London time is UTC. */
 export const TODAY = '2024-03-06';
@@ -22,8 +23,5 @@ export const test = base.extend<Fixtures>({
 
 /** Returns the open tasks on the server, by title. */
 export async function fetchTasksByTitle(user: TestUser) {
-  await user.requireSync();
-  return Object.fromEntries(
-    listOpenTasks(user.getContext().rows).map((task) => [task.title, task]),
-  );
+  return Object.fromEntries(listOpenTasks(await fetchRows(user)).map((task) => [task.title, task]));
 }

@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '../../model';
 import { deleteProject } from '../../projects';
 import { listReminders, listSubtasks, putRows } from '../../rows';
-import { listOpenTasks, listTasksByStatus } from '../../tasks';
-import { addProjectMember, commitTask, TestAccount } from '../../testing';
+import { listOpenTasks } from '../../tasks';
+import { addProjectMember, commitTask, listTasksByStatus, TestAccount } from '../../testing';
 import { findMarkerAtCaret } from '../caretMarker';
 import type { QuickAddDefaults } from '../types';
 import {

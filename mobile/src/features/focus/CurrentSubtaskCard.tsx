@@ -22,7 +22,7 @@ export function CurrentSubtaskCard({ taskId }: { taskId: string }): ReactNode {
       {shownSubtasks.map(({ id, title, done }, index) => (
         <View key={id} style={styles.row}>
           <Checkbox
-            label={t('focus.subtask.complete', { title })}
+            label={t('tasks.completeTask', { title })}
             checked={done}
             onChange={(checked) => commit((context) => setSubtaskDone(context, id, checked))}
           />

@@ -40,7 +40,7 @@ export const focus = {
     action: 'Keep going for {{minutes}} min',
   },
   task: { choose: 'Choose a task', change: 'Change task', none: 'No task, just the timer' },
-  subtask: { complete: 'Complete {{title}}', position: '{{position}} of {{total}}' },
+  subtask: { position: '{{position}} of {{total}}' },
   capture: {
     label: 'Park a thought',
     placeholder: 'Park a thought for later…',
