@@ -77,13 +77,13 @@ test.describe('with a fixed clock', () => {
     await getButton(page, 'Start focus').click();
     await setClock(page, '10:10');
     await getButton(page, 'Minimise timer').click();
-    await expect(getButton(page, `Open timer: ${TITLE}`)).toContainText('15:00');
+    await expect(getButton(page, new RegExp(`^Open timer: .+ ${TITLE}$`))).toContainText('15:00');
     await getButton(page, 'Pause timer').click();
     await pollRows(user, (rows) => getRunningSession(rows)?.pausedAt).toBeTruthy();
 
     await setClock(page, '11:00');
     await page.reload();
-    await getButton(page, `Open timer: ${TITLE}`).click();
+    await getButton(page, new RegExp(`^Open timer: .+ ${TITLE}$`)).click();
     await expect(page.getByRole('timer')).toHaveText('15:00');
     await getButton(page, 'Resume').click();
     await getButton(page, '+5 min').click();
@@ -187,7 +187,9 @@ test.describe('with a fixed clock', () => {
     await getButton(secondPage, 'Focus on Send the invoice').click();
     await expect(secondPage.getByText('A timer is running on another device')).toBeVisible();
     await getButton(secondPage, 'Keep it running').click();
-    await expect(getButton(secondPage, `Open timer: ${TITLE}`)).toContainText('2:00');
+    await expect(getButton(secondPage, new RegExp(`^Open timer: .+ ${TITLE}$`))).toContainText(
+      '2:00',
+    );
     await getButton(secondPage, 'Focus on Send the invoice').click();
     await getButton(secondPage, 'Stop and start').click();
     await expect(page.getByRole('heading', { name: 'Send the invoice' })).toBeVisible();

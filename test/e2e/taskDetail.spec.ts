@@ -165,7 +165,7 @@ test('a task becomes a habit, is skipped, is completed and stops repeating', asy
   await page.getByRole('dialog').getByRole('textbox').first().fill('every day');
   await page.keyboard.press('Enter');
   await pressButtons(page, 'Habit', 'More actions', 'Skip this time');
-  await expect(getButton(page, 'Due Tomorrow')).toBeVisible();
+  await expect(getButton(page, 'Due tomorrow')).toBeVisible();
 
   await page.getByRole('checkbox', { name: `Complete ${TITLE}` }).click();
   await expect(getButton(page, 'Reopen task')).toBeVisible();

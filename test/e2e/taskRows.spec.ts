@@ -132,7 +132,7 @@ test.describe('with three undated tasks', () => {
     await getButton(page, 'Select all').tap();
     await getButton(page, 'Reschedule').tap();
     await getButton(page, 'Tomorrow').tap();
-    await expect(page.getByTestId('snackbar')).toContainText('Moved 3 tasks to Tomorrow');
+    await expect(page.getByTestId('snackbar')).toContainText('Moved 3 tasks to tomorrow');
 
     await selectRows(page, ['Call Sam']);
     await page.keyboard.press('Escape');

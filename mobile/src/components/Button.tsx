@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 6,
     borderRadius: RADII.full,
   },
   compact: { gap: 6, paddingHorizontal: 14 },

@@ -36,7 +36,7 @@ export function EmptyState({
           {title}
         </Text>
         {message ? (
-          <Text color="textSecondary" align="center">
+          <Text color="textSecondary" align="center" style={styles.message}>
             {message}
           </Text>
         ) : null}
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
   },
   labels: { width: '100%', maxWidth: 360, gap: SPACING.md },
+  message: { paddingHorizontal: SPACING.xxl },
   content: { width: '100%', maxWidth: 480, gap: SPACING.md },
 });

@@ -20,6 +20,6 @@ export function NumberedSteps({ steps }: { steps: readonly string[] }): ReactNod
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  number: { minWidth: 24, justifyContent: 'center' },
+  number: { minWidth: 24, minHeight: 24, justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -43,12 +43,7 @@ export function ScreenHeader({
           </Text>
         ) : null}
         {title ? (
-          <Text
-            role="heading"
-            variant={hasBackButton ? 'heading' : 'title'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-          >
+          <Text role="heading" variant={hasBackButton ? 'heading' : 'title'} numberOfLines={2}>
             {title}
           </Text>
         ) : null}

@@ -33,7 +33,11 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactNode {
   return (
     <View style={[styles.header, style]}>
-      {dotColor ? <Dot color={dotColor} /> : null}
+      {dotColor ? (
+        <View style={styles.dot}>
+          <Dot color={dotColor} />
+        </View>
+      ) : null}
       <Text role="heading" aria-level={2} variant="overline" color={color} style={styles.title}>
         {count === undefined ? title : `${title} · ${count}`}
       </Text>
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.xs,
     paddingHorizontal: 2,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  dot: { marginRight: SPACING.xs },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   detail: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
   FONT_WEIGHTS,
+  MAX_HEADING_FONT_SCALE,
   TYPOGRAPHY,
   useTheme,
   type ColorToken,
@@ -26,8 +27,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const isHeading = variant === 'title' || variant === 'heading';
   return (
     <NativeText
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : undefined}
       {...props}
       style={[
         variant !== 'inherit' && TYPOGRAPHY[variant],

@@ -20,5 +20,13 @@ void i18n.init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
 
+const { yesterday, today, tomorrow } = en.format;
+const RELATIVE_DAY_PATTERN = new RegExp(`^(${yesterday}|${today}|${tomorrow})`);
+
+// `{{date, midSentence}}` gives "Due tomorrow" and "Due Friday".
+i18n.services.formatter?.add('midSentence', (dateText: string) =>
+  dateText.replace(RELATIVE_DAY_PATTERN, (word) => word.toLowerCase()),
+);
+
 /** The language never changes at run time, so components can call this without a hook. */
 export const t = i18n.t;

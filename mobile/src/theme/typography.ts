@@ -47,5 +47,8 @@ export const TYPOGRAPHY = StyleSheet.create({
   },
 });
 
+/** At this scale, a heading is still as large as body text at 200%. */
+export const MAX_HEADING_FONT_SCALE = 1.5;
+
 export type TextVariant = keyof typeof TYPOGRAPHY;
 export type FontWeight = keyof typeof FONT_WEIGHTS;

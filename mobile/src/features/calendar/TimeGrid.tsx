@@ -31,8 +31,8 @@ import { SwipeArea } from './grid/SwipeArea';
 
 export type { GridBlock };
 
-/** The time that stays visible above an instant that the grid scrolls to. */
-const SCROLL_MARGIN_MIN = 75;
+/** The minimum time that stays visible above an instant that the grid scrolls to. */
+const SCROLL_MARGIN_MIN = 30;
 
 export type TimeGridHandle = { scrollToInstant: (instant: InstantInput) => void };
 
@@ -107,7 +107,9 @@ export function TimeGrid({
   const allBlocks = [...toEventBlocks(events, eventDetail), ...blocks];
 
   function scrollToInstant(instant: InstantInput): void {
-    controller.scrollToMinute(toGridMinute(instant, zone) - SCROLL_MARGIN_MIN);
+    // Starting at a full hour shows that hour's label, and the titles of the blocks that start at it.
+    const firstHour = Math.floor((toGridMinute(instant, zone) - SCROLL_MARGIN_MIN) / 60);
+    controller.scrollToMinute(firstHour * 60);
   }
 
   const scrollToStart = useEffectEvent(() =>

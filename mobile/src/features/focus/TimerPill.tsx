@@ -16,23 +16,11 @@ import { useTimerDisplay, useTimerPhase } from './useTimer';
 
 export const TIMER_PILL_HEIGHT = 46;
 
-function PillClock({ session }: { session: FocusSession }): ReactNode {
-  const { colors } = useTheme();
-  const { digits, progress, color, digitColor } = useTimerDisplay(session);
-  return (
-    <>
-      <ProgressRing progress={progress} size={22} strokeWidth={3} color={colors[color]} />
-      <Text variant="button" color={digitColor} maxFontSizeMultiplier={1.4} style={styles.digits}>
-        {digits}
-      </Text>
-    </>
-  );
-}
-
 /** The minimised timer. */
 export function TimerPill({ session }: { session: FocusSession }): ReactNode {
   const { colors, floatingShadow } = useTheme();
   const commit = useCommit();
+  const { digits, progress, color, digitColor } = useTimerDisplay(session);
   const isForgotten = useTimerPhase(session) === 'forgotten';
   const taskTitle = useAccountQuery(({ rows }) => getVisibleTask(rows, session.taskId)?.title);
   const sessionTitle = (session.kind === 'work' && taskTitle) || t(`focus.kinds.${session.kind}`);
@@ -51,11 +39,25 @@ export function TimerPill({ session }: { session: FocusSession }): ReactNode {
       ]}
     >
       <Touchable
-        aria-label={t('focus.timer.open', { title })}
+        aria-label={t('focus.timer.open', { title: isForgotten ? title : `${digits} ${title}` })}
         onPress={() => navigationRef.navigate('Focus', undefined, { pop: true })}
         style={styles.body}
       >
-        {isForgotten ? <Icon name="clock" color="warning" /> : <PillClock session={session} />}
+        {isForgotten ? (
+          <Icon name="clock" color="warning" />
+        ) : (
+          <>
+            <ProgressRing progress={progress} size={22} strokeWidth={3} color={colors[color]} />
+            <Text
+              variant="button"
+              color={digitColor}
+              maxFontSizeMultiplier={1.4}
+              style={styles.digits}
+            >
+              {digits}
+            </Text>
+          </>
+        )}
         <Text
           variant="label"
           color={isForgotten ? 'text' : 'textSecondary'}

@@ -19,7 +19,7 @@ export function PaywallHeadline({ feature }: { feature?: ProFeature }): ReactNod
   const color = isPaidPlan(plan) ? 'success' : 'accent';
   return (
     <View style={styles.headline}>
-      <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" aria-level={2} variant="title">
         {getHeadline(plan, feature)}
       </Text>
       <View style={styles.status}>

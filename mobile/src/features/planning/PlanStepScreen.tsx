@@ -54,7 +54,7 @@ export function PlanStepScreen({ step, onSkip, ...screenProps }: PlanStepScreenP
 export function StepTitle({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
   return (
     <View style={styles.title}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="title">
         {title}
       </Text>
       <Text color="textSecondary">{subtitle}</Text>

@@ -7,7 +7,11 @@ import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { t, useFormatter } from '../../i18n';
 import { useRow } from '../../store/hooks';
+import { useLayout } from '../../theme';
 import { abbreviateTitle } from '../tasks/taskLabels';
+
+/** At the default text size. In less, a chip would leave the title one word per line. */
+const MIN_CHIP_LAYOUT_WIDTH = 280;
 
 type WrapUpRowProps = {
   task: Task;
@@ -20,6 +24,8 @@ export function WrapUpRow({ task, decision, onChange }: WrapUpRowProps): ReactNo
   const { title } = task;
   const { today, formatRelativeDay } = useFormatter();
   const project = useRow('project', task.projectId);
+  const { width, fontScale } = useLayout();
+  const hasChip = width / fontScale >= MIN_CHIP_LAYOUT_WIDTH;
   const [openSheet, setOpenSheet] = useState<'actions' | 'date' | null>(null);
 
   function formatDecision(value: LeftoverDecision): string {
@@ -32,18 +38,23 @@ export function WrapUpRow({ task, decision, onChange }: WrapUpRowProps): ReactNo
   }
 
   const label = formatDecision(decision);
+  const openActions = (): void => setOpenSheet('actions');
   return (
     <>
       <ListRow
         title={title}
         dotColor={project?.colour}
+        subtitle={hasChip ? undefined : label}
+        onPress={hasChip ? undefined : openActions}
         trailing={
-          <Chip
-            dropdown
-            label={label}
-            aria-label={t('planning.wrapUp.changeDecision', { title, decision: label })}
-            onPress={() => setOpenSheet('actions')}
-          />
+          hasChip && (
+            <Chip
+              dropdown
+              label={label}
+              aria-label={t('planning.wrapUp.changeDecision', { title, decision: label })}
+              onPress={openActions}
+            />
+          )
         }
       />
       <ActionSheet

@@ -9,6 +9,7 @@ import {
 } from '@nowlane/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -90,6 +91,9 @@ export function WrapUpScreen({ navigation }: ScreenProps<'WrapUp'>): ReactNode {
         subtitle={formatSubtitle(agenda, formatter)}
       />
       <ProgressRings progress={agenda.progress} />
+      {agenda.completed.length + count + remaining.length === 0 && (
+        <EmptyState illustration="allDone" title={t('planning.wrapUp.nothingOpen')} />
+      )}
       <PagedSection
         title={t('planning.wrapUp.done')}
         items={agenda.completed}

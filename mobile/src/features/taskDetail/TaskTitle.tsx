@@ -6,7 +6,7 @@ import { GrowingTextInput } from '../../components/GrowingTextInput';
 import { Text } from '../../components/Text';
 import type { TextInputHandle } from '../../components/TextInput';
 import { t } from '../../i18n';
-import { SPACING, TYPOGRAPHY, useTheme } from '../../theme';
+import { MAX_HEADING_FONT_SCALE, SPACING, TYPOGRAPHY, useTheme } from '../../theme';
 import { PRIORITY_STYLES } from '../tasks/priorityStyles';
 import { useTaskCommands } from '../tasks/useTaskCommands';
 import { useCommit } from '../undo/useCommit';
@@ -51,6 +51,7 @@ export function TaskTitle({ task }: { task: Task }): ReactNode {
           placeholder={t('taskDetail.title')}
           enterKeyHint="done"
           scrollEnabled={false}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           value={text}
           onChangeText={changeText}
           onBlur={finishEditing}

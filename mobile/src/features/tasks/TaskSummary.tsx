@@ -8,7 +8,7 @@ import {
   type Task,
 } from '@nowlane/core';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Dot } from '../../components/Dot';
 import { Icon, type IconName } from '../../components/Icon';
@@ -46,13 +46,19 @@ type SummaryValues = ScheduleLabels & {
   isLate: boolean;
 };
 
+/** Centres its content on the first line of the text beside it, at any text size. */
+function LineMark(props: ViewProps): ReactNode {
+  const height = TYPOGRAPHY.caption.lineHeight * PixelRatio.getFontScale();
+  return <View {...props} style={[styles.mark, { height }]} />;
+}
+
 type LabelledIconProps = { name: IconName; label: string; color: ColorToken };
 
 function LabelledIcon({ name, label, color }: LabelledIconProps): ReactNode {
   return (
-    <View accessible role="img" aria-label={label} style={styles.mark}>
+    <LineMark accessible role="img" aria-label={label}>
       <Icon name={name} size={13} color={color} />
-    </View>
+    </LineMark>
   );
 }
 
@@ -93,9 +99,9 @@ export const TaskSummary = memo(function TaskSummary({
   return (
     <View style={styles.summary}>
       {project && !hideProjectName && (
-        <View style={styles.mark}>
+        <LineMark>
           <Dot color={project.colour} />
-        </View>
+        </LineMark>
       )}
       {leadingText || dueLabel || trailingText ? (
         <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
@@ -123,9 +129,9 @@ export const TaskSummary = memo(function TaskSummary({
         <LabelledIcon name="repeat" label={t('tasks.repeats')} color="textSecondary" />
       )}
       {assignee && (
-        <View style={styles.mark}>
+        <LineMark>
           <Avatar name={assignee.displayName} size={22} />
-        </View>
+        </LineMark>
       )}
     </View>
   );
@@ -133,7 +139,6 @@ export const TaskSummary = memo(function TaskSummary({
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: 6 },
-  // Aligns with the first line when the text wraps.
-  mark: { height: TYPOGRAPHY.caption.lineHeight, justifyContent: 'center' },
+  mark: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -21,6 +21,8 @@ describe('getScheduleLabels in a section for today', () => {
     [{ dueDate: '2027-01-18', dueTime: '08:00' }, null, 'Monday 08:00'],
     [{ scheduledStart: BLOCK_START }, '10:00', null],
     [{ scheduledStart: BLOCK_START, dueDate: TODAY, dueTime: '17:00' }, '10:00', 'Due 17:00'],
+    [{ scheduledStart: '2027-01-15T10:00:00.000Z', dueDate: '2027-01-15' }, 'Friday 10:00', null],
+    [{ plannedDate: TODAY, dueDate: '2027-01-14' }, null, 'Due tomorrow'],
     [{ plannedDate: TODAY, dueDate: '2027-01-15', dueTime: '17:00' }, null, 'Due Friday'],
   ])('labels %j', (draft, planLabel, dueLabel) => {
     const account = new TestAccount({ now: `${TODAY}T09:00` });

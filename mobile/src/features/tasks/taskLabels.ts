@@ -80,6 +80,8 @@ export function getScheduleLabels(
     plannedDate === null ||
     (plannedDate === dueDate && (!task.scheduledStart || planText === dueText));
   if (isPlanRedundant) return { planLabel: null, dueLabel: dueText };
+  // A time block already names the day of an all-day deadline.
+  if (plannedDate === dueDate && !task.dueAt) return { planLabel: planText, dueLabel: null };
   // Beside a plan, a deadline on a later day needs no time.
   const date =
     dueDate && dueDate > plannedDate && dueDate > context.today

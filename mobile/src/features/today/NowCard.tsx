@@ -83,6 +83,7 @@ export function NowCard({ task, agenda, onSkip, onBeforeComplete }: NowCardProps
           color="textSecondary"
           align="right"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.fill}
         >
           {countdownText}

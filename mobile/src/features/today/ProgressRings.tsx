@@ -7,6 +7,9 @@ import { Text } from '../../components/Text';
 import { t, useFormatter } from '../../i18n';
 import { ROW_PADDING, SPACING } from '../../theme';
 
+/** Keeps three rings in one row, and the Now card in view. */
+const MAX_FONT_SCALE = 1.4;
+
 type LabelledRingProps = { label: string; value: string; progress: number };
 
 const LabelledRing = memo(function LabelledRing({
@@ -18,8 +21,10 @@ const LabelledRing = memo(function LabelledRing({
     <View style={styles.ring}>
       <ProgressRing progress={progress} label={label} />
       <View>
-        <Text variant="button">{value}</Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="button" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {value}
+        </Text>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </Text>
       </View>

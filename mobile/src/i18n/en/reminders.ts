@@ -60,7 +60,7 @@ export const reminders = {
     openSettings: 'Settings',
     off: 'Notifications are off',
     offDetail: 'This device can’t alert you until they are on.',
-    browser: 'Here, reminders appear while Nowlane is open',
+    browser: 'Reminders show only in this tab',
     browserDetail: 'Turn on notifications to see them over other windows.',
   },
 
