@@ -21,6 +21,7 @@ export default defineConfig(e2eConfig, {
   timeout: 0,
   use: {
     viewport: VIEWPORTS.phone,
+    deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1),
     timezoneId: process.env.SCREENSHOT_TIME_ZONE,
     contextOptions: { reducedMotion: 'reduce' },
   },

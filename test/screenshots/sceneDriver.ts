@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TestUser } from '../e2e/support/fixtures';
+import { getButton } from '../e2e/support/locators';
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -11,7 +12,7 @@ const CONTROL_ROLES = ['button', 'tab', 'radio'] as const;
 export type SceneContext = {
   page: Page;
   user: TestUser;
-  createUser: () => Promise<TestUser>;
+  createUser: (email?: string) => Promise<TestUser>;
 };
 
 /** The accessible name of a control to press, or a function for any other action. */
@@ -42,9 +43,14 @@ async function navigateInApp(page: Page, path: string): Promise<void> {
 
 export async function openScene(context: SceneContext, [, path, ...steps]: Scene): Promise<void> {
   await navigateInApp(context.page, typeof path === 'string' ? path : await path(context));
+  await waitForStableDom(context.page);
+  // Does not wait for the button, because a snackbar also closes by itself.
+  await getButton(context.page, 'Hide message').evaluateAll((buttons: HTMLElement[]) =>
+    buttons.forEach((button) => button.click()),
+  );
   for (const step of steps) {
-    await waitForStableDom(context.page);
     await (typeof step === 'function' ? step(context) : pressControl(context.page, step));
+    await waitForStableDom(context.page);
   }
 }
 

@@ -1,4 +1,17 @@
-import { deleteSession, getRunningSession, MINUTE_MS, startSession } from '@nowlane/core';
+import { randomUUID } from 'node:crypto';
+import {
+  addDays,
+  buildCreate,
+  buildUpdate,
+  createTask,
+  deleteSession,
+  getRunningSession,
+  listOpenTasks,
+  MINUTE_MS,
+  setNotes,
+  startSession,
+  toInstant,
+} from '@nowlane/core';
 import { chooseFile, IMPORT_FIXTURE_DIRECTORY } from '../e2e/support/files';
 import { expect } from '../e2e/support/fixtures';
 import { getButton, getTaskRow } from '../e2e/support/locators';
@@ -32,7 +45,11 @@ export function waitForText(text: string): Step {
 }
 
 export function openRowMenu(title: string): Step {
-  return ({ page }) => getTaskRow(page, title).click({ button: 'right' });
+  return async ({ page }) => {
+    await getTaskRow(page, title).click({ button: 'right' });
+    // Leaves nothing hovered in later scenes.
+    await page.mouse.move(0, 0);
+  };
 }
 
 export function chooseImportFile(fileName: string): Step {
@@ -59,8 +76,32 @@ export async function keepLeftOverTasks({ page }: SceneContext): Promise<void> {
   }).toPass({ timeout: STEP_TIMEOUT_MS, intervals: [500] });
 }
 
-export function grantLocation({ page }: SceneContext): Promise<void> {
-  return page.context().grantPermissions(['geolocation']);
+/** Denies every permission that is not listed. */
+export function grantPermissions(...permissions: string[]): Step {
+  return ({ page }) => page.context().grantPermissions(permissions);
+}
+
+export function openCalendarSlot({ page }: SceneContext): Promise<void> {
+  return getButton(page, /^Add to /)
+    .first()
+    .press('Enter');
+}
+
+/** Gives an empty account an overdue, often deferred task with a fired reminder and a conflict. */
+export async function seedOverdueTask({ user, createUser }: SceneContext): Promise<void> {
+  if (listOpenTasks(user.getContext().rows).length > 0) return;
+  const id = randomUUID();
+  const fireAt = toInstant(Date.now() - 20 * MINUTE_MS);
+  await user.commitAndSync((context) =>
+    createTask(context, { id, title: 'Tax return', dueDate: addDays(context.today, -2) }),
+  );
+  const otherDevice = await createUser(user.email);
+  await user.commitAndSync((context) => [
+    buildUpdate('task', id, { deferCount: 3 }),
+    buildCreate('reminder', randomUUID(), { taskId: id, fireAt }),
+    ...setNotes(context, id, 'Find last year’s receipts'),
+  ]);
+  await otherDevice.commitAndSync((context) => setNotes(context, id, 'Ask Jo for the form', ''));
 }
 
 export function disconnectNetwork({ page }: SceneContext): Promise<void> {

@@ -3,7 +3,8 @@
 // selects scenes by name: `SCENES='^(today|focus)' npm run screenshots`.
 //
 // docs/images/phone.png joins the phone scenes today (dark), quick-add (light), focus (dark) and
-// plan-schedule (light). docs/images/tablet.png is the tablet scene task (light).
+// plan-schedule (light). docs/images/tablet.png is the tablet scene today (light). Both are
+// captured with PIXEL_RATIO=2 and reduced to a palette of 256 colours.
 import type { Page } from '@playwright/test';
 import { expectAccessible } from '../e2e/support/accessibility';
 import { expect, test } from '../e2e/support/fixtures';

@@ -3,7 +3,7 @@ import axe, { type AxeResults } from 'axe-core';
 
 /** Fails on a serious or critical axe violation in the current state of `page`. */
 export async function expectAccessible(page: Page): Promise<void> {
-  await page.evaluate(axe.source);
+  if (await page.evaluate("typeof axe === 'undefined'")) await page.evaluate(axe.source);
   // Polling lets entrance animations finish; their partial opacity fails the contrast rule.
   await expect
     .poll(async () => {
