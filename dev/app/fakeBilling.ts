@@ -7,11 +7,11 @@ import type { DeviceValue } from '@nowlane/mobile/src/store/deviceValues';
 const STORE_DELAY_MS = 600;
 const SLOW_STORE_DELAY_MS = 20_000;
 
-export const PURCHASE_COMMANDS = ['Succeed', 'Fail', 'Cancel', 'Slow', 'Off'] as const;
+export const PURCHASE_COMMANDS = ['Pay', 'Fail', 'Cancel', 'Slow', 'Off'] as const;
 
 export const PURCHASE_COMMAND: DeviceValue<(typeof PURCHASE_COMMANDS)[number]> = {
   key: 'devPurchaseCommand',
-  defaultValue: 'Succeed',
+  defaultValue: 'Pay',
 };
 
 /** A store that obeys `PURCHASE_COMMAND` and always restores a lifetime purchase. */

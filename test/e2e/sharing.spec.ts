@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildCreate, getRow } from '@nowlane/core';
+import { buildCreate, getRow, listOpenTasks } from '@nowlane/core';
 import { fetchMail, fetchSignInCode } from '../../dev/demo/inboxClient';
 import { createEmail } from '../support/email';
 import { expectAccessible } from './support/accessibility';
@@ -136,9 +136,26 @@ test('a removed member loses the project and the assignment', async ({
   expect(getRow(user.getContext().rows, 'task', taskId).assigneeId).toBeNull();
 });
 
-test('a member leaves a project', async ({ page, user, createUser, openApp }) => {
-  const projectId = await createSharedProject(await createUser(), user);
+test('a member without a plan assigns a new task, then leaves', async ({
+  page,
+  user,
+  createUser,
+  openApp,
+}) => {
+  const owner = await createUser();
+  const projectId = await createSharedProject(owner, user);
+  await user.http.post('/dev/expire-plan');
   await openApp(page, user, `/project/${projectId}`);
+  await page.getByRole('button', { name: 'Add task', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Task', exact: true }).fill('Order seeds');
+  await page.getByRole('button', { name: 'Assign', exact: true }).click();
+  await page.getByRole('dialog').getByText(owner.email).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(async () => {
+    await owner.requireSync();
+    expect(listOpenTasks(owner.getContext().rows)).toMatchObject([{ assigneeId: owner.userId }]);
+  }).toPass();
+
   await page.getByRole('button', { name: '2 members' }).click();
   await page.getByRole('button', { name: 'Leave project' }).click();
   await page.getByRole('button', { name: 'Leave', exact: true }).click();

@@ -13,6 +13,7 @@ function parseText(text, overrides = {}) {
     projects: [{ id: 'work', name: 'Work' }],
     members: [
       { id: 'sam', name: 'Sam Okafor' },
+      { id: 'ben', name: 'ben.meyer' },
       { id: 'alex-b', name: 'Alex Brown' },
       { id: 'alex-c', name: 'Alex Chen' },
     ],
@@ -77,6 +78,8 @@ test('a duration from now is elapsed time across a daylight-saving change', () =
 describe('names', () => {
   test.each([
     ['Sign +sam', 'Sign', 'sam'],
+    ['Sign +Ben', 'Sign', 'ben'],
+    ['Sign +ben.meyer', 'Sign', 'ben'],
     ['+Alex Chen sign', 'sign', 'alex-c'],
     ['Sign +Alex', 'Sign +Alex', null],
     ['Sign +Samantha', 'Sign +Samantha', null],

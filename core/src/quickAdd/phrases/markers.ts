@@ -62,11 +62,11 @@ function createProjectResolver({ projects }: QuickAddOptions): NameResolver {
   };
 }
 
-/** A first name is enough when only one member has it. */
+/** A first name is enough when only one member has it. A default name can be `sam.okafor`. */
 function createMemberResolver({ members = [] }: QuickAddOptions): NameResolver {
   const listByName = createNameLookup(members);
   const listByFirstName = createNameLookup(
-    members.map(({ id, name }) => ({ id, name: name.replace(/ .*/, '') })),
+    members.map(({ id, name }) => ({ id, name: name.replace(/[ ._].*/, '') })),
   );
   return (name) => {
     const firstNameMatches = listByFirstName(name);

@@ -1,5 +1,7 @@
 import {
   addDays,
+  getTargetProject,
+  listAssignableMembers,
   listOccurrences,
   removeDraftTag,
   removeDraftValue,
@@ -28,6 +30,7 @@ export function DraftChips({ draft, values, onChange, onOpenPicker }: DraftChips
   const formatter = useFormatter();
   const { recurrence, dueDate } = values;
   const chips = describeChips(getContext(), values, formatter);
+  const members = listAssignableMembers(getTargetProject(getContext(), values.projectId));
   const nextDates =
     recurrence && dueDate
       ? listOccurrences(recurrence, PREVIEW_DATE_COUNT, addDays(dueDate, 1))
@@ -56,6 +59,14 @@ export function DraftChips({ draft, values, onChange, onOpenPicker }: DraftChips
             onRemove={() => removeChip(chip)}
           />
         ))}
+        {members.length > 0 && values.assigneeId === null && (
+          <Chip
+            variant="muted"
+            icon="user"
+            label={t('taskDetail.assign')}
+            onPress={() => onOpenPicker('assigneeId')}
+          />
+        )}
         {draft.notes !== '' && (
           <Chip
             variant="accent"
