@@ -68,7 +68,7 @@ test('shows the statistics of 7 and 30 days across a daylight-saving change', as
   ]);
   await page.getByRole('button', { name: 'Yesterday: 2 tasks' }).click();
   await expect(page.getByText('Yesterday: 2 tasks')).toBeVisible();
-  await expect(page.getByText('Includes 20 min of overtime')).toBeVisible();
+  await expect(page.getByText('Includes 20m of overtime')).toBeVisible();
   await expect(page.getByText('Work45m')).toBeVisible();
   await expect(page.getByText('You focus most between 09:00 and 10:00.')).toBeVisible();
   await expect(page.getByText('The work took 1.5× your estimate.')).toBeVisible();
