@@ -5,6 +5,7 @@ export * from './entitlement';
 export * from './focus';
 export * from './habits';
 export * from './insights';
+export * from './math';
 export * from './model';
 export * from './planning';
 export * from './projects';

@@ -117,7 +117,7 @@ test('a refused token shows Reconnect, which takes a new address', async ({
 test('connecting opens the paywall after the trial', async ({ page, openApp }) => {
   await page.clock.setSystemTime(new Date());
   await openApp(page, DEMO_ACCOUNTS.expiredTrial, '/more/integrations');
-  await expect(page.getByText('Pro', { exact: true })).toBeVisible();
+  await expect(page.getByText('Pro', { exact: true })).toHaveCount(2);
   await getButton(page, 'Connect a calendar').click();
   await expect(page).toHaveURL(/\/pro\?feature=integrations/);
 });

@@ -1,3 +1,4 @@
+import { sumValues } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADII, useTheme } from '../theme';
@@ -19,7 +20,7 @@ export function ProgressBar({ label, height = 8, style, ...value }: ProgressBarP
   const segments = ('segments' in value ? value.segments : [value]).filter(
     ({ progress }) => progress > 0,
   );
-  const total = segments.reduce((sum, { progress }) => sum + progress, 0);
+  const total = sumValues(segments, ({ progress }) => progress);
 
   return (
     <View

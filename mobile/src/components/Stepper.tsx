@@ -1,3 +1,4 @@
+import { clampNumber } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
@@ -30,7 +31,7 @@ export function Stepper({
 
   function selectMultiple(multiple: number): void {
     playHaptic('selection');
-    onChange(Math.min(max, Math.max(min, multiple * step)));
+    onChange(clampNumber(multiple * step, min, max));
   }
 
   return (

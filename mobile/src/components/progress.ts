@@ -1,8 +1,9 @@
+import { clampNumber } from '@nowlane/core';
 import type { ViewProps } from 'react-native';
 
 /** Clamps `progress` to the range 0 to 1. `NaN`, the result of 0 ÷ 0, becomes 0. */
 export function clampProgress(progress: number): number {
-  return Math.min(1, Math.max(0, progress || 0));
+  return clampNumber(progress || 0, 0, 1);
 }
 
 /** Without a `label` the indicator is decorative, and adjacent text must state its value. */

@@ -1,16 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { calendarConnectionSchema } from '@nowlane/core';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/errorMessage';
-import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Sheet } from '../../components/Sheet';
 import { t } from '../../i18n';
-import { SPACING } from '../../theme';
+import { CredentialSheet } from './CredentialSheet';
 import { useConnectCalendar } from './useCalendarConnection';
 
 const SOURCES = ['google', 'outlook', 'icloud'] as const;
@@ -30,38 +23,20 @@ export function CalendarAddressSheet({
 }: CalendarAddressSheetProps): ReactNode {
   const [source, setSource] = useState<(typeof SOURCES)[number]>('google');
   const connection = useConnectCalendar();
-  const { control, handleSubmit, setError, reset } = useForm({
-    resolver: zodResolver(calendarConnectionSchema, {
-      error: () => t('integrations.calendar.invalidAddress'),
-    }),
-    defaultValues: { address: '' },
-  });
-  const submitForm = handleSubmit(({ address }) =>
-    connection.mutate(
-      { address, integrationId },
-      {
-        onSuccess() {
-          reset();
-          onClose();
-        },
-        onError: (error) => setError('address', { message: getErrorMessage(error) }),
-      },
-    ),
-  );
 
   return (
-    <Sheet
+    <CredentialSheet
       visible={visible}
       title={t('integrations.calendar.connect')}
       onClose={onClose}
-      contentStyle={styles.content}
-      footer={
-        <Button
-          label={t('integrations.connect')}
-          loading={connection.isPending}
-          onPress={() => void submitForm()}
-        />
-      }
+      field={{
+        label: t('integrations.calendar.address'),
+        placeholder: t('integrations.calendar.addressPlaceholder'),
+        inputMode: 'url',
+      }}
+      schema={calendarConnectionSchema.shape.address}
+      invalidMessage={t('integrations.calendar.invalidAddress')}
+      onConnect={(address) => connection.mutateAsync({ address, integrationId })}
     >
       <SegmentedControl
         label={t('integrations.calendar.source')}
@@ -75,23 +50,6 @@ export function CalendarAddressSheet({
       <NumberedSteps
         steps={STEPS.map((step) => t(`integrations.calendar.sources.${source}.${step}`))}
       />
-      <FormTextField
-        control={control}
-        name="address"
-        label={t('integrations.calendar.address')}
-        placeholder={t('integrations.calendar.addressPlaceholder')}
-        hint={t('integrations.credentialHint')}
-        inputMode="url"
-        autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={() => void submitForm()}
-      />
-    </Sheet>
+    </CredentialSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.md },
-});

@@ -1,3 +1,4 @@
+import { clampNumber } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Touchable } from '../../../components/Touchable';
@@ -55,7 +56,7 @@ export function BlockCard({
   const innerHeight = height - 2 * BORDER_WIDTH;
   const lineCount = Math.max(1, Math.floor(innerHeight / lineHeight));
   const remainingHeight = innerHeight - Math.min(lineCount, 3) * lineHeight;
-  const paddingTop = Math.max(0, Math.min(MAX_VERTICAL_PADDING, remainingHeight / 2));
+  const paddingTop = clampNumber(remainingHeight / 2, 0, MAX_VERTICAL_PADDING);
   const visibleLineCount = Math.max(1, Math.floor((innerHeight - paddingTop) / lineHeight));
   const hasCaption = Boolean(caption) && !isNarrow && visibleLineCount > 1;
   const textProps = {

@@ -1,4 +1,5 @@
 import {
+  clampNumber,
   fromGridMinute,
   GRID_STEP_MIN,
   LIMITS,
@@ -184,7 +185,7 @@ export class GridController {
   private scrollToOffset(offset: number): void {
     const contentHeight = MINUTES_PER_DAY * this.options.minuteHeight + 2 * GRID_PADDING;
     const maxOffset = contentHeight - measureView(this.viewportView).height;
-    this.scrollOffset = Math.max(0, Math.min(maxOffset, offset));
+    this.scrollOffset = clampNumber(offset, 0, maxOffset);
     this.scrollView?.scrollTo({ y: this.scrollOffset, animated: false });
   }
 

@@ -1,3 +1,4 @@
+import { clampNumber } from '@nowlane/core';
 import { useLayout } from '../../../theme';
 
 /** Grid text and the grid itself scale together, up to this factor. */
@@ -21,7 +22,7 @@ export type GridMetrics = {
 };
 
 export function useGridMetrics(isCompact: boolean): GridMetrics {
-  const scale = Math.max(1, Math.min(useLayout().fontScale, MAX_GRID_FONT_SCALE));
+  const scale = clampNumber(useLayout().fontScale, 1, MAX_GRID_FONT_SCALE);
   const { hourHeight, minLengthMin } = isCompact ? COMPACT_DENSITY : REGULAR_DENSITY;
   return {
     scale,
