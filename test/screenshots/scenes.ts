@@ -96,6 +96,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
       ['focus', '/focus', startTimer(PROPOSAL_TITLE, 7), waitForText('Ends at')],
       ['focus-overtime', '/focus', startTimer(PROPOSAL_TITLE, 29), waitForText('Overtime')],
       ['today-timer', '/', startTimer(PROPOSAL_TITLE, 7), waitForText('Later today')],
+      ['task-timer', PROPOSAL, startTimer(PROPOSAL_TITLE, 7), waitForText('Back to focus')],
       ['deleted', locateTask('Haircut'), 'More actions', /^Delete/, /^Delete/, 'More', /^Recently/],
       ['focus-break', '/focus', startTimer(PROPOSAL_TITLE, 29), 'Break'],
       ['row-selection', '/', openRowMenu('Call the dentist'), 'Select'],

@@ -32,7 +32,7 @@ export function SectionHeader({
   style,
 }: SectionHeaderProps): ReactNode {
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, detail && actionLabel ? styles.wrapping : null, style]}>
       {dotColor ? (
         <View style={styles.dot}>
           <Dot color={dotColor} />
@@ -63,6 +63,8 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.xs,
     paddingHorizontal: 2,
   },
+  // Three labels do not fit in one line with large text.
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   dot: { marginRight: SPACING.xs },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   detail: { flexShrink: 1 },

@@ -10,8 +10,8 @@ import { useRow } from '../../store/hooks';
 import { useLayout } from '../../theme';
 import { abbreviateTitle } from '../tasks/taskLabels';
 
-/** At the default text size. In less, a chip would leave the title one word per line. */
-const MIN_CHIP_LAYOUT_WIDTH = 280;
+/** At the default text size. Below it, a chip would leave the title one word per line. */
+const MIN_CHIP_LAYOUT_WIDTH = 350;
 
 type WrapUpRowProps = {
   task: Task;

@@ -1,4 +1,4 @@
-import { getVisibleTask, isOpen } from '@nowlane/core';
+import { getRunningSession, getVisibleTask, isOpen } from '@nowlane/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -29,6 +29,10 @@ type TaskDetailViewProps = {
 /** Every field of a task, saved as it is edited. */
 export function TaskDetailView({ taskId, onClose }: TaskDetailViewProps): ReactNode {
   const task = useAccountQuery(({ rows }) => getVisibleTask(rows, taskId));
+  const isTimerRunning = useAccountQuery(({ rows }) => {
+    const session = getRunningSession(rows);
+    return session?.kind === 'work' && session.taskId === taskId;
+  });
   const { hasSidebar: isPane } = useLayout();
   const startFocus = useStartFocus();
   const { toggleCompletion } = useTaskCommands();
@@ -43,7 +47,11 @@ export function TaskDetailView({ taskId, onClose }: TaskDetailViewProps): ReactN
 
   const menu = <TaskDetailMenu task={task} onDeleted={() => onClose?.()} />;
   const mainButton = isOpen(task) ? (
-    <Button icon="play" label={t('focus.actions.start')} onPress={() => startFocus({ taskId })} />
+    <Button
+      icon={isTimerRunning ? 'clock' : 'play'}
+      label={t(isTimerRunning ? 'focus.actions.backToWork' : 'focus.actions.start')}
+      onPress={() => startFocus({ taskId })}
+    />
   ) : (
     <Button
       variant="secondary"

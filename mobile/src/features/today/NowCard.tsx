@@ -93,7 +93,7 @@ export function NowCard({ task, agenda, onSkip, onBeforeComplete }: NowCardProps
       {agenda.isNowRunning ? (
         <Button
           icon="clock"
-          label={t('today.now.openFocus')}
+          label={t('focus.actions.backToWork')}
           onPress={() => navigation.navigate('Focus')}
           style={styles.actions}
         />

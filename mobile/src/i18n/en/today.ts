@@ -16,7 +16,6 @@ export const today = {
     eventUntil: '{{title}} until {{time}}',
     nextSubtask: 'Next: {{title}}',
     startFocusOn: 'Start focus on {{title}}',
-    openFocus: 'Back to focus',
     skip: 'Not now',
   },
 
