@@ -12,6 +12,7 @@ import {
   startSession,
   toInstant,
 } from '@nowlane/core';
+import { fetchMail } from '../../dev/demo/inboxClient';
 import { chooseFile, IMPORT_FIXTURE_DIRECTORY } from '../e2e/support/files';
 import { expect } from '../e2e/support/fixtures';
 import { getButton, getTaskRow } from '../e2e/support/locators';
@@ -113,4 +114,23 @@ export async function receiveInvitation({ user, createUser }: SceneContext): Pro
   await sender.requireSync();
   const projectId = getProjectId(sender, 'Work');
   await sender.http.post(`/projects/${projectId}/invites`, { email: user.email });
+}
+
+export async function locateInvitation(context: SceneContext): Promise<string> {
+  await receiveInvitation(context);
+  const [mail] = await fetchMail(new URL(context.page.url()).origin, context.user.email);
+  return `/${mail.text.match(/invitation\/\S+/)[0]}`;
+}
+
+/** Adds a value that is not JSON to the account's storage, and reloads. */
+export async function corruptStorage({ page, user }: SceneContext): Promise<void> {
+  await page.evaluate(async (key) => {
+    const request = indexedDB.open('nowlane');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const transaction = request.result.transaction('state', 'readwrite');
+    transaction.objectStore('state').put('{', key);
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  }, `nowlane/${user.userId}/values/corrupt`);
+  await page.reload();
+  await page.getByText('Your tasks could not be read').waitFor();
 }
