@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  buildUpdate,
   completeTask,
   createTask,
   createTasks,
@@ -12,6 +13,7 @@ import {
   listRows,
   listSubtasks,
   moveSubtask,
+  reopenTask,
   setNotes,
   updateTask,
 } from '@nowlane/core';
@@ -158,6 +160,27 @@ describe('recurring tasks', () => {
       delayResponse('pullRows', () => deviceA.commit((context) => completeTask(context, id))),
     );
     expect(deviceA.getTask(id)).toMatchObject({ status: 'done', priority: 1 });
+    await expectOnBothDevices(listOpenIds, [getSuccessorId(id)]);
+  });
+
+  it('continues the series when a second completion follows an Undo on another device', async () => {
+    const id = await addSyncedTask(DAILY_DRAFT);
+    const { inverseAction } = await deviceA.commit((context) => completeTask(context, id));
+    await syncDevices([deviceA, deviceB]);
+    await deviceA.commit(inverseAction);
+    await deviceB.commit(() => [buildUpdate('task', id, { status: 'todo', completedAt: null })]);
+    await deviceB.commit((context) => completeTask(context, id));
+    await expectOnBothDevices(listOpenIds, [getSuccessorId(id)]);
+  });
+
+  it('continues the series when a reopening is undone after an Undo on another device', async () => {
+    const id = await addSyncedTask(DAILY_DRAFT);
+    const { inverseAction } = await deviceA.commit((context) => completeTask(context, id));
+    await syncDevices([deviceA, deviceB]);
+    await deviceB.commit((context) => updateTask(context, getSuccessorId(id), { priority: 1 }));
+    const reopening = await deviceB.commit((context) => reopenTask(context, id));
+    await deviceA.commit(inverseAction);
+    await deviceB.commit(reopening.inverseAction);
     await expectOnBothDevices(listOpenIds, [getSuccessorId(id)]);
   });
 

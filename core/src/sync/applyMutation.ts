@@ -1,4 +1,4 @@
-import type { Mutation } from '../model';
+import { getSuccessorId, type Mutation } from '../model';
 import { getParentKey, type RowKey } from '../rows';
 import type { Instant } from '../time';
 import { applyCreate } from './applyCreate';
@@ -6,6 +6,7 @@ import { applyUpdate } from './applyUpdate';
 import type { WriteDraft } from './draft';
 import { advanceInstant } from './fieldMerge';
 import type { MutationContext } from './mutationContext';
+import { setDerivedFields } from './serverWrites';
 import { canSeeRow } from './visibility';
 
 /** The signed-in device that sent a mutation. */
@@ -50,6 +51,23 @@ function skipEditedSuccessors(
 }
 
 /**
+ * An Undo removes the successor only while its predecessor is open. When a concurrent write leaves the
+ * predecessor done, the successor returns; otherwise the series would end.
+ */
+function reviveUndoneSuccessors(draft: WriteDraft, { changes }: Mutation): void {
+  for (const change of changes) {
+    if (change.entity !== 'task' || change.operation !== 'update' || !change.fields.status)
+      continue;
+    const task = draft.getRow('task', change.id);
+    if (task?.status !== 'done' || !task.recurrenceId) continue;
+    const successor = draft.getStored('task', getSuccessorId(task.id));
+    if (successor?.row.deleted && successor.merge.isUndone) {
+      setDerivedFields(draft, 'task', successor.row.id, { deleted: false, deletedAt: null });
+    }
+  }
+}
+
+/**
  * A row made offline under a plan is accepted after the plan ends, but a new sign-in cannot backdate.
  * A row from before a restore is not checked, because the backup may lack the plan that allowed it.
  */
@@ -78,4 +96,5 @@ export function applyMutation(draft: WriteDraft, mutation: Mutation, sender: Mut
       if (draft.snapshot.isComplete) throw error;
     }
   }
+  reviveUndoneSuccessors(draft, mutation);
 }

@@ -76,6 +76,9 @@ export function applyUpdate(context: MutationContext, change: UpdateChange): voi
   if (getParentKey(entity, fields)?.id !== parentId) assertWritableParent(context, entity, fields);
 
   if (change.entity === 'task') stored = resolveNotes(context, stored as StoredRow<'task'>, change);
+  if (entity === 'task' && 'deleted' in fields && winsMerge(stored, 'deleted', stamp)) {
+    stored = { row: stored.row, merge: { ...stored.merge, isUndone: change.ifUnedited } };
+  }
   const merged = mergeFields(entity, stored, getClientFields(stored, change, stamp), stamp);
   if (merged !== stored) draft.putStored(entity, merged);
 

@@ -11,6 +11,8 @@ export type MergeState = {
   notesAuthorId?: string;
   /** Set on a next instance once a user has edited it or its subtasks. */
   isEdited?: boolean;
+  /** The tombstone of this next instance comes from reopening its predecessor. */
+  isUndone?: boolean;
 };
 
 export type StoredRow<E extends EntityName = EntityName> = { row: Row<E>; merge: MergeState };
